@@ -1,0 +1,56 @@
+import { countGraphemes } from "unicode-segmenter/grapheme";
+import { z } from "zod";
+import type { ErrorDefinition } from "./route.ts";
+
+export const textErrors = {
+  blank: { status: 400, message: "This can't be empty." },
+} as const satisfies Record<string, ErrorDefinition>;
+
+/** Above the longest emoji, so that only a pile of combining marks meets it. */
+const MAX_UNITS_PER_CHARACTER = 16;
+
+const UNSTORABLE = /[^\P{Cc}\n\t]|\p{Cs}/gu;
+const DIRECTION_MARKS = /\p{Bidi_Control}/gu;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{Cf}\p{M}\u2800]/u;
+
+/** Characters as a reader counts them: a flag or a family emoji is one. */
+export function characterCount(text: string): number {
+  return countGraphemes(text);
+}
+
+function fits(text: string, max: number): boolean {
+  if (text.length <= max) return true;
+  return text.length <= max * MAX_UNITS_PER_CHARACTER && characterCount(text) <= max;
+}
+
+function limited(max: number, tidy: (text: string) => string): z.ZodString {
+  return z
+    .string()
+    .overwrite((text) => (VISIBLE.test(text) ? tidy(text.replace(UNSTORABLE, "")).trim() : ""))
+    .check(({ value, issues }) => {
+      if (!fits(value, max)) {
+        issues.push({
+          code: "too_big",
+          origin: "string",
+          maximum: max,
+          inclusive: true,
+          input: value,
+        });
+      }
+    })
+    .meta({ maxLength: max });
+}
+
+/** One line that is shown among other text, so it may not carry marks that reorder its neighbours. */
+export function line(max: number): z.ZodString {
+  return limited(max, (text) => text.replace(DIRECTION_MARKS, "").replace(/\s+/g, " ").normalize());
+}
+
+/** Text shown in a block of its own, with its line breaks. */
+export function paragraph(max: number): z.ZodString {
+  return limited(max, (text) => text);
+}
+
+export function required(text: z.ZodString): z.ZodString {
+  return text.min(1, "blank");
+}
