@@ -1,0 +1,1 @@
+export { OrbitScreen as default } from "@/features/orbit/orbit-screen";

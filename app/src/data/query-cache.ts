@@ -1,0 +1,82 @@
+import type { Route } from "@orbit/contract/route";
+import {
+  type DehydratedState,
+  dehydrate,
+  hydrate,
+  type Query,
+  QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
+import type { KeyValueStore } from "../device/key-value.ts";
+import { isTransient } from "./api.ts";
+
+const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
+const SAVE_DELAY_MS = 250;
+/** Raise its number when a reply's shape changes, so that no screen is given the old one. */
+const STORAGE_KEY = "replies/1";
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: KEEP_MS,
+        retry: (failures, error) => failures < 2 && isTransient(error),
+      },
+      mutations: { networkMode: "always" },
+      hydrate: { queries: { gcTime: KEEP_MS } },
+    },
+  });
+}
+
+/** Every key starts with its owner, so one account's replies can never be shown to another. */
+export function keyOf(owner: string, route: Route, ...rest: unknown[]): QueryKey {
+  return [owner, route.path, ...rest];
+}
+
+/** A reply is kept through a failed refresh, but not once the server has refused it. */
+function worthKeeping({ state, meta }: Query): boolean {
+  return (
+    meta?.persist !== false &&
+    state.data !== undefined &&
+    state.dataUpdatedAt > Date.now() - KEEP_MS &&
+    (!state.error || isTransient(state.error))
+  );
+}
+
+function snapshot(queryClient: QueryClient, owner: string): DehydratedState {
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: (query) => query.queryKey[0] === owner && worthKeeping(query),
+  });
+  const settled = { status: "success", fetchStatus: "idle", error: null } as const;
+  return {
+    mutations: [],
+    queries: queries.map((query) => ({ ...query, state: { ...query.state, ...settled } })),
+  };
+}
+
+/** Loads an owner's saved replies, and keeps saving them until the returned function is called. */
+export async function persistReplies(
+  queryClient: QueryClient,
+  owner: string,
+  storage: KeyValueStore,
+): Promise<() => void> {
+  // A cache that cannot be read or written costs only a fetch.
+  const ignore = (): void => {};
+  await storage
+    .get(STORAGE_KEY)
+    .then((saved) => saved && hydrate(queryClient, JSON.parse(saved)))
+    .catch(ignore);
+
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function save(): void {
+    timer = undefined;
+    storage.set(STORAGE_KEY, JSON.stringify(snapshot(queryClient, owner))).catch(ignore);
+  }
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === "updated" || type === "removed") timer ??= setTimeout(save, SAVE_DELAY_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}

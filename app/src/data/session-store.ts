@@ -1,0 +1,115 @@
+import { accountRoutes, type Me, type Session } from "@orbit/contract/api/accounts";
+import type { Client } from "@orbit/contract/client";
+import type { ApiError } from "@orbit/contract/errors";
+import type { QueryClient } from "@tanstack/react-query";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { type KeyValueStore, wipe, within } from "../device/key-value.ts";
+import { createApi } from "./api.ts";
+import { keyOf, persistReplies } from "./query-cache.ts";
+
+export interface Account extends Session {
+  serverUrl: string;
+  api: Client;
+  /** Wiped by signing out, and kept when the server refuses the token. */
+  storage: KeyValueStore;
+}
+
+export interface SessionState {
+  /** False until what the device remembers has been read. */
+  ready: boolean;
+  serverUrl: string;
+  /** Whose replies the cache holds: the member's id, or the server's address when signed out. */
+  owner: string;
+  api: Client;
+  account: Account | null;
+}
+
+export interface SessionStore extends StoreApi<SessionState> {
+  restore(): Promise<void>;
+  begin(session: Session): Promise<void>;
+  /** Returns to Welcome after a refused token, keeping the account's storage and so its outbox. */
+  expire(): Promise<void>;
+  /** Returns to Welcome and wipes all that the device holds of the account. */
+  end(): Promise<void>;
+  /** Points a signed-out app at another server. */
+  setServerUrl(serverUrl: string): Promise<void>;
+}
+
+export interface SessionDevice {
+  storage: KeyValueStore;
+  secrets: Omit<KeyValueStore, "keys">;
+  defaultServerUrl: string;
+  forgetPhotos(): Promise<void>;
+}
+
+export function createSessionStore(device: SessionDevice, queries: QueryClient): SessionStore {
+  const store = createStore<SessionState>(() => ({
+    ready: false,
+    ...signedOut(device.defaultServerUrl),
+  }));
+  let stopPersisting = (): void => {};
+
+  function signedOut(serverUrl: string): Omit<SessionState, "ready"> {
+    return { serverUrl, owner: serverUrl, api: createApi({ serverUrl }), account: null };
+  }
+
+  function signedIn(serverUrl: string, { token, userId }: Session): Omit<SessionState, "ready"> {
+    const api = createApi({ serverUrl, token, onRefusal: (error) => heed(token, error) });
+    const storage = within(device.storage, `accounts/${userId}/`);
+    return { serverUrl, owner: userId, api, account: { token, userId, serverUrl, api, storage } };
+  }
+
+  function heed(token: string, { code }: ApiError): void {
+    const { account, owner } = store.getState();
+    if (account?.token !== token) return;
+    if (code === "unauthorized") void expire();
+    if (code === "suspended") {
+      const queryKey = keyOf(owner, accountRoutes.me);
+      queries.setQueriesData<Me>({ queryKey }, (me) => me && { ...me, status: "suspended" });
+    }
+  }
+
+  async function enter(next: Omit<SessionState, "ready">): Promise<void> {
+    const storage = next.account?.storage ?? within(device.storage, "guest/");
+    const stop = await persistReplies(queries, next.owner, storage);
+    stopPersisting();
+    stopPersisting = stop;
+    store.setState({ ready: true, ...next });
+    queries.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== next.owner });
+  }
+
+  async function expire(): Promise<void> {
+    await device.secrets.remove("session");
+    await enter(signedOut(store.getState().serverUrl));
+    await device.forgetPhotos();
+  }
+
+  return {
+    ...store,
+    expire,
+    async restore(): Promise<void> {
+      const serverUrl = (await device.storage.get("serverUrl")) ?? device.defaultServerUrl;
+      const saved: (Session & { serverUrl: string }) | null = JSON.parse(
+        (await device.secrets.get("session")) ?? "null",
+      );
+      // A token is only ever sent to the server that issued it.
+      await enter(
+        saved?.serverUrl === serverUrl ? signedIn(serverUrl, saved) : signedOut(serverUrl),
+      );
+    },
+    async begin({ token, userId }: Session): Promise<void> {
+      const { serverUrl } = store.getState();
+      await device.secrets.set("session", JSON.stringify({ token, userId, serverUrl }));
+      await enter(signedIn(serverUrl, { token, userId }));
+    },
+    async end(): Promise<void> {
+      const { account } = store.getState();
+      await expire();
+      if (account) await wipe(account.storage);
+    },
+    async setServerUrl(serverUrl: string): Promise<void> {
+      await device.storage.set("serverUrl", serverUrl);
+      await enter(signedOut(serverUrl));
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { ImageSource } from "expo-image";
+import { useEffect, useMemo, useReducer } from "react";
+import { loadPhoto, readyPhoto } from "@/device/photo-cache";
+import { useOnline } from "./use-online";
+import { useSession } from "./use-session";
+
+/** The image source for a path on the server, or for a local file's address as it is. */
+export function usePhoto(url: string | null | undefined): ImageSource | undefined {
+  const { serverUrl, account } = useSession();
+  const online = useOnline();
+  const [, rerender] = useReducer((count: number) => count + 1, 0);
+  const request = useMemo(() => {
+    if (!url?.startsWith("/")) return undefined;
+    const headers: Record<string, string> = account
+      ? { authorization: `Bearer ${account.token}` }
+      : {};
+    return { url: serverUrl + url, headers };
+  }, [url, serverUrl, account]);
+  const source = request && readyPhoto(request);
+  const missing = source === undefined;
+
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a failed load is retried when the network returns
+  useEffect(() => {
+    if (request && missing) void loadPhoto(request).then(rerender);
+  }, [request, missing, online]);
+
+  return request || !url ? source : { uri: url };
+}

@@ -1,0 +1,3 @@
+export const defaultServerUrl = window.location.origin;
+
+export const canChangeServer = false;

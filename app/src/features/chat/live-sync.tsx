@@ -1,0 +1,3 @@
+export function LiveSync(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingInvitation(): null {
+  return null;
+}

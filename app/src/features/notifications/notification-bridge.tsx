@@ -1,0 +1,3 @@
+export function NotificationBridge(): null {
+  return null;
+}

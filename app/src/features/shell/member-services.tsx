@@ -1,0 +1,19 @@
+import { Fragment, type ReactNode } from "react";
+import { useSession } from "@/data/use-session";
+import { LiveSync } from "@/features/chat/live-sync";
+import { PendingInvitation } from "@/features/invitations/pending-invitation";
+import { NotificationBridge } from "@/features/notifications/notification-bridge";
+import { useStage } from "./use-stage";
+
+/** What runs unseen for as long as a member with a finished profile is signed in. */
+export function MemberServices(): ReactNode {
+  const { account } = useSession();
+  if (useStage() !== "member") return null;
+  return (
+    <Fragment key={account?.token}>
+      <LiveSync />
+      <NotificationBridge />
+      <PendingInvitation />
+    </Fragment>
+  );
+}

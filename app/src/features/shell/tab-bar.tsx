@@ -1,0 +1,80 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useInboxBadge } from "@/features/inbox/use-inbox-badge";
+import { t } from "@/i18n";
+import { CountBadge } from "@/ui/count-badge";
+import { Icon } from "@/ui/icon";
+import { Text } from "@/ui/text";
+import { themedStyles } from "@/ui/theme";
+import { layout, radius, space } from "@/ui/tokens";
+import { Touchable } from "@/ui/touchable";
+
+const tabs = [
+  { route: "index", href: "/", name: "orbit", icon: "orbit" },
+  { route: "inbox", href: "/inbox", name: "inbox", icon: "messageCircle" },
+  { route: "me", href: "/me", name: "profile", icon: "circleUserRound" },
+  { route: "moderation", href: "/moderation", name: "moderation", icon: "shield" },
+] as const;
+
+export function TabBar({
+  current,
+  moderator,
+}: {
+  current?: string;
+  moderator: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const unread = useInboxBadge();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+      <View role="tablist" aria-label={t("common.tabs.label")} style={styles.tabs}>
+        {tabs
+          .filter(({ name }) => moderator || name !== "moderation")
+          .map(({ route, href, name, icon }) => {
+            const label = t(`common.tabs.${name}`);
+            const count = name === "inbox" ? unread : 0;
+            const selected = route === current;
+            const color = selected ? "text" : "textMuted";
+            return (
+              <Touchable
+                key={route}
+                role="tab"
+                aria-selected={selected}
+                aria-label={count ? t("common.withNews", { label, count }) : label}
+                onPress={() => router.navigate(href)}
+                style={styles.tab}
+              >
+                <View style={[styles.icon, selected && styles.selected]}>
+                  <Icon name={icon} size={22} color={selected ? "accent" : color} />
+                  <View style={styles.badge}>
+                    <CountBadge count={count} />
+                  </View>
+                </View>
+                <Text
+                  variant="caption"
+                  color={color}
+                  strong={selected}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.3}
+                >
+                  {label}
+                </Text>
+              </Touchable>
+            );
+          })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
+  tabs: { width: "100%", maxWidth: layout.column, alignSelf: "center", flexDirection: "row" },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: space.sm },
+  icon: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.pill },
+  selected: { backgroundColor: colors.accentSoft },
+  badge: { position: "absolute", top: -2, start: 30 },
+}));

@@ -1,0 +1,120 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { FieldError } from "./field-error";
+import { Icon, type IconName } from "./icon";
+import { ListRow, type ListRowProps } from "./list";
+import { Text } from "./text";
+import { themedStyles } from "./theme";
+import { radius } from "./tokens";
+
+interface ToggleProps
+  extends Pick<ListRowProps, "icon" | "leading" | "disabled" | "disabledReason"> {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange(value: boolean): unknown;
+}
+
+function toggleRow({ label, hint, value, onChange, ...row }: ToggleProps): ListRowProps {
+  return {
+    ...row,
+    title: label,
+    subtitle: hint,
+    "aria-checked": value,
+    onPress: () => onChange(!value),
+  };
+}
+
+export function SwitchRow(props: ToggleProps): ReactNode {
+  const styles = useStyles();
+  const track = (
+    <View style={[styles.track, props.value && styles.trackOn]}>
+      <View style={styles.thumb} />
+    </View>
+  );
+  return <ListRow role="switch" {...toggleRow(props)} trailing={track} />;
+}
+
+export function Checkbox({ error, ...props }: ToggleProps & { error?: string }): ReactNode {
+  const styles = useStyles();
+  const box = (
+    <View style={[styles.box, props.value && styles.chosen]}>
+      {props.value && <Icon name="check" size={16} color="onAccent" />}
+    </View>
+  );
+  const placed = props.icon || props.leading ? { trailing: box } : { leading: box, trailing: null };
+  return (
+    <View>
+      <ListRow role="checkbox" {...toggleRow(props)} {...placed} />
+      <FieldError error={error} />
+    </View>
+  );
+}
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  hint?: string;
+  icon?: IconName;
+}
+
+interface RadioGroupProps<Value> {
+  label: string;
+  hideLabel?: boolean;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange(value: Value): unknown;
+  error?: string;
+  disabled?: boolean;
+}
+
+export function RadioGroup<Value extends string | number>(
+  props: RadioGroupProps<Value>,
+): ReactNode {
+  const styles = useStyles();
+  return (
+    <View>
+      {!props.hideLabel && (
+        <Text variant="label" strong>
+          {props.label}
+        </Text>
+      )}
+      <View role="radiogroup" aria-label={props.label}>
+        {props.options.map(({ value, label, hint, icon }) => (
+          <ListRow
+            key={value}
+            role="radio"
+            aria-checked={value === props.value}
+            title={label}
+            subtitle={hint}
+            icon={icon}
+            disabled={props.disabled}
+            onPress={() => props.onChange(value)}
+            trailing={
+              <View style={[styles.box, styles.radio, value === props.value && styles.radioOn]} />
+            }
+          />
+        ))}
+      </View>
+      <FieldError error={props.error} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
+  trackOn: { alignItems: "flex-end", backgroundColor: colors.accent },
+  thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.background },
+  box: {
+    width: 24,
+    height: 24,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 7,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+  },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
+  radio: { borderRadius: radius.pill },
+  radioOn: { borderWidth: 7, borderColor: colors.accent },
+}));

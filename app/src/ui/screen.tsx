@@ -1,0 +1,105 @@
+import { useIsFocused } from "expo-router";
+import { createContext, type ReactNode, use, useEffect } from "react";
+import { Platform, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@/i18n";
+import { Header, type HeaderProps } from "./header";
+import { OfflineBanner } from "./offline-banner";
+import { themedStyles } from "./theme";
+import { layout, space } from "./tokens";
+
+/** True above the tab bar, which clears the home indicator itself. */
+export const AboveTabBar = createContext(false);
+
+interface ScreenProps extends HeaderProps {
+  /** False hides the header and keeps `title` for the browser tab. */
+  header?: boolean;
+  /** False for a screen whose list does its own scrolling. */
+  scroll?: boolean;
+  /** The gutter, and a gap between children. On by default when the screen scrolls. */
+  padded?: boolean;
+  /** The grid's width on a desktop, in place of the reading column. */
+  wide?: boolean;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  const {
+    header = true,
+    scroll = true,
+    padded = scroll,
+    wide,
+    footer,
+    children,
+    ...headerProps
+  } = props;
+  const { title, titleContent, back, actions } = headerProps;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottom = use(AboveTabBar) ? 0 : insets.bottom;
+  const focused = useIsFocused();
+  const column = [styles.column, wide && styles.wide];
+  const content = [column, padded && styles.padded];
+
+  useEffect(() => {
+    if (Platform.OS !== "web" || !focused) return;
+    const app = t("common.appName");
+    document.title = title && title !== app ? `${title} · ${app}` : app;
+  }, [title, focused]);
+
+  return (
+    <View
+      role="main"
+      // In a browser a screen behind another stays in the page, where Tab would reach it.
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top,
+          paddingBottom: bottom,
+          paddingHorizontal: Math.max(insets.left, insets.right),
+        },
+        Platform.OS === "web" && !focused && styles.hidden,
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+        <OfflineBanner />
+        {header && (title || titleContent || back || actions) ? (
+          <View style={column}>
+            <Header {...headerProps} />
+          </View>
+        ) : null}
+        {scroll ? (
+          <ScrollView
+            tabIndex={Platform.OS === "web" ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[content, styles.grow]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[content, styles.fill]}>{children}</View>
+        )}
+        {footer ? (
+          <View style={styles.footerRule}>
+            <View style={[column, styles.footer]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  hidden: { visibility: "hidden" } as object,
+  fill: { flex: 1 },
+  grow: { flexGrow: 1, paddingBottom: space.xl },
+  column: { width: "100%", maxWidth: layout.column, alignSelf: "center" },
+  wide: { maxWidth: layout.wide },
+  padded: { paddingHorizontal: layout.gutter, paddingTop: space.sm, gap: space.lg },
+  footerRule: { borderTopWidth: 1, borderColor: colors.border },
+  footer: { paddingHorizontal: layout.gutter, paddingVertical: space.md, gap: space.sm },
+}));

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { t } from "@/i18n";
+import { CountBadge } from "./count-badge";
+import { Text } from "./text";
+import { themedStyles } from "./theme";
+import { space } from "./tokens";
+import { Touchable } from "./touchable";
+
+interface SegmentedTabsProps<Value> {
+  label: string;
+  tabs: readonly { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange(value: Value): unknown;
+}
+
+export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={props.label} style={styles.list}>
+      {props.tabs.map(({ value, label, count }) => {
+        const selected = value === props.value;
+        return (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={selected}
+            aria-label={count ? t("common.withNews", { label, count }) : label}
+            onPress={() => props.onChange(value)}
+            style={[styles.tab, selected && styles.selected]}
+          >
+            <Text strong centered color={selected ? "text" : "textMuted"} style={styles.label}>
+              {label}
+            </Text>
+            <CountBadge count={count} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  list: { flexDirection: "row", borderBottomWidth: 1, borderColor: colors.border },
+  tab: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    marginBottom: -1,
+    paddingHorizontal: space.sm,
+    borderBottomWidth: 2,
+    borderColor: "transparent",
+  },
+  selected: { borderColor: colors.text },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { useColors } from "./theme";
+import { type ColorRole, fonts, typeScale } from "./tokens";
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typeScale;
+  color?: ColorRole;
+  strong?: boolean;
+  centered?: boolean;
+  /** Makes it a heading of this level for screen readers. */
+  heading?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = "body",
+  color = "text",
+  strong,
+  centered,
+  heading,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...(heading && { role: "heading", "aria-level": heading })}
+      maxFontSizeMultiplier={2}
+      style={[
+        typeScale[variant],
+        { color: colors[color] },
+        strong && { fontFamily: fonts.strong },
+        centered && { textAlign: "center" },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { Toaster as WebToaster } from "burnt/web";
+import type { ReactNode } from "react";
+import { direction } from "@/i18n";
+import { useColors } from "./theme";
+import { fonts, radius, typeScale } from "./tokens";
+
+export function Toaster(): ReactNode {
+  const colors = useColors();
+  const style = {
+    background: colors.text,
+    color: colors.background,
+    border: "none",
+    borderRadius: radius.field,
+    fontFamily: fonts.regular,
+    fontSize: typeScale.label.fontSize,
+    gap: 12,
+    // A toast holds no control, so it must not keep taps from the header beneath it.
+    pointerEvents: "none",
+  } as const;
+  return <WebToaster position="top-center" dir={direction} toastOptions={{ style }} />;
+}
