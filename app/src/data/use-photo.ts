@@ -19,7 +19,7 @@ export function usePhoto(url: string | null | undefined): ImageSource | undefine
   const source = request && readyPhoto(request);
   const missing = source === undefined;
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a failed load is retried when the network returns
+  // Runs again when the network returns, to retry a load that failed.
   useEffect(() => {
     if (request && missing) void loadPhoto(request).then(rerender);
   }, [request, missing, online]);

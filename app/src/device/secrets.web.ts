@@ -1,5 +1,8 @@
-import { within } from "./key-value";
-import { deviceStorage } from "./storage";
+import type { KeyValueStore } from "./key-value";
 
 /** A browser has no keychain: the site's own storage is the safest place it offers. */
-export const secrets = within(deviceStorage, "secrets/");
+export const secrets: Omit<KeyValueStore, "keys"> = {
+  get: async (key) => localStorage.getItem(`orbit.${key}`),
+  set: async (key, value) => localStorage.setItem(`orbit.${key}`, value),
+  remove: async (key) => localStorage.removeItem(`orbit.${key}`),
+};
