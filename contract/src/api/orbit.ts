@@ -11,7 +11,7 @@ export type OrbitKind = z.infer<typeof orbitKind>;
 
 /** Enough of a person for a row in a list. */
 export const face = z
-  .object({ personId: id, firstName: z.string(), avatarUrl: z.string() })
+  .object({ personId: id, firstName: z.string(), avatarUrl: z.string().nullable() })
   .meta({ id: "Face" });
 export type Face = z.infer<typeof face>;
 

@@ -1,0 +1,60 @@
+import { closeConversation, openConversation } from "#features/chat/lifecycle";
+import { rememberTie } from "#features/safety/past-ties";
+import { flag } from "#platform/database/flag";
+import type { Tx } from "#platform/database/transaction";
+import { tiesChanged } from "#platform/events/kinds";
+
+async function settleRequests(
+  tx: Tx,
+  pair: [string, string],
+  state: "accepted" | "cancelled",
+): Promise<{ fromId: string; toId: string }[]> {
+  return tx.db
+    .updateTable("requests")
+    .set({ state, respondedAt: tx.now })
+    .where("fromId", "in", pair)
+    .where("toId", "in", pair)
+    .where("state", "=", "pending")
+    .returning(["fromId", "toId"])
+    .execute();
+}
+
+function announce(tx: Tx, pair: [string, string]): void {
+  tx.graphChanged(...pair);
+  for (const userId of pair) tx.publish(tiesChanged, userId, null);
+}
+
+/** Connects two people and opens their conversation, whose id it returns. `quiet` is the first one's choice. */
+export async function connect(
+  tx: Tx,
+  userId: string,
+  otherId: string,
+  quiet = false,
+): Promise<string> {
+  await settleRequests(tx, [userId, otherId], "accepted");
+  await tx.db
+    .insertInto("connections")
+    .values([
+      { userId, otherId, quiet: flag(quiet), otherQuiet: 0, createdAt: tx.now },
+      { userId: otherId, otherId: userId, quiet: 0, otherQuiet: flag(quiet), createdAt: tx.now },
+    ])
+    .execute();
+  announce(tx, [userId, otherId]);
+  return openConversation(tx, userId, otherId);
+}
+
+/** Ends whatever is between two people: their connection, their conversation and any pending request. */
+export async function sever(tx: Tx, userId: string, otherId: string): Promise<void> {
+  const pair: [string, string] = [userId, otherId];
+  for (const { fromId, toId } of await settleRequests(tx, pair, "cancelled"))
+    await rememberTie(tx, toId, fromId);
+  const ended = await tx.db
+    .deleteFrom("connections")
+    .where("userId", "in", pair)
+    .where("otherId", "in", pair)
+    .returning(["userId", "otherId"])
+    .execute();
+  for (const side of ended) await rememberTie(tx, side.userId, side.otherId);
+  await closeConversation(tx, userId, otherId);
+  announce(tx, pair);
+}

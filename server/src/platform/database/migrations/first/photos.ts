@@ -1,0 +1,14 @@
+import { type AnyDb, createTable } from "../builders.ts";
+
+export async function createPhotoTables(db: AnyDb): Promise<void> {
+  await createTable(db, "photos", {
+    columns: { handle: "text", ownerId: "text", createdAt: "bigint" },
+    key: ["handle"],
+    indexes: [{ on: ["ownerId"] }],
+  });
+  await createTable(db, "photoUses", {
+    columns: { handle: "text", kind: "text", usedBy: "text" },
+    key: ["handle", "kind", "usedBy"],
+    indexes: [{ on: ["kind", "usedBy"] }],
+  });
+}

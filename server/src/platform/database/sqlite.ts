@@ -1,0 +1,55 @@
+import { Worker } from "node:worker_threads";
+import Sqlite from "better-sqlite3";
+import { Kysely, type SqliteDatabase, SqliteDialect } from "kysely";
+import { LRUCache } from "lru-cache";
+import type { Log } from "../log.ts";
+import type { Database } from "./database.ts";
+
+function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 1000,
+    // A deferred transaction would fail at its first write if a command had written meanwhile.
+    memoMethod: (sql) => connection.prepare(sql === "begin" ? "begin immediate" : sql),
+  });
+  return {
+    prepare: (sql) => statements.memo(sql),
+    close: () => connection.close(),
+    get inTransaction(): boolean {
+      return connection.inTransaction;
+    },
+  };
+}
+
+/** Opens the file, or a database in memory when there is none. */
+export function openSqlite(file: string | undefined, log: Log): Database {
+  const connection = new Sqlite(file ?? ":memory:");
+  connection.pragma("journal_mode = WAL");
+  connection.pragma("synchronous = FULL");
+  connection.pragma("secure_delete = ON");
+  connection.pragma("cache_size = -65536");
+  // The worker copies nearly all of the log; this only lets it restart under constant writing.
+  connection.pragma("wal_autocheckpoint = 16000");
+  connection.pragma("journal_size_limit = 0");
+
+  const checkpoints = file
+    ? new Worker(new URL("./checkpoint-worker.ts", import.meta.url), { workerData: file })
+    : undefined;
+  checkpoints?.on("error", (err) => log.error({ err }, "checkpoints stopped"));
+  const checkpointsEnded = new Promise((resolve) =>
+    checkpoints ? checkpoints.once("exit", resolve) : resolve(0),
+  );
+
+  const db: Database["db"] = new Kysely({
+    dialect: new SqliteDialect({ database: withStatementCache(connection) }),
+  });
+  return {
+    db,
+    notifyOthers: () => {},
+    onNotified: () => {},
+    async [Symbol.asyncDispose](): Promise<void> {
+      checkpoints?.postMessage("stop");
+      await checkpointsEnded;
+      await db.destroy();
+    },
+  };
+}

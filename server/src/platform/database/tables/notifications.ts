@@ -1,0 +1,5 @@
+import type { Flag } from "../flag.ts";
+
+export interface NotificationTables {
+  notificationChoices: { userId: string; requests: Flag; accepted: Flag; messages: Flag };
+}

@@ -1,0 +1,9 @@
+/** The last number given in each log, and `eventFloor`, at or below which events are gone. */
+export type CounterName = "events" | "eventFloor" | "graphChanges";
+
+export interface PlatformTables {
+  counters: { name: CounterName; value: number };
+  events: { seq: number; userId: string; name: string; payload: string; createdAt: number };
+  graphChanges: { seq: number; userId: string; createdAt: number };
+  jobs: { id: string; name: string; payload: string; runAt: number; attempts: number };
+}

@@ -1,0 +1,54 @@
+import type { MemberEvent } from "@orbit/contract/events";
+import type { Context } from "../context.ts";
+import { type Argument, prepared } from "../database/sql.ts";
+import { commonEvents } from "./kinds.ts";
+
+export const EVENTS_PER_READ = 500;
+
+export interface StoredEvent {
+  seq: number;
+  userId: string;
+  name: string;
+  payload: string;
+}
+
+const columns = ["seq", "userId", "name", "payload"] as const;
+
+export const eventsAfter = prepared((db, argument: Argument<{ after: number }>) =>
+  db
+    .selectFrom("events")
+    .select(columns)
+    .where("seq", ">", argument("after"))
+    .orderBy("seq")
+    .limit(EVENTS_PER_READ),
+);
+
+export const memberEventsBetween = prepared(
+  (db, argument: Argument<{ userId: string; after: number; upTo: number }>) =>
+    db
+      .selectFrom("events")
+      .select(columns)
+      .where("userId", "=", argument("userId"))
+      .where("seq", ">", argument("after"))
+      .where("seq", "<=", argument("upTo"))
+      .orderBy("seq")
+      .limit(EVENTS_PER_READ),
+);
+
+/** What each event's member may see of it now, by `seq`. */
+export async function renderEvents(
+  context: Context,
+  stored: StoredEvent[],
+): Promise<Map<number, MemberEvent>> {
+  const kinds = [...commonEvents, ...context.features.flatMap((feature) => feature.events ?? [])];
+  const rendered = new Map<number, MemberEvent>();
+  for (const [name, group] of Map.groupBy(stored, (event) => event.name)) {
+    const parsed = group.map(({ userId, payload }) => ({ userId, payload: JSON.parse(payload) }));
+    const events = await kinds.find((kind) => kind.name === name)?.render(context, parsed);
+    for (const [index, { seq }] of group.entries()) {
+      const event = events?.[index];
+      if (event) rendered.set(seq, event);
+    }
+  }
+  return rendered;
+}

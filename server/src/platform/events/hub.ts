@@ -1,0 +1,142 @@
+import { ApiError } from "@orbit/contract/errors";
+import { closeCodes, realtimeLimits, type ServerFrame } from "@orbit/contract/events";
+import type { Authenticate, Caller, Context } from "../context.ts";
+import { readCounter } from "../database/counters.ts";
+import { singleFlight } from "../single-flight.ts";
+import {
+  EVENTS_PER_READ,
+  eventsAfter,
+  memberEventsBetween,
+  renderEvents,
+  type StoredEvent,
+} from "./event-log.ts";
+import { accessChanged } from "./kinds.ts";
+
+export interface Connection {
+  readonly open: boolean;
+  send(frame: ServerFrame): void;
+  /** Resolves once what was sent has left this process. */
+  flushed(): Promise<void>;
+  close(code: number): void;
+}
+
+export interface Subscriber {
+  readonly connection: Connection;
+  readonly token: string;
+  readonly userId: string;
+  readonly signInId: string;
+  cursor: number;
+}
+
+export function closeCodeFor(error: unknown): number {
+  if (!(error instanceof ApiError)) return closeCodes.goingAway;
+  return error.code === "suspended" ? closeCodes.suspended : closeCodes.unauthorized;
+}
+
+/** Follows the event log, and gives each socket of this process the events after its cursor. */
+export class Hub {
+  readonly #context: Context;
+  readonly #authenticate: Authenticate;
+  readonly #live = new Map<string, Subscriber[]>();
+  #head: number | undefined;
+
+  constructor(context: Context, authenticate: Authenticate) {
+    this.#context = context;
+    this.#authenticate = authenticate;
+  }
+
+  /** Delivers everything that was committed before this call. */
+  readonly pump = singleFlight(async () => {
+    this.#head ??= await readCounter(this.#context.db, "events");
+    for (let more = true; more; ) {
+      const events: StoredEvent[] = await eventsAfter(this.#context.db, { after: this.#head });
+      this.#head = events.at(-1)?.seq ?? this.#head;
+      const awaited = events.filter((event) => this.#live.has(event.userId));
+      await this.#deliver(awaited, (userId) => this.subscribersOf(userId));
+      more = events.length === EVENTS_PER_READ;
+    }
+  });
+
+  subscribersOf(userId: string): readonly Subscriber[] {
+    return this.#live.get(userId) ?? [];
+  }
+
+  /** Sends what the connection missed and then keeps it live, until `leave`. */
+  async join(
+    connection: Connection,
+    token: string,
+    after: number | undefined,
+  ): Promise<Subscriber | undefined> {
+    // The head is read before the token, so that a sign-out in between is met while catching up.
+    await this.pump();
+    const head = this.#head as number;
+    const { id: userId, signInId } = await this.#admit(token);
+    const subscriber: Subscriber = { connection, token, userId, signInId, cursor: after ?? head };
+    if (
+      subscriber.cursor > head ||
+      subscriber.cursor < (await readCounter(this.#context.db, "eventFloor"))
+    ) {
+      subscriber.cursor = head;
+      connection.send({ type: "reset", cursor: head });
+    }
+    while (connection.open && subscriber.cursor < (this.#head as number))
+      await this.#catchUp(subscriber);
+    if (!connection.open) return undefined;
+
+    const others = this.subscribersOf(userId);
+    if (others.length >= realtimeLimits.socketsPerMember)
+      others[0]?.connection.close(closeCodes.tooMuch);
+    this.#live.set(userId, [...others.slice(1 - realtimeLimits.socketsPerMember), subscriber]);
+    connection.send({ type: "ready", cursor: subscriber.cursor });
+    return subscriber;
+  }
+
+  leave(subscriber: Subscriber): void {
+    const others = this.subscribersOf(subscriber.userId).filter((other) => other !== subscriber);
+    if (others.length > 0) this.#live.set(subscriber.userId, others);
+    else this.#live.delete(subscriber.userId);
+  }
+
+  async #admit(token: string): Promise<Caller> {
+    const caller = await this.#authenticate(this.#context, token);
+    if (caller.suspended) throw new ApiError("suspended");
+    return caller;
+  }
+
+  async #catchUp(subscriber: Subscriber): Promise<void> {
+    const { userId, cursor: after, connection } = subscriber;
+    const upTo = this.#head as number;
+    const events = await memberEventsBetween(this.#context.db, { userId, after, upTo });
+    await this.#deliver(events, () => [subscriber]);
+    if (events.length < EVENTS_PER_READ) subscriber.cursor = upTo;
+    else await connection.flushed();
+  }
+
+  async #deliver(
+    events: StoredEvent[],
+    audienceOf: (userId: string) => readonly Subscriber[],
+  ): Promise<void> {
+    if (events.length === 0) return;
+    try {
+      for (const { userId } of events.filter((event) => event.name === accessChanged.name)) {
+        for (const { token, connection } of audienceOf(userId)) {
+          await this.#admit(token).catch((error: unknown) => connection.close(closeCodeFor(error)));
+        }
+      }
+      const rendered = await renderEvents(this.#context, events);
+      for (const { seq, userId } of events) {
+        const event = rendered.get(seq);
+        for (const subscriber of audienceOf(userId)) {
+          if (subscriber.cursor >= seq) continue;
+          subscriber.cursor = seq;
+          if (event) subscriber.connection.send({ ...event, cursor: seq });
+        }
+      }
+    } catch (err) {
+      // They come back with their cursors, so nothing is lost.
+      this.#context.log.error({ err }, "could not deliver events");
+      for (const { connection } of events.flatMap((event) => audienceOf(event.userId)))
+        connection.close(closeCodes.goingAway);
+    }
+  }
+}

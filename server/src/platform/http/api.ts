@@ -1,0 +1,107 @@
+import type { HttpBindings } from "@hono/node-server";
+import { ApiError } from "@orbit/contract/errors";
+import { type Access, id, type Route, requestLimits } from "@orbit/contract/route";
+import { type Context as Exchange, Hono } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import type { Authenticate, Caller, Context } from "../context.ts";
+import type { Handler } from "./handler.ts";
+import { parseInput, parseJsonBody } from "./input.ts";
+
+type Env = { Bindings: HttpBindings };
+
+/** The codes with which SQLite, the file system and PostgreSQL say that the disk is full. */
+const DISK_FULL = new Set(["SQLITE_FULL", "ENOSPC", "EDQUOT", "53100"]);
+
+function checkAccess(caller: Caller, access: Access): void {
+  if (access === "signedIn") return;
+  if (caller.suspended) throw new ApiError("suspended");
+  if (access === "member" && !caller.profileComplete) throw new ApiError("profileIncomplete");
+  if (access === "moderator" && caller.role !== "moderator") throw new ApiError("forbidden");
+}
+
+async function readBody(exchange: Exchange<Env>, { upload, body }: Route): Promise<unknown> {
+  if (!upload && !body) return undefined;
+  const maxSize = upload?.maxBytes ?? requestLimits.jsonBytes;
+  const onError = (): never => {
+    throw new ApiError("tooLarge", {
+      field: "body",
+      message: `body: The limit is ${maxSize} bytes.`,
+    });
+  };
+  await bodyLimit({ maxSize, onError })(exchange, async () => {});
+  return body
+    ? parseInput(body, parseJsonBody(await exchange.req.text()))
+    : Buffer.from(await exchange.req.arrayBuffer());
+}
+
+/** Every feature's routes. Each checks the token, then the input, and only then runs. */
+export function createApi(context: Context, authenticate: Authenticate): Hono<Env> {
+  async function answer({ route, run }: Handler, exchange: Exchange<Env>): Promise<Response> {
+    const { req, env } = exchange;
+    let caller: Caller | undefined;
+    if (route.access !== "public") {
+      caller = await authenticate(
+        context,
+        req.header("authorization")?.replace(/^Bearer +/i, "") ?? "",
+      );
+      checkAccess(caller, route.access);
+    }
+    const params: Record<string, string> = req.param();
+    for (const [field, value] of Object.entries(params)) {
+      if (!id.safeParse(value).success) throw new ApiError("invalid", { field });
+    }
+    const reply = await run(context, {
+      caller,
+      params,
+      query: route.query && parseInput(route.query, req.query()),
+      body: await readBody(exchange, route),
+      header: (name: string) => req.header(name),
+      remoteAddress: env.incoming.socket.remoteAddress ?? "",
+    });
+    return route.download ? (reply as Response) : json(route.reply ? reply : {}, 200);
+  }
+
+  function refusalFor(err: unknown, route: Route): ApiError {
+    if (err instanceof ApiError) return err;
+    context.log.error({ err, method: route.method, route: route.path }, "request failed");
+    return new ApiError(
+      DISK_FULL.has((err as NodeJS.ErrnoException).code ?? "") ? "storageFull" : "internal",
+    );
+  }
+
+  function refuse(error: ApiError): Response {
+    const response = json(error, error.status);
+    if (error.retryAt) response.headers.set("retry-after", new Date(error.retryAt).toUTCString());
+    return response;
+  }
+
+  const api = new Hono<Env>();
+  for (const handler of context.features.flatMap((feature) => feature.handlers)) {
+    const { route } = handler;
+    api.on(route.method, route.path, async (exchange) => {
+      const startedAt = performance.now();
+      const response = await answer(handler, exchange).catch((error: unknown) =>
+        refuse(refusalFor(error, route)),
+      );
+      // The pattern is logged and never the path, which holds ids and invitation codes.
+      const ms = Math.round(performance.now() - startedAt);
+      context.log.debug(
+        { method: route.method, route: route.path, status: response.status, ms },
+        "request",
+      );
+      return response;
+    });
+  }
+  return api.all("*", () => refuse(new ApiError("notFound")));
+}
+
+function json(body: unknown, status: number): Response {
+  return new Response(JSON.stringify(body), {
+    status,
+    headers: {
+      "content-type": "application/json",
+      "cache-control": "no-store",
+      "x-content-type-options": "nosniff",
+    },
+  });
+}

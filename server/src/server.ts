@@ -1,0 +1,82 @@
+import { once } from "node:events";
+import { createServer, type Server } from "node:http";
+import type { AddressInfo } from "node:net";
+import { getRequestListener } from "@hono/node-server";
+import { apiPrefix } from "@orbit/contract/route";
+import { SECOND } from "@orbit/contract/time";
+import { Hono } from "hono";
+import { authenticate } from "#features/accounts/authenticate";
+import type { Context } from "#platform/context";
+import { claimDataFolder } from "#platform/data-folder";
+import { Hub } from "#platform/events/hub";
+import { pruneLogs } from "#platform/events/prune-logs";
+import { serveSockets } from "#platform/events/sockets";
+import { createApi } from "#platform/http/api";
+import { createWebApp } from "#platform/http/web-app";
+import { JobRunner } from "#platform/jobs";
+import { type ContextOptions, openContext } from "./open-context.ts";
+
+/** How often the logs are read in case a wake-up was lost, or a command wrote to them. */
+const POLL_MS = SECOND;
+
+export interface ServerOptions extends ContextOptions {
+  /** The folder of the app's web build. */
+  webRoot?: string;
+  /** Fills the database before the first request. */
+  seed?(context: Context): Promise<void>;
+}
+
+export interface RunningServer extends AsyncDisposable {
+  readonly url: string;
+  readonly context: Context;
+  readonly jobs: JobRunner;
+  readonly hub: Hub;
+}
+
+async function listen(server: Server, { settings }: Context): Promise<string> {
+  await once(server.listen(settings.ORBIT_PORT, settings.ORBIT_HOST), "listening");
+  const { address, family, port } = server.address() as AddressInfo;
+  return `http://${family === "IPv6" ? `[${address}]` : address}:${port}`;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  await using started = new AsyncDisposableStack();
+  if (options.folder && !options.settings.DATABASE_URL)
+    started.use(claimDataFolder(options.folder));
+  const { context, wakeups } = started.use(await openContext(options));
+  for (const feature of context.features) await feature.checkAtStart?.(context);
+  await options.seed?.(context);
+  await context.graph.current();
+
+  const jobs = started.use(
+    new JobRunner(context, [
+      pruneLogs,
+      ...context.features.flatMap((feature) => feature.jobs ?? []),
+    ]),
+  );
+  await jobs.scheduleRecurring();
+  const hub = new Hub(context, authenticate);
+  await hub.pump();
+
+  const inBackground = (task: () => Promise<unknown>) => (): void => {
+    task().catch((err: Error) => context.log.warn({ err }, "could not reach the database"));
+  };
+  wakeups.on("events", inBackground(hub.pump)).on("jobs", inBackground(jobs.startDue));
+  wakeups.on("signal", (userId, signal) => {
+    for (const { connection } of hub.subscribersOf(userId)) connection.send(signal);
+  });
+  const poll = inBackground(() =>
+    Promise.all([hub.pump(), jobs.startDue(), context.graph.current()]),
+  );
+  started.adopt(setInterval(poll, POLL_MS), clearInterval);
+
+  const app = new Hono().route(apiPrefix, createApi(context, authenticate));
+  if (options.webRoot) app.route("/", createWebApp(options.webRoot));
+  const server = createServer(getRequestListener(app.fetch));
+  const url = await listen(server, context);
+  started.use(server);
+  started.use(serveSockets(server, hub));
+
+  const running = started.move();
+  return { url, context, jobs, hub, [Symbol.asyncDispose]: () => running.disposeAsync() };
+}
