@@ -36,7 +36,7 @@ export class People {
   withBrowser(member: Member): Person {
     let context: BrowserContext | undefined;
     const baseURL = this.#server.url;
-    const session = JSON.stringify({ token: member.token, userId: member.id });
+    const session = JSON.stringify({ token: member.token, userId: member.id, serverUrl: baseURL });
     const localStorage = [{ name: "orbit.session", value: session }];
     const storageState = { cookies: [], origins: [{ origin: baseURL, localStorage }] };
     return {
