@@ -1,7 +1,7 @@
 import { newId } from "../ids.ts";
 import { reserveNumbers } from "./counters.ts";
 import type { Db } from "./database.ts";
-import { chunksOf } from "./sql.ts";
+import { insertAll } from "./insert-all.ts";
 
 /** An event or job, as far as storing one needs: its name, and the type of what it carries. */
 export interface Named<Payload> {
@@ -46,19 +46,26 @@ export class Tx {
   /** Stores what the rules of one batch queued. The counters are locked last, so batches cannot deadlock. */
   static async flush(db: Db, now: number, batch: Tx[]): Promise<{ events: number; jobs: number }> {
     const jobs = batch.flatMap((tx) => tx.#jobs);
-    for (const chunk of chunksOf(jobs)) await db.insertInto("jobs").values(chunk).execute();
+    await insertAll(db, "jobs", jobs);
 
     const events = batch.flatMap((tx) => tx.#events);
-    for (const chunk of chunksOf(events)) {
-      const first = await reserveNumbers(db, "events", chunk.length);
-      const rows = chunk.map((event, index) => ({ seq: first + index, createdAt: now, ...event }));
-      await db.insertInto("events").values(rows).execute();
+    if (events.length > 0) {
+      const first = await reserveNumbers(db, "events", events.length);
+      await insertAll(
+        db,
+        "events",
+        events.map((event, index) => ({ seq: first + index, createdAt: now, ...event })),
+      );
     }
 
-    for (const chunk of chunksOf([...new Set(batch.flatMap((tx) => tx.#changedMembers))])) {
-      const first = await reserveNumbers(db, "graphChanges", chunk.length);
-      const rows = chunk.map((userId, index) => ({ seq: first + index, createdAt: now, userId }));
-      await db.insertInto("graphChanges").values(rows).execute();
+    const changed = [...new Set(batch.flatMap((tx) => tx.#changedMembers))];
+    if (changed.length > 0) {
+      const first = await reserveNumbers(db, "graphChanges", changed.length);
+      await insertAll(
+        db,
+        "graphChanges",
+        changed.map((userId, index) => ({ seq: first + index, createdAt: now, userId })),
+      );
     }
     return { events: events.length, jobs: jobs.length };
   }
