@@ -4,7 +4,12 @@ import { paragraph } from "../text.ts";
 import { DAY } from "../time.ts";
 import { face } from "./orbit.ts";
 
-export const connectionLimits = { requestsPerDay: 50, cooldownMs: 30 * DAY, note: 200 } as const;
+export const connectionLimits = {
+  requestsPerDay: 50,
+  cooldownMs: 30 * DAY,
+  note: 200,
+  facesInRow: 3,
+} as const;
 
 export const connectionErrors = {
   requestLimit: {
@@ -12,6 +17,7 @@ export const connectionErrors = {
     message: `Daily request limit reached: you can send ${connectionLimits.requestsPerDay} in 24 hours.`,
   },
   cooldown: { status: 409, message: "You can't ask this person again yet." },
+  requestAnswered: { status: 409, message: "This request has already been answered." },
 } as const satisfies Record<string, ErrorDefinition>;
 
 /** Where the viewer stands with a person, which decides the profile's main action. */
@@ -20,14 +26,25 @@ export const standing = z.discriminatedUnion("state", [
   z.object({ state: z.literal("cooldown"), until: timestamp }),
   z.object({ state: z.literal("requested"), requestId: id }),
   z.object({ state: z.literal("incoming"), requestId: id, note: z.string().nullable() }),
-  z.object({ state: z.literal("connected"), conversationId: id, quiet: z.boolean() }),
+  z.object({
+    state: z.literal("connected"),
+    conversationId: id,
+    quiet: z.boolean().describe("Your own choice of chat-only. Theirs is never shown"),
+  }),
 ]);
 export type Standing = z.infer<typeof standing>;
 
 export const requestState = z.enum(["pending", "accepted", "declined", "cancelled"]);
 export type RequestState = z.infer<typeof requestState>;
 
+export const note = paragraph(connectionLimits.note).nullish();
+
+export const acceptance = z.object({
+  quiet: z.boolean().optional().describe("Make the connection chat-only"),
+});
+
 const outcome = z.object({ id, state: requestState });
+export type RequestOutcome = z.infer<typeof outcome>;
 
 const listedRequest = outcome.extend({
   fromId: id,
@@ -35,6 +52,9 @@ const listedRequest = outcome.extend({
   createdAt: timestamp,
   note: z.string().nullable(),
   person: face,
+  inOrbit: z
+    .boolean()
+    .describe("False for someone you asked who is out of reach: only the name you knew is shown"),
   mutualCount: z.number(),
   mutuals: z.array(face),
 });
@@ -62,7 +82,7 @@ export const connectionRoutes = {
     path: "/requests",
     access: "member",
     summary: "Ask to connect, or accept their pending request",
-    body: z.object({ toId: id, note: paragraph(connectionLimits.note).optional() }),
+    body: z.object({ toId: id, note }),
     reply: outcome,
   },
   incoming: {
@@ -73,12 +93,20 @@ export const connectionRoutes = {
     query: pageQuery,
     reply: pageOf(listedRequest),
   },
+  sent: {
+    method: "GET",
+    path: "/requests/sent",
+    access: "member",
+    summary: "List your pending requests to others",
+    query: pageQuery,
+    reply: pageOf(listedRequest),
+  },
   accept: {
     method: "POST",
     path: "/requests/:id/accept",
     access: "member",
     summary: "Accept a request",
-    body: z.object({ quiet: z.boolean().optional() }),
+    body: acceptance,
     reply: outcome,
   },
   decline: {
@@ -94,6 +122,20 @@ export const connectionRoutes = {
     access: "member",
     summary: "Cancel your request",
     reply: outcome,
+  },
+  hide: {
+    method: "POST",
+    path: "/requests/:id/hide",
+    access: "member",
+    summary: "Take a request off your list, leaving it pending",
+    reply: outcome,
+  },
+  setQuiet: {
+    method: "PATCH",
+    path: "/connections/:personId",
+    access: "member",
+    summary: "Make a connection chat-only, or undo your choice",
+    body: z.object({ quiet: z.boolean() }),
   },
   disconnect: {
     method: "DELETE",

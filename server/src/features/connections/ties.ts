@@ -1,4 +1,5 @@
 import { closeConversation, openConversation } from "#features/chat/lifecycle";
+import { closeIntroductions } from "#features/introductions/close";
 import { rememberTie } from "#features/safety/past-ties";
 import { flag } from "#platform/database/flag";
 import type { Tx } from "#platform/database/transaction";
@@ -32,6 +33,7 @@ export async function connect(
   quiet = false,
 ): Promise<string> {
   await settleRequests(tx, [userId, otherId], "accepted");
+  await closeIntroductions(tx, [userId, otherId]);
   await tx.db
     .insertInto("connections")
     .values([
@@ -43,7 +45,7 @@ export async function connect(
   return openConversation(tx, userId, otherId);
 }
 
-/** Ends whatever is between two people: their connection, their conversation and any pending request. */
+/** Ends whatever is between two people: their connection, their conversation, and any open request or introduction. */
 export async function sever(tx: Tx, userId: string, otherId: string): Promise<void> {
   const pair: [string, string] = [userId, otherId];
   for (const { fromId, toId } of await settleRequests(tx, pair, "cancelled"))
@@ -55,6 +57,7 @@ export async function sever(tx: Tx, userId: string, otherId: string): Promise<vo
     .returning(["userId", "otherId"])
     .execute();
   for (const side of ended) await rememberTie(tx, side.userId, side.otherId);
+  await closeIntroductions(tx, pair);
   await closeConversation(tx, userId, otherId);
   announce(tx, pair);
 }

@@ -14,9 +14,44 @@ export interface ConnectionTables {
     id: string;
     fromId: string;
     toId: string;
+    /** The name that the sender knew, so that they can cancel once the person is out of reach. */
+    toName: string;
     state: RequestState;
     note: string | null;
+    notified: Flag;
+    /** The recipient took it off their list. */
+    hidden: Flag;
     createdAt: number;
     respondedAt: number | null;
+  };
+  introductions: {
+    id: string;
+    introducerId: string;
+    oneId: string;
+    otherId: string;
+    note: string | null;
+    /** All that the introducer learns, so it stays 0 when the two connect chat-only. */
+    connected: Flag;
+    createdAt: number;
+  };
+  /** Two rows an introduction, one for each of the people introduced. */
+  introductionAnswers: {
+    introductionId: string;
+    userId: string;
+    personId: string;
+    answer: "none" | "accepted" | "declined" | "closed";
+    quiet: Flag;
+    createdAt: number;
+  };
+  introductionAsks: {
+    id: string;
+    askerId: string;
+    introducerId: string;
+    personId: string;
+    note: string | null;
+    /** Each side drops it from their own list, so a declined ask looks unanswered. */
+    openForAsker: Flag;
+    openForIntroducer: Flag;
+    createdAt: number;
   };
 }
