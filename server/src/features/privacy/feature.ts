@@ -1,3 +1,41 @@
+import { privacyLimits, privacyRoutes } from "@orbit/contract/api/privacy";
+import { writeAs } from "#features/accounts/authenticate";
+import { IDENTITIES } from "#features/accounts/identities";
+import type { Context } from "#platform/context";
 import type { Feature } from "#platform/feature";
+import { handle } from "#platform/http/handler";
+import { keyedHash } from "#platform/keys";
+import { savePrivacyChoices } from "./choices.ts";
+import { deleteAccount, eraseMember } from "./deletion.ts";
+import { applyHides, carryHides, eraseHides, hideFrom, listHides, unhide } from "./hiding.ts";
 
-export const privacy: Feature = { handlers: [] };
+async function* allHides({ db }: Context, userId: string): AsyncIterable<object> {
+  yield* (await listHides(db, userId, { limit: privacyLimits.hides })).items;
+}
+
+export const privacy: Feature = {
+  handlers: [
+    handle(privacyRoutes.update, (context, { caller, body }) =>
+      writeAs(context, caller, [], (tx) => savePrivacyChoices(tx, caller.id, body)),
+    ),
+    handle(privacyRoutes.hides, ({ db }, { caller, query }) => listHides(db, caller.id, query)),
+    handle(privacyRoutes.hide, (context, { caller, body }) => {
+      const hashes = body.hashes.map((hash) => keyedHash(context.keys, hash));
+      return writeAs(context, caller, [IDENTITIES], (tx) => hideFrom(tx, caller.id, hashes));
+    }),
+    handle(privacyRoutes.unhide, (context, { caller, params }) =>
+      writeAs(context, caller, [IDENTITIES], (tx) => unhide(tx, caller.id, [params.id])),
+    ),
+    handle(privacyRoutes.deleteAccount, (context, { caller }) => deleteAccount(context, caller.id)),
+  ],
+  jobs: [eraseMember],
+  identityClaimed: applyHides,
+  identityReleased: carryHides,
+  async erase(context, userId): Promise<void> {
+    await eraseHides(context, userId);
+    await context.write([userId], (tx) =>
+      savePrivacyChoices(tx, userId, { findability: "nobody", paused: false }),
+    );
+  },
+  export: (context, userId) => ({ hides: allHides(context, userId) }),
+};

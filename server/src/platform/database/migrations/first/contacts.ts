@@ -7,6 +7,7 @@ export async function createContactTables(db: AnyDb): Promise<void> {
       hash: "text",
       source: "text",
       matchedUserId: "text?",
+      sync: "integer?",
       createdAt: "bigint",
     },
     key: ["ownerId", "hash", "source"],
@@ -15,9 +16,24 @@ export async function createContactTables(db: AnyDb): Promise<void> {
       { on: ["ownerId", "matchedUserId"], where: `"matchedUserId" is not null` },
     ],
   });
+  await createTable(db, "contactQuotas", {
+    columns: { hash: "text", restoredAt: "bigint" },
+    key: ["hash"],
+    indexes: [{ on: ["restoredAt"] }],
+  });
+  await createTable(db, "hides", {
+    columns: { ownerId: "text", id: "text", createdAt: "bigint" },
+    key: ["ownerId", "id"],
+    indexes: [{ on: ["ownerId", "createdAt", "id"] }],
+  });
+  await createTable(db, "hiddenHashes", {
+    columns: { ownerId: "text", hideId: "text", hash: "text" },
+    key: ["ownerId", "hideId", "hash"],
+    indexes: [{ on: ["hash"] }],
+  });
   await createTable(db, "hideMatches", {
-    columns: { viewerId: "text", ownerId: "text", hash: "text" },
-    key: ["viewerId", "ownerId", "hash"],
-    indexes: [{ on: ["ownerId", "hash"] }],
+    columns: { viewerId: "text", ownerId: "text", hideId: "text" },
+    key: ["viewerId", "ownerId", "hideId"],
+    indexes: [{ on: ["ownerId", "hideId"] }],
   });
 }

@@ -1,0 +1,19 @@
+import type { Findability } from "@orbit/contract/api/privacy";
+import { flag } from "#platform/database/flag";
+import type { Tx } from "#platform/database/transaction";
+import { meChanged } from "#platform/events/kinds";
+
+export async function savePrivacyChoices(
+  tx: Tx,
+  userId: string,
+  { findability, paused }: { findability?: Findability; paused?: boolean },
+): Promise<void> {
+  if (findability === undefined && paused === undefined) return;
+  await tx.db
+    .updateTable("users")
+    .set({ findability, paused: paused === undefined ? undefined : flag(paused) })
+    .where("id", "=", userId)
+    .execute();
+  tx.graphChanged(userId);
+  tx.publish(meChanged, userId, null);
+}
