@@ -1,7 +1,7 @@
 import type { Face, OrbitEntry } from "@orbit/contract/api/orbit";
 import { photoUrl } from "@orbit/contract/api/photos";
+import { isShownTo } from "@orbit/contract/audiences";
 import { ageOn } from "@orbit/contract/birth-date";
-import { isShownTo } from "#features/profiles/audiences";
 import type { Context } from "#platform/context";
 import type { Db } from "#platform/database/database";
 import { type Argument, oneOf, prepared } from "#platform/database/sql";

@@ -1,0 +1,28 @@
+import { ApiError } from "@orbit/contract/errors";
+import { codeChannels } from "#features/accounts/channels";
+import type { Tx } from "#platform/database/transaction";
+import type { Settings } from "#platform/settings";
+import { readProfile } from "./rows.ts";
+
+async function hasNumber({ db }: Tx, userId: string): Promise<boolean> {
+  const number = await db
+    .selectFrom("identities")
+    .select("hash")
+    .where("userId", "=", userId)
+    .where("kind", "=", "phone")
+    .executeTakeFirst();
+  return number !== undefined;
+}
+
+/** Ends onboarding, which makes the member visible and fixes their birth date. */
+export async function completeOnboarding(
+  tx: Tx,
+  settings: Settings,
+  userId: string,
+): Promise<void> {
+  if (!(await readProfile(tx.db, userId))) throw new ApiError("profileMissing");
+  if (codeChannels(settings).phone !== "off" && !(await hasNumber(tx, userId)))
+    throw new ApiError("numberMissing");
+  await tx.db.updateTable("users").set({ profileComplete: 1 }).where("id", "=", userId).execute();
+  tx.graphChanged(userId);
+}
