@@ -54,6 +54,10 @@ function snapshot(queryClient: QueryClient, owner: string): DehydratedState {
   };
 }
 
+export function removeReplies(storage: KeyValueStore): Promise<void> {
+  return storage.remove(STORAGE_KEY);
+}
+
 /** Loads an owner's saved replies, and keeps saving them until the returned function is called. */
 export async function persistReplies(
   queryClient: QueryClient,

@@ -5,7 +5,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type KeyValueStore, wipe, within } from "../device/key-value.ts";
 import { createApi } from "./api.ts";
-import { keyOf, persistReplies } from "./query-cache.ts";
+import { keyOf, persistReplies, removeReplies } from "./query-cache.ts";
 
 export interface Account extends Session {
   serverUrl: string;
@@ -79,9 +79,10 @@ export function createSessionStore(device: SessionDevice, queries: QueryClient):
   }
 
   async function expire(): Promise<void> {
+    const { account, serverUrl } = store.getState();
     await device.secrets.remove("session");
-    await enter(signedOut(store.getState().serverUrl));
-    await device.forgetPhotos();
+    await enter(signedOut(serverUrl));
+    await Promise.all([device.forgetPhotos(), account && removeReplies(account.storage)]);
   }
 
   return {

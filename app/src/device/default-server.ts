@@ -1,6 +1,6 @@
 import Constants from "expo-constants";
 
-const SERVER_PORT = 3000;
+const SERVER_PORT = 8080;
 const developmentHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, "") ?? "localhost";
 
 export const defaultServerUrl: string =

@@ -9,3 +9,6 @@ export const secrets: Omit<KeyValueStore, "keys"> = {
   set: (key, value) => SecureStore.setItemAsync(key, value, options),
   remove: (key) => SecureStore.deleteItemAsync(key, options),
 };
+
+/** A phone runs one copy of the app, so nothing else changes its secrets. */
+export function watchSecrets(_listener: () => void): void {}

@@ -6,3 +6,10 @@ export const secrets: Omit<KeyValueStore, "keys"> = {
   set: async (key, value) => localStorage.setItem(`orbit.${key}`, value),
   remove: async (key) => localStorage.removeItem(`orbit.${key}`),
 };
+
+/** Tells when another tab signs in or out. */
+export function watchSecrets(listener: () => void): void {
+  window.addEventListener("storage", ({ key }) => {
+    if (key === null || key === "orbit.session") listener();
+  });
+}

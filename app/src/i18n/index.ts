@@ -2,6 +2,7 @@ import "./plural-rules";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { en } from "./en";
+import { PSEUDO_LOCALE, pseudoTranslate } from "./pseudo";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -13,7 +14,11 @@ declare module "i18next" {
 /** The device's own locale, for dates and numbers whatever the language of the text. */
 export const locale: string = getLocales()[0]?.languageTag ?? "en";
 
-export const direction = "ltr" as "ltr" | "rtl";
+const pseudo = locale === PSEUDO_LOCALE;
+
+export const language: string = pseudo ? PSEUDO_LOCALE : "en";
+
+export const direction: "ltr" | "rtl" = pseudo ? "rtl" : "ltr";
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u200f\u202a-\u202e\u2066-\u2069]/;
 
@@ -25,7 +30,7 @@ export function isolate(text: string): string {
 const i18n = createInstance();
 void i18n.init({
   lng: "en",
-  resources: { en: { translation: en } },
+  resources: { en: { translation: pseudo ? pseudoTranslate(en) : en } },
   initAsync: false,
   interpolation: { escape: isolate },
 });

@@ -55,7 +55,6 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
-    alignSelf: "flex-start",
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

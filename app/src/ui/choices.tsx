@@ -63,7 +63,7 @@ interface RadioGroupProps<Value> {
   hideLabel?: boolean;
   options: readonly Option<Value>[];
   value: Value | null | undefined;
-  onChange(value: Value): unknown;
+  onChange(value: NoInfer<Value>): unknown;
   error?: string;
   disabled?: boolean;
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from "react";
-import { Keyboard, Modal, Platform, Pressable, StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
+import { GestureRoot } from "./phone-parts";
 import { useColors } from "./theme";
 
 interface OverlayProps {
@@ -17,19 +17,14 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
     if (Platform.OS !== "web") Keyboard.dismiss();
   }, []);
   const layer = (
-    <GestureHandlerRootView
-      style={styles.layer}
-      accessibilityViewIsModal
-      onAccessibilityEscape={onClose}
-    >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={onClose}
+    <GestureRoot style={styles.layer} accessibilityViewIsModal onAccessibilityEscape={onClose}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
       />
       {children}
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
   // iOS refuses to present a modal, a picker or a share sheet while another modal is leaving.
   if (Platform.OS === "ios") return <FullWindowOverlay>{layer}</FullWindowOverlay>;

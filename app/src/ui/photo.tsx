@@ -1,10 +1,10 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { usePhoto } from "@/data/use-photo";
 import { t } from "@/i18n";
 import { Icon } from "./icon";
+import { useReducedMotion } from "./phone-parts";
 import { Text } from "./text";
 import { themedStyles } from "./theme";
 import { motion, radius, space } from "./tokens";

@@ -1,11 +1,11 @@
 import { useIsFocused } from "expo-router";
 import { createContext, type ReactNode, use, useEffect } from "react";
 import { Platform, ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/i18n";
 import { Header, type HeaderProps } from "./header";
 import { OfflineBanner } from "./offline-banner";
+import { AboveKeyboard } from "./phone-parts";
 import { themedStyles } from "./theme";
 import { layout, space } from "./tokens";
 
@@ -64,7 +64,7 @@ export function Screen(props: ScreenProps): ReactNode {
         Platform.OS === "web" && !focused && styles.hidden,
       ]}
     >
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         <OfflineBanner />
         {header && (title || titleContent || back || actions) ? (
           <View style={column}>
@@ -87,7 +87,7 @@ export function Screen(props: ScreenProps): ReactNode {
             <View style={[column, styles.footer]}>{footer}</View>
           </View>
         ) : null}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

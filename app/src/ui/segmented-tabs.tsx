@@ -11,7 +11,7 @@ interface SegmentedTabsProps<Value> {
   label: string;
   tabs: readonly { value: Value; label: string; count?: number }[];
   value: Value;
-  onChange(value: Value): unknown;
+  onChange(value: NoInfer<Value>): unknown;
 }
 
 export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Value>): ReactNode {

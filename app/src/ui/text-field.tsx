@@ -1,10 +1,10 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { characterCount } from "@orbit/contract/text";
 import { type ComponentRef, type ReactNode, type Ref, use, useId, useState } from "react";
-import { Platform, TextInput, type TextInputProps, View } from "react-native";
+import { TextInput, type TextInputProps, View } from "react-native";
 import { t } from "@/i18n";
 import { FieldError } from "./field-error";
 import { Icon, type IconName } from "./icon";
+import { SheetTextInput } from "./phone-parts";
 import { InSheet } from "./sheet";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
@@ -33,10 +33,8 @@ export function TextField(props: TextFieldProps): ReactNode {
   const colors = useColors();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
-  // The sheet's own input lifts it above the keyboard, and throws in a browser.
-  const Input = (
-    use(InSheet) && Platform.OS !== "web" ? BottomSheetTextInput : TextInput
-  ) as typeof TextInput;
+  // The sheet's own input lifts it above the keyboard.
+  const Input = (use(InSheet) ? SheetTextInput : TextInput) as typeof TextInput;
   const used = limit === undefined ? 0 : characterCount(input.value ?? "");
   const counting = limit !== undefined && (input.multiline || focused || used > limit);
   return (

@@ -1,6 +1,7 @@
 import { Toaster as WebToaster } from "burnt/web";
 import type { ReactNode } from "react";
-import { direction } from "@/i18n";
+import { createPortal } from "react-dom";
+import { direction, t } from "@/i18n";
 import { useColors } from "./theme";
 import { fonts, radius, typeScale } from "./tokens";
 
@@ -17,5 +18,14 @@ export function Toaster(): ReactNode {
     // A toast holds no control, so it must not keep taps from the header beneath it.
     pointerEvents: "none",
   } as const;
-  return <WebToaster position="top-center" dir={direction} toastOptions={{ style }} />;
+  // Outside the app's root, so that it shows above an open sheet.
+  return createPortal(
+    <WebToaster
+      position="top-center"
+      dir={direction}
+      containerAriaLabel={t("common.notices")}
+      toastOptions={{ style }}
+    />,
+    document.body,
+  );
 }

@@ -4,17 +4,19 @@ import { useFonts } from "expo-font";
 import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useState } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { queryClient, session } from "@/data/session";
 import { useSession } from "@/data/use-session";
+import { preparePage } from "@/device/page";
+import { direction, language } from "@/i18n";
 import { DialogHost } from "@/ui/dialog";
 import { fontFiles } from "@/ui/font-files";
+import { GestureRoot, KeyboardProvider } from "@/ui/phone-parts";
 import { useColors, useScheme } from "@/ui/theme";
 import { Toaster } from "@/ui/toaster";
 import { MemberServices } from "./member-services";
 
 void SplashScreen.preventAutoHideAsync();
+preparePage(language, direction);
 
 /** True once the fonts and what the device remembers are in. A failure reaches the crash screen. */
 function useStarted(): boolean {
@@ -38,7 +40,7 @@ export function RootLayout(): ReactNode {
   const colors = { ...base.colors, background, card: background, text, border, primary: accent };
   if (!useStarted()) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+    <GestureRoot {...{ dir: direction }} style={{ flex: 1, backgroundColor: background }}>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={{ ...base, colors }}>
@@ -50,6 +52,6 @@ export function RootLayout(): ReactNode {
           </ThemeProvider>
         </QueryClientProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

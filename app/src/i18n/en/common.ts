@@ -11,6 +11,7 @@ export const common = {
   more: "More",
   retry: "Try again",
   refresh: "Refresh",
+  notices: "Notices",
   loading: "Loading",
   signOut: "Sign out",
   remove: "Remove {{name}}",
