@@ -1,35 +1,39 @@
 import { conversationIdOf } from "@orbit/contract/api/chat";
 import type { Tx } from "#platform/database/transaction";
+import { conversationChanged } from "./events.ts";
 
 /** Two people who connect again start from an empty thread. */
-export async function openConversation(
-  { db, now }: Tx,
-  one: string,
-  other: string,
-): Promise<string> {
+export async function openConversation(tx: Tx, one: string, other: string): Promise<string> {
   const id = conversationIdOf(one, other);
-  const fresh = { open: 1, lastMessageAt: now, unread: 0 } as const;
-  await db
+  const fresh = { open: 1, lastMessageAt: tx.now, unread: 0, muted: 0, photosShown: 0 } as const;
+  await tx.db
     .insertInto("conversations")
     .values([
       { ...fresh, id, userId: one, otherId: other, firstSeq: 1, lastSeq: 0 },
       { ...fresh, id, userId: other, otherId: one, firstSeq: 1, lastSeq: 0 },
     ])
     .onConflict((conflict) =>
-      conflict
-        .columns(["userId", "id"])
-        .doUpdateSet((row) => ({ ...fresh, firstSeq: row("conversations.lastSeq", "+", 1) })),
+      conflict.columns(["userId", "id"]).doUpdateSet((row) => ({
+        ...fresh,
+        firstSeq: row("conversations.lastSeq", "+", 1),
+        readSeq: row.ref("conversations.lastSeq"),
+      })),
     )
     .execute();
+  for (const userId of [one, other]) tx.publish(conversationChanged, userId, id);
   return id;
 }
 
 /** Takes the thread out of both inboxes. Its messages are kept for reports. */
-export async function closeConversation({ db }: Tx, one: string, other: string): Promise<void> {
-  await db
+export async function closeConversation(tx: Tx, one: string, other: string): Promise<void> {
+  const id = conversationIdOf(one, other);
+  const closed = await tx.db
     .updateTable("conversations")
     .set({ open: 0, unread: 0 })
     .where("userId", "in", [one, other])
-    .where("id", "=", conversationIdOf(one, other))
+    .where("id", "=", id)
+    .where("open", "=", 1)
+    .returning("userId")
     .execute();
+  for (const { userId } of closed) tx.publish(conversationChanged, userId, id);
 }

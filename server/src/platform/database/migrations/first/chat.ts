@@ -15,6 +15,12 @@ export async function createChatTables(db: AnyDb): Promise<void> {
     key: ["userId", "id"],
     indexes: [{ on: ["userId", "open", "lastMessageAt", "id"] }],
   });
+  for (const column of ["readSeq", "seenSeq", "muted", "photosShown"]) {
+    await db.schema
+      .alterTable("conversations")
+      .addColumn(column, "integer", (built) => built.notNull().defaultTo(0))
+      .execute();
+  }
   await createTable(db, "messages", {
     columns: {
       conversationId: "text",
@@ -22,9 +28,21 @@ export async function createChatTables(db: AnyDb): Promise<void> {
       id: "text",
       senderId: "text",
       text: "text",
+      photo: "text?",
+      replyToSeq: "integer?",
+      senderReaction: "text?",
+      recipientReaction: "text?",
+      unsentAt: "bigint?",
       createdAt: "bigint",
     },
     key: ["conversationId", "seq"],
-    indexes: [{ on: ["conversationId", "id"], unique: true }],
+    indexes: [
+      { on: ["conversationId", "id"], unique: true },
+      { on: ["senderId"], where: "photo is not null" },
+    ],
+  });
+  await createTable(db, "chatSettings", {
+    columns: { userId: "text", typing: "integer", receipts: "integer" },
+    key: ["userId"],
   });
 }

@@ -1,0 +1,90 @@
+import { type Message, type NewMessage, participantsOf } from "@orbit/contract/api/chat";
+import { ApiError } from "@orbit/contract/errors";
+import { ownsPhoto, usePhoto } from "#features/photos/uses";
+import type { Context } from "#platform/context";
+import type { Tx } from "#platform/database/transaction";
+import { messageSent } from "./events.ts";
+import { type MessageRow, placeOf, readRows, showRows } from "./messages.ts";
+import { readFacts, type SendFacts, storeMessages } from "./send-queries.ts";
+import { readThreads, type Thread } from "./threads.ts";
+
+export interface Send extends NewMessage {
+  userId: string;
+  conversationId: string;
+  id: string;
+}
+
+/** The sends of one commit. It remembers what it has accepted, since none of that is stored yet. */
+class Batch {
+  readonly accepted = new Map<string, MessageRow>();
+  readonly #lastSeqs = new Map<string, number>();
+  readonly #tx: Tx;
+
+  constructor(tx: Tx) {
+    this.#tx = tx;
+  }
+
+  async admit(send: Send, facts: SendFacts, thread?: Thread): Promise<MessageRow | ApiError> {
+    const { userId, conversationId, id, text, photo = null, replyTo } = send;
+    const { db, now } = this.#tx;
+    if (facts.status !== "active")
+      return new ApiError(facts.status === "suspended" ? "suspended" : "unauthorized");
+    if (!thread) return new ApiError("notFound");
+
+    const [stored] = facts.storedSeq
+      ? await readRows(db, [{ conversationId, seq: facts.storedSeq }])
+      : [this.accepted.get(conversationId + id)];
+    if (stored)
+      return stored.senderId === userId
+        ? stored
+        : new ApiError("messageIdTaken", { field: "uuid" });
+
+    if (thread.otherStatus !== "active") return new ApiError("conversationClosed");
+    if (replyTo && (facts.replyToSeq ?? 0) < thread.firstSeq)
+      return new ApiError("invalid", { field: "replyTo" });
+    if (photo && !(await ownsPhoto(db, userId, photo)))
+      return new ApiError("invalid", { field: "photo" });
+
+    const seq = (this.#lastSeqs.get(conversationId) ?? thread.lastSeq) + 1;
+    const row: MessageRow = {
+      conversationId,
+      seq,
+      id,
+      senderId: userId,
+      text,
+      photo,
+      replyToSeq: facts.replyToSeq,
+      senderReaction: null,
+      recipientReaction: null,
+      unsentAt: null,
+      createdAt: now,
+    };
+    this.#lastSeqs.set(conversationId, seq);
+    this.accepted.set(conversationId + id, row);
+    if (photo) await usePhoto(this.#tx, photo, { kind: "message", usedBy: placeOf(row) });
+    for (const memberId of [thread.otherId, userId])
+      this.#tx.publish(messageSent, memberId, { conversationId, seq });
+    return row;
+  }
+}
+
+/** Text messages take four statements a batch, however many there are. */
+async function sendAll(tx: Tx, sends: Send[]): Promise<(Message | Error)[]> {
+  const facts = await readFacts(tx.db, sends);
+  const threads = await readThreads(tx.db, sends);
+  const batch = new Batch(tx);
+  const outcomes: (MessageRow | ApiError)[] = [];
+  for (const [index, send] of sends.entries())
+    outcomes.push(await batch.admit(send, facts[index] as SendFacts, threads[index]));
+  await storeMessages(tx, [...batch.accepted.values()]);
+
+  const rows = outcomes.filter((outcome): outcome is MessageRow => !(outcome instanceof Error));
+  const messages = (await showRows(tx.db, rows)).values();
+  return outcomes.map((outcome) =>
+    outcome instanceof Error ? outcome : (messages.next().value as Message),
+  );
+}
+
+export function sendMessage({ writeInBulk }: Context, send: Send): Promise<Message> {
+  return writeInBulk([send.userId, ...participantsOf(send.conversationId)], sendAll, send);
+}

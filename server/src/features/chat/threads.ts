@@ -1,0 +1,55 @@
+import { ApiError } from "@orbit/contract/errors";
+import type { Selectable } from "kysely";
+import type { Db } from "#platform/database/database";
+import { jsonRows } from "#platform/database/json-rows";
+import { type Argument, prepared } from "#platform/database/sql";
+import type { Tables } from "#platform/database/tables/all";
+
+export interface ThreadKey {
+  userId: string;
+  conversationId: string;
+}
+
+/** One person's side of a conversation that they may read. */
+export type Thread = Pick<
+  Selectable<Tables["conversations"]>,
+  "otherId" | "firstSeq" | "lastSeq" | "readSeq" | "unread" | "muted"
+> & { otherStatus: Tables["users"]["status"] };
+
+/** A suspended person's thread is hidden like the rest of them, and comes back with them. */
+export const READABLE_STATUSES = ["active", "deleted"] as const;
+
+const threadsAt = prepared((db, argument: Argument<{ keys: string }>) =>
+  db
+    .selectFrom(
+      jsonRows(db, argument("keys"), { at: "bigint", userId: "text", id: "text" }).as("key"),
+    )
+    .crossJoin("conversations")
+    .crossJoin("users as other")
+    .whereRef("conversations.userId", "=", "key.userId")
+    .whereRef("conversations.id", "=", "key.id")
+    .whereRef("other.id", "=", "conversations.otherId")
+    // As a sum, so that no planner picks the inbox's index over the key.
+    .where((row) => row(row("open", "+", 0), "=", 1))
+    .where("other.status", "in", READABLE_STATUSES)
+    .select(["at", "otherId", "firstSeq", "lastSeq", "readSeq", "unread", "muted"])
+    .select("other.status as otherStatus"),
+);
+
+/** In the keys' order. Undefined covers blocked, disconnected and missing conversations alike. */
+export async function readThreads(db: Db, keys: ThreadKey[]): Promise<(Thread | undefined)[]> {
+  const asked = keys.map(({ userId, conversationId }, at) => ({ at, userId, id: conversationId }));
+  const threads = new Array<Thread | undefined>(keys.length);
+  for (const row of await threadsAt(db, { keys: JSON.stringify(asked) })) threads[row.at] = row;
+  return threads;
+}
+
+export async function requireThread(
+  db: Db,
+  userId: string,
+  conversationId: string,
+): Promise<Thread> {
+  const [thread] = await readThreads(db, [{ userId, conversationId }]);
+  if (!thread) throw new ApiError("notFound");
+  return thread;
+}
