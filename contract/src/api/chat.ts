@@ -77,7 +77,9 @@ const conversation = conversationChoices
     deleted: z
       .boolean()
       .describe("The other person deleted their account, so the thread is read-only"),
-    firstSeq: z.number().describe("Where the thread starts; it is empty while this is past lastSeq"),
+    firstSeq: z
+      .number()
+      .describe("Where the thread starts; it is empty while this is past lastSeq"),
     lastSeq: z.number(),
     lastMessage: preview.nullable(),
     lastText: z.string().nullable(),

@@ -1,10 +1,9 @@
-import { chatLimits, type Message, type Reaction } from "@orbit/contract/api/chat";
+import { chatLimits, type Message, participantsOf, type Reaction } from "@orbit/contract/api/chat";
 import { ApiError } from "@orbit/contract/errors";
 import { DAY } from "@orbit/contract/time";
 import { releasePhotos } from "#features/photos/uses";
 import type { Tx } from "#platform/database/transaction";
 import type { Job } from "#platform/feature";
-import { participantsOf } from "@orbit/contract/api/chat";
 import { conversationChanged, messageChanged } from "./events.ts";
 import { type MessageKey, type MessageRow, placeOf, showRows } from "./messages.ts";
 import { changeSide } from "./sides.ts";

@@ -48,7 +48,9 @@ export const messageSent: EventKind<MessageKey> = {
   name: "message",
   async render({ db }, events): Promise<(ChatEvent | undefined)[]> {
     const items = await readable(db, events);
-    const senders = items.flatMap((item) => (item && shouldNotify(item) ? item.thread.otherId : []));
+    const senders = items.flatMap((item) =>
+      item && shouldNotify(item) ? item.thread.otherId : [],
+    );
     const faces = await facesOf(db, senders);
     return items.map((item) => {
       if (!item) return undefined;

@@ -43,7 +43,7 @@ class Batch {
     if (replyTo && (facts.replyToSeq ?? 0) < thread.firstSeq)
       return new ApiError("invalid", { field: "replyTo" });
     if (photo && !(await ownsPhoto(db, userId, photo)))
-      return new ApiError("invalid", { field: "photo" });
+      return new ApiError("unknownPhoto", { field: "photo" });
 
     const seq = (this.#lastSeqs.get(conversationId) ?? thread.lastSeq) + 1;
     const row: MessageRow = {
