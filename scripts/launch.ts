@@ -1,6 +1,6 @@
 // What the launcher runs in a checkout. It starts before any package is installed.
 import { join } from "node:path";
-import { root, StepFailed } from "./run.ts";
+import { root, StepFailed, typedIn } from "./run.ts";
 import { ensurePackages, ensureWebBuild } from "./set-up.ts";
 import { runTask } from "./tasks.ts";
 
@@ -10,9 +10,8 @@ async function runOrbit(): Promise<void> {
   await ensurePackages();
   const wantsHelp = args.includes("--help") || args.includes("-h");
   if (["serve", "demo"].includes(command) && !wantsHelp) await ensureWebBuild();
-  // npm runs scripts in the package's folder, but a relative path means one from where it was typed.
-  const { INIT_CWD, npm_package_json } = process.env;
-  if (INIT_CWD && npm_package_json === join(root, "package.json")) process.chdir(INIT_CWD);
+  process.env.ORBIT_DATA ||= join(root, "data");
+  process.chdir(typedIn);
   await import("../server/src/cli/main.ts");
 }
 

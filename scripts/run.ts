@@ -4,6 +4,10 @@ import { constants } from "node:os";
 import { delimiter, join } from "node:path";
 
 export const root = join(import.meta.dirname, "..");
+const { INIT_CWD, npm_package_json } = process.env;
+/** npm runs scripts in the package's folder, but a relative path means one from where it was typed. */
+export const typedIn =
+  INIT_CWD && npm_package_json === join(root, "package.json") ? INIT_CWD : process.cwd();
 export const isRoot = process.getuid?.() === 0;
 
 /** A step that failed and has said why, so that only its exit code is left to pass on. */
@@ -17,6 +21,7 @@ export class StepFailed extends Error {
 }
 
 export interface RunOptions {
+  cwd?: string;
   env?: NodeJS.ProcessEnv;
   /** Set-up writes to standard error, which leaves standard output to the command asked for. */
   isSetUp?: boolean;
@@ -31,7 +36,7 @@ export async function run(
   options: RunOptions = {},
 ): Promise<void> {
   const child = spawn(command, args, {
-    cwd: root,
+    cwd: options.cwd ?? root,
     stdio: options.isSetUp ? ["ignore", 2, 2] : "inherit",
     env: {
       ...process.env,

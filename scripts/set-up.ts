@@ -3,6 +3,7 @@ import { existsSync, globSync, mkdirSync, readFileSync, rmSync, writeFileSync } 
 import { join } from "node:path";
 import { DatabaseSync } from "node:sqlite";
 import { setTimeout } from "node:timers/promises";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { root, run } from "./run.ts";
 
 export const cache = join(root, ".cache");
@@ -78,6 +79,17 @@ function webSourcesHash(): string {
   return hash.digest("hex");
 }
 
+/** The server sends these in place of the originals, and spends no time compressing. */
+function compressWebBuild(): void {
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  for (const name of globSync("**/*.{js,css,html,json,svg,ttf}", { cwd: webBuild })) {
+    const file = join(webBuild, name);
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
+    writeFileSync(`${file}.gz`, gzipSync(bytes));
+  }
+}
+
 export function ensureWebBuild(): Promise<void> {
   const stamp = join(cache, "web-sources.sha256");
   return ensure({
@@ -87,6 +99,7 @@ export function ensureWebBuild(): Promise<void> {
       const sources = webSourcesHash();
       rmSync(stamp, { force: true });
       await run("npm", ["run", "--silent", "export:web", "-w", "app"], { isSetUp: true });
+      compressWebBuild();
       writeFileSync(stamp, sources);
     },
   });

@@ -1,5 +1,7 @@
+import { join } from "node:path";
 import { ensureChromium } from "./browser.ts";
-import { run, StepFailed } from "./run.ts";
+import { root, run, StepFailed, typedIn } from "./run.ts";
+import { ensurePrograms } from "./services/programs.ts";
 import { ensurePackages, ensureWebBuild } from "./set-up.ts";
 
 function testNode(args: string[]): Promise<void> {
@@ -25,6 +27,11 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
   "test:browser": testBrowser,
   // Imported late, because it uses packages that set-up may only just have installed.
   "test:cluster": async (args) => (await import("./test-cluster.ts")).testCluster(args),
+  async bench(args): Promise<void> {
+    await ensureWebBuild();
+    await ensurePrograms();
+    await run(process.execPath, [join(root, "bench/main.ts"), ...args], { cwd: typedIn });
+  },
   async check(): Promise<void> {
     await run("biome", ["ci", "--error-on-warnings"]);
     for (const project of ["server", "app", "."]) await run("tsc", ["-p", project]);

@@ -5,6 +5,7 @@ import { setTimeout } from "node:timers/promises";
 import { StepFailed } from "../run.ts";
 
 export interface Daemon {
+  pid: number | undefined;
   stop(signal: NodeJS.Signals): Promise<void>;
 }
 
@@ -44,5 +45,5 @@ export async function startDaemon(
     }
     await setTimeout(100);
   }
-  return { stop };
+  return { pid: child.pid, stop };
 }

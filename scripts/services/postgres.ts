@@ -9,6 +9,8 @@ import { findProgram } from "./programs.ts";
 
 export interface Postgres extends AsyncDisposable {
   url: string;
+  /** Of the process that it first started with. */
+  pid: number | undefined;
   /** Stops it without warning or a checkpoint, as a crash would, and starts it again. */
   crashAndRecover(): Promise<void>;
 }
@@ -16,7 +18,7 @@ export interface Postgres extends AsyncDisposable {
 const nobody = { uid: 65534, gid: 65534 };
 
 /** A throw-away PostgreSQL on loopback. */
-export async function startPostgres(): Promise<Postgres> {
+export async function startPostgres(extraSettings: string[] = []): Promise<Postgres> {
   const folder = mkdtempSync(join(tmpdir(), "orbit-postgres-"));
   const password = randomUUID();
   writeFileSync(join(folder, "password"), password);
@@ -39,6 +41,7 @@ export async function startPostgres(): Promise<Postgres> {
     "--unix_socket_directories=",
     "--max_connections=300",
     "--fsync=off",
+    ...extraSettings,
   ];
   function start(): Promise<Daemon> {
     return startDaemon([findProgram("postgres"), "-D", "data", ...settings], options, (output) =>
@@ -48,6 +51,7 @@ export async function startPostgres(): Promise<Postgres> {
   let daemon = await start();
   return {
     url: `postgres://orbit:${password}@127.0.0.1:${port}/postgres`,
+    pid: daemon.pid,
     async crashAndRecover(): Promise<void> {
       await daemon.stop("SIGQUIT");
       daemon = await start();

@@ -1,7 +1,3 @@
-import { once } from "node:events";
-import { createServer, type Server } from "node:http";
-import type { AddressInfo } from "node:net";
-import { getRequestListener } from "@hono/node-server";
 import { apiPrefix } from "@orbit/contract/route";
 import { SECOND } from "@orbit/contract/time";
 import { Hono } from "hono";
@@ -12,6 +8,9 @@ import { Hub } from "#platform/events/hub";
 import { pruneLogs } from "#platform/events/prune-logs";
 import { serveSockets } from "#platform/events/sockets";
 import { createApi } from "#platform/http/api";
+import { createHealth } from "#platform/http/health";
+import { listen } from "#platform/http/listener";
+import { createMetrics } from "#platform/http/metrics";
 import { createWebApp } from "#platform/http/web-app";
 import { JobRunner } from "#platform/jobs";
 import { type ContextOptions, openContext } from "./open-context.ts";
@@ -31,12 +30,6 @@ export interface RunningServer extends AsyncDisposable {
   readonly context: Context;
   readonly jobs: JobRunner;
   readonly hub: Hub;
-}
-
-async function listen(server: Server, { settings }: Context): Promise<string> {
-  await once(server.listen(settings.ORBIT_PORT, settings.ORBIT_HOST), "listening");
-  const { address, family, port } = server.address() as AddressInfo;
-  return `http://${family === "IPv6" ? `[${address}]` : address}:${port}`;
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
@@ -70,11 +63,12 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   );
   started.adopt(setInterval(poll, POLL_MS), clearInterval);
 
-  const app = new Hono().route(apiPrefix, createApi(context, authenticate));
+  const app = new Hono()
+    .route("/", createMetrics(context))
+    .route("/", createHealth(context))
+    .route(apiPrefix, createApi(context, authenticate));
   if (options.webRoot) app.route("/", createWebApp(options.webRoot));
-  const server = createServer(getRequestListener(app.fetch));
-  const url = await listen(server, context);
-  started.use(server);
+  const { server, url } = started.use(await listen(app, options.settings));
   started.use(serveSockets(server, hub));
 
   const running = started.move();

@@ -1,26 +1,31 @@
-import { join } from "node:path";
-import { program } from "commander";
-import { readSettings } from "#platform/settings";
-import { startServer } from "../server.ts";
+import { Command } from "commander";
+import { OperatorError } from "#platform/operator-error";
+import manifest from "../../../package.json" with { type: "json" };
+import { backupCommand, restoreCommand, resyncCommand } from "./backup.ts";
+import { moveCommand } from "./move.ts";
+import { serveCommand } from "./serve.ts";
 
-program
-  .name("orbit")
-  .command("serve")
-  .description("Run the server and the web app")
-  .option("--port <number>")
-  .option("--host <address>")
-  .option("--data <folder>")
-  .action(async (flags: { port?: string; host?: string; data?: string }) => {
-    const { env } = process;
-    const settings = readSettings({
-      ...env,
-      ORBIT_PORT: flags.port ?? env.ORBIT_PORT,
-      ORBIT_HOST: flags.host ?? env.ORBIT_HOST,
-      ORBIT_DATA: flags.data ?? env.ORBIT_DATA,
-    });
-    const webRoot = join(import.meta.dirname, "../../../app/dist/web");
-    const server = await startServer({ settings, folder: settings.ORBIT_DATA, webRoot });
-    console.log(`Orbit is running at ${server.url}`);
-  });
+const program = new Command("orbit")
+  .description(manifest.description)
+  .version(manifest.version)
+  .addCommand(serveCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(resyncCommand)
+  .addCommand(moveCommand);
 
-await program.parseAsync();
+/** The system's and SQLite's own words name the cause: a missing permission, a full disk, a damaged file. */
+function isForTheOperator(error: unknown): error is Error {
+  if (!(error instanceof Error)) return false;
+  return error instanceof OperatorError || "syscall" in error || error.name === "SqliteError";
+}
+
+// Whatever a command writes holds members' private data.
+process.umask(0o077);
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!isForTheOperator(error)) throw error;
+  console.error(`error: ${error.message}`);
+  process.exit(1);
+}

@@ -1,6 +1,7 @@
 import { createHmac, randomBytes, type webcrypto } from "node:crypto";
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { OperatorError } from "./operator-error.ts";
 import type { Settings } from "./settings.ts";
 
 export interface Keys {
@@ -17,9 +18,13 @@ function keyFrom(setting: string | undefined, folder: string | undefined, name: 
   if (setting) return Buffer.from(setting, "hex");
   if (!folder) return randomBytes(32);
   const file = join(folder, name);
-  if (!existsSync(file))
-    writeFileSync(file, randomBytes(32).toString("hex"), { mode: 0o600, flush: true });
-  return Buffer.from(readFileSync(file, "utf8"), "hex");
+  if (!existsSync(file)) {
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    writeFileSync(file, randomBytes(32).toString("hex"), { mode: 0o600, flag: "wx", flush: true });
+  }
+  const key = Buffer.from(readFileSync(file, "utf8").trim(), "hex");
+  if (key.length !== 32) throw new OperatorError(`${file} is damaged: expected 64 hex digits.`);
+  return key;
 }
 
 /** Keys come from the settings, else from the data folder, else they last as long as the process. */

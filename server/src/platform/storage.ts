@@ -1,13 +1,14 @@
 import { join } from "node:path";
-import { databaseFile, photosFolder } from "./data-folder.ts";
+import { databaseFile, refuseUnfinishedRestore } from "./data-folder.ts";
 import type { Database } from "./database/database.ts";
 import { migrate } from "./database/migrate.ts";
 import { openPostgres } from "./database/postgres.ts";
+import { requireSameContactKey } from "./database/same-key.ts";
 import { openSqlite } from "./database/sqlite.ts";
 import { type Keys, loadKeys } from "./keys.ts";
 import type { Log } from "./log.ts";
-import { diskMediaStore } from "./media/disk-store.ts";
-import { type MediaStore, memoryMediaStore } from "./media/media-store.ts";
+import type { MediaStore } from "./media/media-store.ts";
+import { openMedia } from "./media/open-media.ts";
 import type { Settings } from "./settings.ts";
 
 export interface Storage extends AsyncDisposable {
@@ -23,14 +24,16 @@ export async function openStorage(
   log: Log,
 ): Promise<Storage> {
   await using opened = new AsyncDisposableStack();
+  if (folder) refuseUnfinishedRestore(folder);
   const keys = await loadKeys(settings, folder);
   const database = opened.use(
     settings.DATABASE_URL
-      ? openPostgres(settings.DATABASE_URL, log)
+      ? await openPostgres(settings.DATABASE_URL, log)
       : openSqlite(folder && join(folder, databaseFile), log),
   );
   await migrate(database.db);
-  const media = folder ? diskMediaStore(join(folder, photosFolder)) : memoryMediaStore();
+  if (folder) await requireSameContactKey(database.db, keys);
+  const media = await openMedia(settings, folder);
   const kept = opened.move();
   return { database, media, keys, [Symbol.asyncDispose]: () => kept.disposeAsync() };
 }

@@ -1,4 +1,5 @@
 import { type Migration, Migrator } from "kysely/migration";
+import { OperatorError } from "../operator-error.ts";
 import type { Db } from "./database.ts";
 import { first } from "./migrations/first/all.ts";
 
@@ -10,5 +11,11 @@ export async function migrate(db: Db): Promise<void> {
     db,
     provider: { getMigrations: async () => migrations },
   }).migrateToLatest();
+  if (String(error).includes("previously executed migration")) {
+    throw new OperatorError(
+      "This database is from a newer release. Upgrade, or restore a backup.",
+      { cause: error },
+    );
+  }
   if (error) throw error;
 }

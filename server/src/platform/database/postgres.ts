@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import { newId } from "../ids.ts";
 import type { Log } from "../log.ts";
+import { OperatorError } from "../operator-error.ts";
 import type { Database } from "./database.ts";
 
 const CHANNEL = "orbit";
@@ -11,12 +12,19 @@ const RELISTEN_MS = 1000;
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export function openPostgres(connectionString: string, log: Log): Database {
+export async function openPostgres(connectionString: string, log: Log): Promise<Database> {
   const lost = (err: Error): void => log.warn({ err }, "lost a database connection");
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
   pool.on("error", lost);
   // The query in flight reports this error; without a listener it would also end the process.
   pool.on("connect", (client) => client.on("error", () => {}));
+  await pool.query("select").catch(async (cause: NodeJS.ErrnoException) => {
+    await pool.end();
+    throw new OperatorError(
+      `Cannot use the database at DATABASE_URL: ${cause.message || cause.code}.`,
+      { cause },
+    );
+  });
 
   const self = newId();
   const listeners: ((message: string) => void)[] = [];

@@ -1,5 +1,5 @@
-/** The last number given in each log, and `eventFloor`, at or below which events are gone. */
-export type CounterName = "events" | "eventFloor" | "graphChanges";
+/** The last number given in each log, and `eventFloor`, at or below which events are gone. `contactKey` is a fingerprint. */
+export type CounterName = "events" | "eventFloor" | "graphChanges" | "contactKey";
 
 export interface PlatformTables {
   counters: { name: CounterName; value: number };

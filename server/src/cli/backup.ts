@@ -1,0 +1,37 @@
+import { Command } from "commander";
+import { backUp } from "#platform/backup/back-up";
+import { restore } from "#platform/backup/restore";
+import { resetCursors } from "#platform/events/reset-cursors";
+import { dataOption, type Flags, settingsFrom } from "./options.ts";
+import { printProgress } from "./progress.ts";
+import { withContext } from "./with-context.ts";
+
+export const backupCommand = new Command("backup")
+  .description("Copy the database, photos and keys, while the server runs")
+  .argument("<to>", "a new or empty folder")
+  .addOption(dataOption)
+  .action(async (to: string, flags: Flags) => {
+    const { warnings } = await backUp(settingsFrom(flags), to, printProgress());
+    for (const warning of warnings) console.error(`warning: ${warning}`);
+    console.log(`Backed up to ${to}`);
+  });
+
+export const restoreCommand = new Command("restore")
+  .description("Bring a backup back into an empty data folder")
+  .argument("<from>", "a folder that `orbit backup` made")
+  .addOption(dataOption)
+  .action(async (from: string, flags: Flags) => {
+    const settings = settingsFrom(flags);
+    await restore(settings, from, printProgress());
+    console.log(`Restored into ${settings.ORBIT_DATA}`);
+  });
+
+export const resyncCommand = new Command("resync")
+  .description("Make every app reload, after PostgreSQL was restored with its own tools")
+  .addOption(dataOption)
+  .action((flags: Flags) =>
+    withContext(flags, async ({ db, clock }) => {
+      await resetCursors(db, clock.now());
+      console.log("Every app will reload when it next connects.");
+    }),
+  );

@@ -1,0 +1,25 @@
+import { Option } from "commander";
+import { OperatorError } from "#platform/operator-error";
+import { readSettings, type Settings } from "#platform/settings";
+
+const settingOfFlag = { port: "ORBIT_PORT", host: "ORBIT_HOST", data: "ORBIT_DATA" } as const;
+
+export type Flags = Partial<Record<keyof typeof settingOfFlag, string>>;
+
+export const portOption = new Option("--port <number>", "the port; 0 picks a free one");
+export const hostOption = new Option("--host <address>", "the address to listen on");
+export const dataOption = new Option("--data <folder>", "the data folder");
+
+/** A flag wins over its environment variable, and is named as it was typed when it is wrong. */
+export function settingsFrom(flags: Flags): Settings {
+  const environment = { ...process.env };
+  const labels: Record<string, string> = {};
+  for (const [flag, setting] of Object.entries(settingOfFlag)) {
+    const value = flags[flag as keyof Flags];
+    if (value === undefined) continue;
+    if (value.trim() === "") throw new OperatorError(`--${flag}: expected a value`);
+    environment[setting] = value;
+    labels[setting] = `--${flag}`;
+  }
+  return readSettings(environment, labels);
+}

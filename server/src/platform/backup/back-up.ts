@@ -1,0 +1,96 @@
+import { writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import Sqlite from "better-sqlite3";
+import { databaseFile, existingDatabaseIn, photosFolder } from "../data-folder.ts";
+import { diskMediaStore } from "../media/disk-store.ts";
+import type { MediaStore } from "../media/media-store.ts";
+import { openMedia } from "../media/open-media.ts";
+import { photoKeys } from "../media/photo-keys.ts";
+import { OperatorError } from "../operator-error.ts";
+import type { Settings } from "../settings.ts";
+import { copyMedia } from "./copy-media.ts";
+import { copyKeyFiles, fillEmptyFolder, type Manifest, manifestFile } from "./folder.ts";
+import type { Progress } from "./progress.ts";
+
+const PAGES_A_STEP = 4000;
+const MAX_SNAPSHOTS = 20;
+
+/** An upload's row is written before its files, so only an attached photo is sure to have them. */
+function keysFrom(source: Sqlite.Database, which: "all" | "attached"): string[] {
+  const query = `select distinct fileKey from photos ${which === "all" ? "" : "where attached = 1"}`;
+  return source.prepare<[], string>(query).pluck().all().flatMap(photoKeys);
+}
+
+/**
+ * Leaves `source` in a read transaction whose photos are all in `to`. The server goes on writing, and
+ * may remove a file that the snapshot still shows before it is copied: then a newer snapshot is taken.
+ * A file that two snapshots in a row miss was already lost.
+ */
+async function snapshotWithPhotos(
+  source: Sqlite.Database,
+  from: MediaStore,
+  to: MediaStore,
+  progress: Progress,
+): Promise<{ files: number; lost: number }> {
+  const copied = new Set<string>();
+  let missing = new Set<string>();
+  async function copyNew(keys: string[], report?: Progress): Promise<void> {
+    const wanted = keys.filter((key) => !copied.has(key));
+    missing = new Set(await copyMedia(from, to, wanted, report));
+    for (const key of wanted) if (!missing.has(key)) copied.add(key);
+  }
+  // The bulk goes first, so that no snapshot is held for long.
+  await copyNew(keysFrom(source, "all"), progress);
+
+  let missedBefore = new Set<string>();
+  for (let tries = 0; tries < MAX_SNAPSHOTS; tries++) {
+    source.exec("begin");
+    const keys = new Set(keysFrom(source, "all"));
+    await copyNew([...keys]);
+    const lost = keysFrom(source, "attached").filter((key) => missing.has(key));
+    if (lost.every((key) => missedBefore.has(key))) {
+      for (const key of copied.difference(keys)) await to.remove(key);
+      return { files: copied.intersection(keys).size, lost: lost.length };
+    }
+    missedBefore = new Set(lost);
+    source.exec("rollback");
+  }
+  throw new OperatorError("Photos changed faster than they could be copied. Try again.");
+}
+
+/** Copies an installation as it was at one moment. It takes no lock that the server waits for. */
+export async function backUp(
+  settings: Settings,
+  to: string,
+  progress: Progress,
+): Promise<{ warnings: string[] }> {
+  if (settings.DATABASE_URL) {
+    throw new OperatorError("This backs up SQLite. Back up PostgreSQL with pg_dump instead.");
+  }
+  const folder = settings.ORBIT_DATA;
+  using stack = new DisposableStack();
+  const source = new Sqlite(existingDatabaseIn(folder), { readonly: true });
+  stack.defer(() => source.close());
+  const media = await openMedia(settings, folder);
+
+  const warnings: string[] = [];
+  await fillEmptyFolder(to, async () => {
+    const photos = diskMediaStore(join(to, photosFolder));
+    const { files, lost } = await snapshotWithPhotos(source, media, photos, progress);
+    if (lost > 0)
+      warnings.push(`${lost} photo files that the database names were already missing.`);
+    await source.backup(join(to, databaseFile), {
+      progress({ totalPages, remainingPages }): number {
+        progress("Copying the database", totalPages - remainingPages, totalPages);
+        return PAGES_A_STEP;
+      },
+    });
+    progress("Copying the database", 1, 1);
+    for (const name of await copyKeyFiles(folder, to)) {
+      warnings.push(`The data folder has no ${name}. Keep the key from your settings safe too.`);
+    }
+    const manifest: Manifest = { madeAt: new Date().toISOString(), files };
+    await writeFile(join(to, manifestFile), JSON.stringify(manifest), { flush: true });
+  });
+  return { warnings };
+}

@@ -1,0 +1,1 @@
+export type Progress = (stage: string, done: number, total: number) => void;

@@ -1,0 +1,51 @@
+import { copyFile, rename } from "node:fs/promises";
+import { join } from "node:path";
+import { sql } from "kysely";
+import { claimDataFolder, databaseFile, photosFolder, restoringFile } from "../data-folder.ts";
+import { migrate } from "../database/migrate.ts";
+import { openSqlite } from "../database/sqlite.ts";
+import { resetCursors } from "../events/reset-cursors.ts";
+import { createLog } from "../log.ts";
+import { diskMediaStore } from "../media/disk-store.ts";
+import { openMedia } from "../media/open-media.ts";
+import { OperatorError } from "../operator-error.ts";
+import type { Settings } from "../settings.ts";
+import { copyMedia } from "./copy-media.ts";
+import { copyKeyFiles, fillEmptyFolder, readManifest } from "./folder.ts";
+import type { Progress } from "./progress.ts";
+
+async function makeReady(file: string): Promise<void> {
+  await using database = openSqlite(file, createLog("silent"));
+  const { rows } = await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(database.db);
+  if (rows[0]?.quick_check !== "ok") throw new OperatorError("The backup's database is damaged.");
+  await migrate(database.db);
+  await resetCursors(database.db, Date.now());
+}
+
+export async function restore(settings: Settings, from: string, progress: Progress): Promise<void> {
+  if (settings.DATABASE_URL) {
+    throw new OperatorError("This restores to SQLite. Unset DATABASE_URL, then use `orbit move`.");
+  }
+  const { files } = await readManifest(from);
+  const photos = diskMediaStore(join(from, photosFolder));
+  const keys = await Array.fromAsync(photos.keys());
+  if (keys.length < files) {
+    throw new OperatorError(
+      `The backup has lost ${files - keys.length} of its ${files} photo files.`,
+    );
+  }
+
+  const folder = settings.ORBIT_DATA;
+  await fillEmptyFolder(folder, async () => {
+    using _claim = claimDataFolder(folder);
+    // It gets its real name last, so no server starts on half a restore.
+    const unfinished = join(folder, restoringFile);
+    progress("Restoring the database", 0, 1);
+    await copyFile(join(from, databaseFile), unfinished);
+    await makeReady(unfinished);
+    progress("Restoring the database", 1, 1);
+    await copyMedia(photos, await openMedia(settings, folder), keys, progress);
+    await copyKeyFiles(from, folder);
+    await rename(unfinished, join(folder, databaseFile));
+  });
+}
