@@ -1,17 +1,32 @@
+import { photoSize } from "@orbit/contract/api/photos";
+import type { Database } from "better-sqlite3";
 import { Command } from "commander";
-import { backUp } from "#platform/backup/back-up";
+import { mediaKey } from "#features/photos/files";
+import { backUp, type NamedFiles } from "#platform/backup/back-up";
 import { restore } from "#platform/backup/restore";
 import { resetCursors } from "#platform/events/reset-cursors";
 import { dataOption, type Flags, settingsFrom } from "./options.ts";
 import { printProgress } from "./progress.ts";
 import { withContext } from "./with-context.ts";
 
+function photoFilesIn(source: Database): ReturnType<NamedFiles> {
+  function keysOf(query: string): string[] {
+    const fileKeys = source.prepare<[], string>(query).pluck().all();
+    return fileKeys.flatMap((key) => photoSize.options.map((size) => mediaKey(key, size)));
+  }
+  return {
+    all: keysOf("select distinct fileKey from photos"),
+    // An upload's row is written before its files.
+    stored: keysOf("select distinct fileKey from photos where attached = 1"),
+  };
+}
+
 export const backupCommand = new Command("backup")
   .description("Copy the database, photos and keys, while the server runs")
   .argument("<to>", "a new or empty folder")
   .addOption(dataOption)
   .action(async (to: string, flags: Flags) => {
-    const { warnings } = await backUp(settingsFrom(flags), to, printProgress());
+    const { warnings } = await backUp(settingsFrom(flags), to, photoFilesIn, printProgress());
     for (const warning of warnings) console.error(`warning: ${warning}`);
     console.log(`Backed up to ${to}`);
   });

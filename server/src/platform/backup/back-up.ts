@@ -5,7 +5,6 @@ import { databaseFile, existingDatabaseIn, photosFolder } from "../data-folder.t
 import { diskMediaStore } from "../media/disk-store.ts";
 import type { MediaStore } from "../media/media-store.ts";
 import { openMedia } from "../media/open-media.ts";
-import { photoKeys } from "../media/photo-keys.ts";
 import { OperatorError } from "../operator-error.ts";
 import type { Settings } from "../settings.ts";
 import { copyMedia } from "./copy-media.ts";
@@ -15,11 +14,8 @@ import type { Progress } from "./progress.ts";
 const PAGES_A_STEP = 4000;
 const MAX_SNAPSHOTS = 20;
 
-/** An upload's row is written before its files, so only an attached photo is sure to have them. */
-function keysFrom(source: Sqlite.Database, which: "all" | "attached"): string[] {
-  const query = `select distinct fileKey from photos ${which === "all" ? "" : "where attached = 1"}`;
-  return source.prepare<[], string>(query).pluck().all().flatMap(photoKeys);
-}
+/** The media keys that a database names, and those of them that are sure to have been stored. */
+export type NamedFiles = (source: Sqlite.Database) => { all: string[]; stored: string[] };
 
 /**
  * Leaves `source` in a read transaction whose photos are all in `to`. The server goes on writing, and
@@ -30,6 +26,7 @@ async function snapshotWithPhotos(
   source: Sqlite.Database,
   from: MediaStore,
   to: MediaStore,
+  namedFiles: NamedFiles,
   progress: Progress,
 ): Promise<{ files: number; lost: number }> {
   const copied = new Set<string>();
@@ -40,15 +37,16 @@ async function snapshotWithPhotos(
     for (const key of wanted) if (!missing.has(key)) copied.add(key);
   }
   // The bulk goes first, so that no snapshot is held for long.
-  await copyNew(keysFrom(source, "all"), progress);
+  await copyNew(namedFiles(source).all, progress);
 
   let missedBefore = new Set<string>();
   for (let tries = 0; tries < MAX_SNAPSHOTS; tries++) {
     source.exec("begin");
-    const keys = new Set(keysFrom(source, "all"));
-    await copyNew([...keys]);
-    const lost = keysFrom(source, "attached").filter((key) => missing.has(key));
+    const { all, stored } = namedFiles(source);
+    await copyNew(all);
+    const lost = stored.filter((key) => missing.has(key));
     if (lost.every((key) => missedBefore.has(key))) {
+      const keys = new Set(all);
       for (const key of copied.difference(keys)) await to.remove(key);
       return { files: copied.intersection(keys).size, lost: lost.length };
     }
@@ -62,6 +60,7 @@ async function snapshotWithPhotos(
 export async function backUp(
   settings: Settings,
   to: string,
+  namedFiles: NamedFiles,
   progress: Progress,
 ): Promise<{ warnings: string[] }> {
   if (settings.DATABASE_URL) {
@@ -76,7 +75,7 @@ export async function backUp(
   const warnings: string[] = [];
   await fillEmptyFolder(to, async () => {
     const photos = diskMediaStore(join(to, photosFolder));
-    const { files, lost } = await snapshotWithPhotos(source, media, photos, progress);
+    const { files, lost } = await snapshotWithPhotos(source, media, photos, namedFiles, progress);
     if (lost > 0)
       warnings.push(`${lost} photo files that the database names were already missing.`);
     await source.backup(join(to, databaseFile), {
