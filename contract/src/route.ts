@@ -14,8 +14,8 @@ export interface Route {
   readonly access: Access;
   readonly query?: z.ZodObject;
   readonly body?: z.ZodType;
-  /** The body is a file's bytes instead of JSON. */
-  readonly upload?: { readonly maxBytes: number };
+  /** The body is a file instead of JSON. `tooLarge` is the code of the refusal past its limit. */
+  readonly upload?: { readonly maxBytes: number; readonly tooLarge?: string };
   /** A route with neither `reply` nor `download` answers `{}`. */
   readonly reply?: z.ZodType;
   /** The media type of a reply that is a file. */

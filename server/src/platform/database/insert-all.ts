@@ -8,14 +8,14 @@ const ROWS_PER_STATEMENT = 200;
 
 const statements = new LRUCache<string, CompiledQuery>({ max: 1000 });
 
-/** Inserts any number of rows. Each shape of statement is built once, which is most of its cost. */
+/** Inserts any number of rows that have the same columns. Each shape of statement is built once, which is most of its cost. */
 export async function insertAll<Table extends keyof Tables>(
   db: Db,
   table: Table,
-  rows: readonly Tables[Table][],
+  rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
   for (const chunk of chunksOf(rows, ROWS_PER_STATEMENT)) {
-    const columns = Object.keys(chunk[0] as object) as (keyof Tables[Table])[];
+    const columns = Object.keys(chunk[0] as object) as (keyof Insertable<Tables[Table]>)[];
     const shape = `${isPostgres(db)} ${table} ${chunk.length} ${columns.join()}`;
     let statement = statements.get(shape);
     if (!statement) {

@@ -1,5 +1,5 @@
 import { ApiError } from "@orbit/contract/errors";
-import { id, type Page, type PageQuery } from "@orbit/contract/route";
+import { id, type Page, type PageQuery, requestLimits } from "@orbit/contract/route";
 import { type SelectQueryBuilder, sql } from "kysely";
 import { z } from "zod";
 
@@ -44,4 +44,15 @@ export async function newestFirst<Tables, From extends keyof Tables, Row>(
     items: placed.slice(0, limit).map(({ pageTime, pageId, ...row }) => row as Row),
     nextCursor: last ? encodeCursor([last.pageTime, last.pageId]) : null,
   };
+}
+
+/** Every item of a paged list. */
+export async function* everyRow<Row>(
+  read: (query: PageQuery) => Promise<Page<Row>>,
+): AsyncGenerator<Row> {
+  for (let cursor: string | undefined | null; cursor !== null; ) {
+    const page: Page<Row> = await read({ cursor, limit: requestLimits.maxPageSize });
+    yield* page.items;
+    cursor = page.nextCursor;
+  }
 }

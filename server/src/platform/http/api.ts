@@ -1,5 +1,5 @@
 import type { HttpBindings } from "@hono/node-server";
-import { ApiError } from "@orbit/contract/errors";
+import { ApiError, isErrorCode } from "@orbit/contract/errors";
 import { type Access, id, type Route, requestLimits } from "@orbit/contract/route";
 import { type Context as Exchange, Hono } from "hono";
 import { bodyLimit } from "hono/body-limit";
@@ -23,6 +23,8 @@ async function readBody(exchange: Exchange<Env>, { upload, body }: Route): Promi
   if (!upload && !body) return undefined;
   const maxSize = upload?.maxBytes ?? requestLimits.jsonBytes;
   const onError = (): never => {
+    const code = upload?.tooLarge ?? "";
+    if (isErrorCode(code)) throw new ApiError(code, { field: "body" });
     throw new ApiError("tooLarge", {
       field: "body",
       message: `body: The limit is ${maxSize} bytes.`,
