@@ -2,14 +2,76 @@ import { z } from "zod";
 import { emailAddress } from "../contact-hash.ts";
 import { type ErrorDefinition, id, pageOf, pageQuery, type Route, timestamp } from "../route.ts";
 import { line } from "../text.ts";
-import { MINUTE } from "../time.ts";
+import { DAY, HOUR, MINUTE } from "../time.ts";
 import { findability } from "./privacy.ts";
 
-export const accountLimits = { codeDigits: 6, codeLifeMs: 10 * MINUTE, codeTries: 5 } as const;
+export const accountLimits = {
+  codeDigits: 6,
+  codeLifeMs: 10 * MINUTE,
+  codeTries: 5,
+  codeGapMs: MINUTE,
+  /** A day, to one number or email from one network address. */
+  codesPerPair: 5,
+  /** A day, to one number or email. */
+  codesPerRecipient: 20,
+  /** The parts of the server's daily cap that one network address, and all unfamiliar ones, may use. */
+  codeShareOfNetwork: 0.4,
+  codeShareOfStrangers: 0.8,
+
+  /** NIST SP 800-63B-4's least length for a password that is the only factor. */
+  passwordMin: 15,
+  passwordMax: 256,
+  passwordWindowMs: 15 * MINUTE,
+  /** Failures in a window: for one email from one network address, and for that address in all. */
+  passwordFailuresPerPair: 10,
+  passwordFailuresPerNetwork: 300,
+  /** Failures in a day for one email, and the part of them that one network address may cause. */
+  passwordFailuresPerDay: 100,
+  passwordFailuresPerPairPerDay: 30,
+
+  devices: 50,
+  deviceName: 60,
+  lastSeenStepMs: HOUR,
+  familiarMs: 90 * DAY,
+  idleMs: 90 * DAY,
+  birthDateTries: 5,
+  orphanKeptMs: 90 * DAY,
+} as const;
 
 export const accountErrors = {
+  notANumber: {
+    status: 400,
+    message: "That isn't a phone number we recognise. Try it with + and its country code.",
+  },
+  severalNumbers: { status: 400, message: "That is more than one number. Enter just yours." },
+  phoneOff: { status: 403, message: "This community doesn't use phone numbers. Use your email." },
+  emailOff: { status: 403, message: "This community can't send email. Use your phone number." },
+  countryNotServed: { status: 403, message: "This community can't text numbers in that country." },
+  undeliverable: { status: 400, message: "A code can't be delivered there. Check it for typos." },
+  codeNotSent: { status: 502, message: "The code couldn't be sent. Please try again." },
+  codeTooSoon: { status: 429, message: "A code was just sent. Wait a minute to get another." },
+  codeLimit: { status: 429, message: "Too many codes have been asked for today." },
   wrongCode: { status: 401, message: "That code is wrong or has expired." },
   wrongPassword: { status: 401, message: "That email and password don't match." },
+  wrongCurrentPassword: { status: 403, message: "That isn't your current password." },
+  passwordLimit: { status: 429, message: "Too many wrong passwords. Wait, or reset it by email." },
+  passwordShort: {
+    status: 400,
+    message: `Use at least ${accountLimits.passwordMin} characters. A few unrelated words work well.`,
+  },
+  passwordGuessable: {
+    status: 400,
+    message: "That password is too easy to guess. Try a few unrelated words.",
+  },
+  emailNeeded: { status: 409, message: "Add an email before you set a password." },
+  numberTaken: { status: 409, message: "That number has its own account. Sign in with it there." },
+  emailTaken: { status: 409, message: "That email has its own account. Sign in with it there." },
+  numberIdle: { status: 409, message: "This number's account hasn't been used for a while." },
+  wrongBirthDate: { status: 403, message: "That isn't the birth date on this account." },
+  birthDateLimit: {
+    status: 403,
+    message: "Too many wrong dates. If the account is yours, use its email or ask the operator.",
+  },
 } as const satisfies Record<string, ErrorDefinition>;
 
 const me = z.object({
@@ -28,14 +90,49 @@ const me = z.object({
 });
 export type Me = z.infer<typeof me>;
 
-const phone = z.string().max(100);
-const code = z.string().max(20);
-const password = z.string().max(1024);
-const deviceName = line(60).optional();
+const byPhone = z.object({
+  phone: z.string().max(100),
+  region: z.string().max(3).optional().describe("The country of a number without +, such as US"),
+});
+const byEmail = z.object({ email: emailAddress });
+
+/** Spaces and dashes, as a pasted code may have, are dropped. */
+const code = z
+  .string()
+  .max(20)
+  .overwrite((text) => text.normalize("NFKC").replace(/[\s\p{Pd}\p{Cf}]/gu, ""));
+const verifier = id
+  .optional()
+  .describe("A secret of the device. A code that was asked for with one works only with it");
+const proof = { code, verifier };
+export type Proof = { code: string; verifier?: string | undefined };
+
+const password = z.string().max(4 * accountLimits.passwordMax);
+
+/** NIST counts each code point as a character. */
+export const newPassword = password
+  .refine((text) => [...text].length >= accountLimits.passwordMin, "passwordShort")
+  .refine((text) => [...text].length <= accountLimits.passwordMax, "tooLarge");
+
+const notMine = z.boolean().optional().describe("Frees the number from an idle account");
+const arrival = {
+  deviceName: line(accountLimits.deviceName).optional(),
+  invitation: id.optional().describe("The code of an invitation link"),
+};
 
 const credentials = z.union([
-  z.object({ phone, code, deviceName }),
-  z.object({ email: emailAddress, password, code: code.optional(), deviceName }),
+  byPhone.extend({
+    ...proof,
+    ...arrival,
+    birthDate: z.iso.date().optional().describe("Opens an idle account"),
+    notMine,
+  }),
+  byEmail.extend({
+    password,
+    code: code.optional().describe("With a code, the password is set and not checked"),
+    verifier,
+    ...arrival,
+  }),
 ]);
 export type Credentials = z.input<typeof credentials>;
 
@@ -43,6 +140,7 @@ const session = z.object({ token: z.string(), userId: id });
 export type Session = z.infer<typeof session>;
 
 const device = z.object({ id, name: z.string(), lastSeenAt: timestamp, current: z.boolean() });
+export type Device = z.infer<typeof device>;
 
 export const accountRoutes = {
   sendCode: {
@@ -50,13 +148,13 @@ export const accountRoutes = {
     path: "/session/code",
     access: "public",
     summary: "Send a one-time code",
-    body: z.union([z.object({ phone }), z.object({ email: emailAddress })]),
+    body: z.union([byPhone.extend({ verifier }), byEmail.extend({ verifier })]),
   },
   signIn: {
     method: "POST",
     path: "/session",
     access: "public",
-    summary: "Sign in, or sign up",
+    summary: "Sign in, sign up, or reset a password",
     body: credentials,
     reply: session,
   },
@@ -72,7 +170,21 @@ export const accountRoutes = {
     path: "/me/phone",
     access: "active",
     summary: "Add or change your number",
-    body: z.object({ phone, code }),
+    body: byPhone.extend({ ...proof, notMine }),
+  },
+  setEmail: {
+    method: "PUT",
+    path: "/me/email",
+    access: "active",
+    summary: "Add or change your email",
+    body: byEmail.extend(proof),
+  },
+  setPassword: {
+    method: "PUT",
+    path: "/me/password",
+    access: "active",
+    summary: "Set or change your password, and sign your other devices out",
+    body: z.object({ current: password.optional(), password: newPassword }),
   },
   devices: {
     method: "GET",
@@ -81,5 +193,17 @@ export const accountRoutes = {
     summary: "List your signed-in devices",
     query: pageQuery,
     reply: pageOf(device),
+  },
+  signOutDevice: {
+    method: "DELETE",
+    path: "/me/devices/:id",
+    access: "active",
+    summary: "Sign one of your devices out",
+  },
+  signOutOthers: {
+    method: "DELETE",
+    path: "/me/devices",
+    access: "active",
+    summary: "Sign all your other devices out",
   },
 } as const satisfies Record<string, Route>;

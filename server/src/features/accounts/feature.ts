@@ -1,3 +1,43 @@
+import { accountRoutes } from "@orbit/contract/api/accounts";
 import type { Feature } from "#platform/feature";
+import { handle } from "#platform/http/handler";
+import { writeAs } from "./authenticate.ts";
+import { checkSignInSettings } from "./check-settings.ts";
+import { changePassword, setIdentity } from "./credentials.ts";
+import { readMe } from "./me.ts";
+import { networkOf } from "./networks.ts";
+import { recipientIn } from "./recipients.ts";
+import { sendCode } from "./send-code.ts";
+import { signIn } from "./sign-in.ts";
+import { endSignIns, listDevices } from "./sign-ins.ts";
 
-export const accounts: Feature = { handlers: [] };
+export const accounts: Feature = {
+  handlers: [
+    handle(accountRoutes.sendCode, (context, { body, ...origin }) =>
+      sendCode(context, recipientIn(context, body), body.verifier, networkOf(context, origin)),
+    ),
+    handle(accountRoutes.signIn, (context, { body, ...origin }) =>
+      signIn(context, body, networkOf(context, origin)),
+    ),
+    handle(accountRoutes.signOut, ({ write }, { caller }) =>
+      write([caller.id], (tx) => endSignIns(tx, caller.id, { only: caller.signInId })),
+    ),
+    handle(accountRoutes.me, ({ db }, { caller }) => readMe(db, caller)),
+    ...[accountRoutes.setPhone, accountRoutes.setEmail].map((route) =>
+      handle(route, (context, { caller, body, ...origin }) =>
+        setIdentity(context, caller, recipientIn(context, body), body, networkOf(context, origin)),
+      ),
+    ),
+    handle(accountRoutes.setPassword, (context, { caller, body, ...origin }) =>
+      changePassword(context, caller, body, networkOf(context, origin)),
+    ),
+    handle(accountRoutes.devices, ({ db }, { caller, query }) => listDevices(db, caller, query)),
+    handle(accountRoutes.signOutDevice, (context, { caller, params }) =>
+      writeAs(context, caller, [], (tx) => endSignIns(tx, caller.id, { only: params.id })),
+    ),
+    handle(accountRoutes.signOutOthers, (context, { caller }) =>
+      writeAs(context, caller, [], (tx) => endSignIns(tx, caller.id, { except: caller.signInId })),
+    ),
+  ],
+  checkAtStart: checkSignInSettings,
+};

@@ -1,4 +1,5 @@
 import { hashContact } from "@orbit/contract/contact-hash";
+import type { Db } from "#platform/database/database";
 import type { Tables } from "#platform/database/tables/all";
 import type { Tx } from "#platform/database/transaction";
 import type { Feature } from "#platform/feature";
@@ -39,4 +40,21 @@ export async function releaseIdentity(
 ): Promise<void> {
   for (const feature of features) await feature.identityReleased?.(tx, { userId, hash });
   await tx.db.deleteFrom("identities").where("hash", "=", hash).execute();
+}
+
+export async function holderOf(db: Db, hash: string): Promise<string | undefined> {
+  const identity = await db
+    .selectFrom("identities")
+    .select("userId")
+    .where("hash", "=", hash)
+    .executeTakeFirst();
+  return identity?.userId;
+}
+
+export async function identitiesOf(
+  db: Db,
+  userId: string,
+): Promise<Partial<Record<Identity["kind"], Tables["identities"]>>> {
+  const rows = await db.selectFrom("identities").selectAll().where("userId", "=", userId).execute();
+  return Object.fromEntries(rows.map((row) => [row.kind, row]));
 }

@@ -1,3 +1,4 @@
+import type { Db } from "#platform/database/database";
 import type { Tables } from "#platform/database/tables/all";
 import type { Tx } from "#platform/database/transaction";
 import { accessChanged } from "#platform/events/kinds";
@@ -13,6 +14,8 @@ export function newUser(createdAt: number): Tables["users"] {
     paused: 0,
     passwordHash: null,
     createdAt,
+    lastSeenAt: createdAt,
+    birthDateTries: 0,
   };
 }
 
@@ -36,4 +39,20 @@ export async function setStatus(
     .execute();
   tx.graphChanged(userId);
   tx.publish(accessChanged, userId, null);
+}
+
+export async function statusOf(
+  db: Db,
+  userId: string,
+): Promise<Tables["users"]["status"] | undefined> {
+  const user = await db
+    .selectFrom("users")
+    .select("status")
+    .where("id", "=", userId)
+    .executeTakeFirst();
+  return user?.status;
+}
+
+export async function setPasswordHash(tx: Tx, userId: string, passwordHash: string): Promise<void> {
+  await tx.db.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute();
 }

@@ -12,6 +12,9 @@ export interface AccountTables {
     paused: Flag;
     passwordHash: string | null;
     createdAt: number;
+    lastSeenAt: number;
+    /** Wrong birth dates given for this account since it went idle. */
+    birthDateTries: number;
   };
   /** A verified number or email, under its keyed hash. */
   identities: {
@@ -29,4 +32,23 @@ export interface AccountTables {
     createdAt: number;
     lastSeenAt: number;
   };
+  /** Both the recipient and the digits are keyed hashes. */
+  codes: { recipient: string; digits: string; tries: number; expiresAt: number };
+  /** One row for each limit that a sent code or a wrong password counts toward. */
+  attempts: { tally: string; expiresAt: number; id: string };
+  /** Keyed hashes of the network addresses that a member has signed in from. */
+  familiarNetworks: { userId: string; network: string; expiresAt: number };
+  /** An account that lost its number, and the identity that the operator lets take it back. */
+  orphans: { userId: string; lostHash: string; heirHash: string | null; expiresAt: number };
+  /** The id is the code in the link. The operator's have no inviter. */
+  invitations: {
+    id: string;
+    inviterId: string | null;
+    maxUses: number;
+    uses: number;
+    createdAt: number;
+    expiresAt: number;
+  };
+  /** `pending` until the request to the inviter has been made. */
+  invitationUses: { userId: string; invitationId: string; pending: Flag };
 }

@@ -11,6 +11,8 @@ export async function createAccountTables(db: AnyDb): Promise<void> {
       paused: "integer",
       passwordHash: "text?",
       createdAt: "bigint",
+      lastSeenAt: "bigint",
+      birthDateTries: "integer",
     },
     key: ["id"],
     indexes: [{ on: ["role"], where: "role = 'moderator'" }],
@@ -37,5 +39,42 @@ export async function createAccountTables(db: AnyDb): Promise<void> {
     },
     key: ["id"],
     indexes: [{ on: ["userId", "lastSeenAt"] }],
+  });
+  await createTable(db, "codes", {
+    columns: { recipient: "text", digits: "text", tries: "integer", expiresAt: "bigint" },
+    key: ["recipient"],
+    indexes: [{ on: ["expiresAt"] }],
+  });
+  await createTable(db, "attempts", {
+    columns: { tally: "text", expiresAt: "bigint", id: "text" },
+    key: ["tally", "expiresAt", "id"],
+    indexes: [{ on: ["expiresAt"] }],
+  });
+  await createTable(db, "familiarNetworks", {
+    columns: { userId: "text", network: "text", expiresAt: "bigint" },
+    key: ["userId", "network"],
+    indexes: [{ on: ["expiresAt"] }],
+  });
+  await createTable(db, "orphans", {
+    columns: { userId: "text", lostHash: "text", heirHash: "text?", expiresAt: "bigint" },
+    key: ["userId"],
+    indexes: [{ on: ["lostHash"] }, { on: ["heirHash"] }, { on: ["expiresAt"] }],
+  });
+  await createTable(db, "invitations", {
+    columns: {
+      id: "text",
+      inviterId: "text?",
+      maxUses: "integer",
+      uses: "integer",
+      createdAt: "bigint",
+      expiresAt: "bigint",
+    },
+    key: ["id"],
+    indexes: [{ on: ["inviterId", "createdAt", "id"] }, { on: ["expiresAt"] }],
+  });
+  await createTable(db, "invitationUses", {
+    columns: { userId: "text", invitationId: "text", pending: "integer" },
+    key: ["userId", "invitationId"],
+    indexes: [{ on: ["invitationId"] }],
   });
 }

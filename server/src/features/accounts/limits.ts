@@ -1,0 +1,56 @@
+import { accountLimits } from "@orbit/contract/api/accounts";
+import type { ErrorCode } from "@orbit/contract/errors";
+import { DAY } from "@orbit/contract/time";
+import type { Settings } from "#platform/settings";
+import type { Limit } from "./attempts.ts";
+
+/**
+ * Who is trying, and for which identity. Each limit is the network's own, or is more than one
+ * network can use up and is counted apart for familiar ones. So no stranger locks a member out.
+ */
+export interface Attempter {
+  readonly hash: string;
+  readonly network: string;
+  readonly familiar: boolean;
+}
+
+function limit(refusal: ErrorCode, max: number, windowMs: number, ...name: unknown[]): Limit {
+  return { name: [refusal, windowMs, ...name].join(" "), max, windowMs, refusal };
+}
+
+export function codeGap({ hash, network }: Omit<Attempter, "familiar">): Limit {
+  return limit("codeTooSoon", 1, accountLimits.codeGapMs, hash, network);
+}
+
+/** Spare a recipient from a flood of codes. */
+export function recipientCodeLimits({ hash, network, familiar }: Attempter): Limit[] {
+  return [
+    codeGap({ hash, network }),
+    limit("codeLimit", accountLimits.codesPerPair, DAY, hash, network),
+    limit("codeLimit", accountLimits.codesPerRecipient, DAY, hash, familiar),
+  ];
+}
+
+function shareOfCap(settings: Settings, share: number, name: string): Limit {
+  return limit("codeLimit", Math.ceil(settings.ORBIT_CODES_PER_DAY * share), DAY, name);
+}
+
+export function networkCodeLimits(settings: Settings, { network, familiar }: Attempter): Limit[] {
+  return familiar ? [] : [shareOfCap(settings, accountLimits.codeShareOfNetwork, network)];
+}
+
+/** Bound the operator's bill. */
+export function serverCodeLimits(settings: Settings, { familiar }: Attempter): Limit[] {
+  const strangers = shareOfCap(settings, accountLimits.codeShareOfStrangers, "strangers");
+  return [shareOfCap(settings, 1, "server"), ...(familiar ? [] : [strangers])];
+}
+
+export function passwordLimits({ hash, network, familiar }: Attempter): Limit[] {
+  const { passwordWindowMs: windowMs } = accountLimits;
+  return [
+    limit("passwordLimit", accountLimits.passwordFailuresPerPair, windowMs, hash, network),
+    limit("passwordLimit", accountLimits.passwordFailuresPerPairPerDay, DAY, hash, network),
+    limit("passwordLimit", accountLimits.passwordFailuresPerDay, DAY, hash, familiar),
+    limit("passwordLimit", accountLimits.passwordFailuresPerNetwork, windowMs, network, familiar),
+  ];
+}

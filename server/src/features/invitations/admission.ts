@@ -1,0 +1,23 @@
+import { ApiError } from "@orbit/contract/errors";
+import type { Tx } from "#platform/database/transaction";
+import type { Settings } from "#platform/settings";
+import { findInvitation } from "./invitations.ts";
+
+export function checkDomain({ ORBIT_EMAIL_DOMAINS }: Settings, email: string | null): void {
+  const admitted = ORBIT_EMAIL_DOMAINS.map((domain) => `@${domain.toLowerCase().replace(/^@/, "")}`);
+  if (admitted.length > 0 && !admitted.some((ending) => email?.endsWith(ending)))
+    throw new ApiError("domainNotAdmitted", { field: email ? "email" : "phone" });
+}
+
+/** Refuses a new account that the operator does not admit. It runs after the code, so only an address's owner hears. */
+export async function checkAdmission(
+  tx: Tx,
+  settings: Settings,
+  email: string | null,
+  invitation: string | undefined,
+): Promise<void> {
+  checkDomain(settings, email);
+  if (!settings.ORBIT_INVITE_ONLY) return;
+  if (!invitation) throw new ApiError("invitationNeeded");
+  if (!(await findInvitation(tx.db, invitation, tx.now))) throw new ApiError("invitationGone");
+}

@@ -1,0 +1,3 @@
+import type { Named } from "#platform/database/transaction";
+
+export const requestInviters: Named<{ userId: string }> = { name: "requestInviters" };
