@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { type ErrorDefinition, id, pageOf, pageQuery, type Route, timestamp } from "../route.ts";
+import { DAY } from "../time.ts";
 
 export const invitationLimits = {
   uses: 10,
@@ -7,6 +8,7 @@ export const invitationLimits = {
   days: 7,
   maxDays: 30,
   openPerMember: 50,
+  keptAfterExpiryMs: 30 * DAY,
 } as const;
 
 export const invitationErrors = {

@@ -28,7 +28,10 @@ function faultIn(settings: Settings): string | undefined {
 }
 
 /** The accounts that could get no code and have no password, counted by their number's country. */
-async function lockedOut({ db, settings }: Context): Promise<{ country: string | null; count: number }[]> {
+async function lockedOut({
+  db,
+  settings,
+}: Context): Promise<{ country: string | null; count: number }[]> {
   const channels = codeChannels(settings);
   if (channels.phone === "printed") return [];
   const textable = channels.phone === "sent" ? smsCountries(settings) : [];

@@ -56,7 +56,12 @@ export async function checkCode(
     const tried = await db
       .updateTable("codes")
       .set((row) => ({
-        tries: row.case().when("digits", "=", digits).thenRef("tries").else(row("tries", "+", 1)).end(),
+        tries: row
+          .case()
+          .when("digits", "=", digits)
+          .thenRef("tries")
+          .else(row("tries", "+", 1))
+          .end(),
       }))
       .where("recipient", "=", recipient)
       .where("expiresAt", ">", now)

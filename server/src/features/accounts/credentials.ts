@@ -6,7 +6,13 @@ import { meChanged } from "#platform/events/kinds";
 import { writeAs } from "./authenticate.ts";
 import { checkPassword, storedPassword } from "./check-password.ts";
 import { checkCode } from "./codes.ts";
-import { claimIdentity, holderOf, IDENTITIES, identitiesOf, releaseIdentity } from "./identities.ts";
+import {
+  claimIdentity,
+  holderOf,
+  IDENTITIES,
+  identitiesOf,
+  releaseIdentity,
+} from "./identities.ts";
 import { checkNewPassword } from "./password-rules.ts";
 import { hashPassword } from "./passwords.ts";
 import type { Recipient } from "./recipients.ts";

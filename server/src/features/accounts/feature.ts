@@ -5,6 +5,7 @@ import { writeAs } from "./authenticate.ts";
 import { checkSignInSettings } from "./check-settings.ts";
 import { changePassword, setIdentity } from "./credentials.ts";
 import { readMe } from "./me.ts";
+import { eraseAccount, exportAccount, pruneAccounts } from "./member-data.ts";
 import { networkOf } from "./networks.ts";
 import { recipientIn } from "./recipients.ts";
 import { sendCode } from "./send-code.ts";
@@ -39,5 +40,8 @@ export const accounts: Feature = {
       writeAs(context, caller, [], (tx) => endSignIns(tx, caller.id, { except: caller.signInId })),
     ),
   ],
+  jobs: [pruneAccounts],
   checkAtStart: checkSignInSettings,
+  erase: eraseAccount,
+  export: exportAccount,
 };

@@ -16,7 +16,11 @@ export async function orphan(tx: Tx, userId: string, lostHash: string): Promise<
 }
 
 /** The orphaned account that the operator has promised to whoever proves this identity. */
-export async function orphanAwaiting(db: Db, hash: string, now: number): Promise<string | undefined> {
+export async function orphanAwaiting(
+  db: Db,
+  hash: string,
+  now: number,
+): Promise<string | undefined> {
   const row = await db
     .selectFrom("orphans")
     .select("userId")

@@ -34,6 +34,9 @@ export async function checkNewPassword(password: string, email: string): Promise
   // Saying a guessable password twice, or putting digits after it, leaves it guessable.
   const repeated = /^(.+?)\1+$/u.exec(bare(typed))?.[1];
   const stem = bare(typed).replace(/(?<=\D)\d+$/, "");
-  if ([typed, bare(typed), stem].some(isKnown) || (repeated && (repeated.length < 8 || isKnown(repeated))))
+  if (
+    [typed, bare(typed), stem].some(isKnown) ||
+    (repeated && (repeated.length < 8 || isKnown(repeated)))
+  )
     throw new ApiError("passwordGuessable", { field: "password" });
 }

@@ -22,7 +22,11 @@ function checkTextable(settings: Settings, { address, identity }: Recipient): vo
     throw new ApiError("undeliverable", { field: "phone" });
 }
 
-function deliver(settings: Settings, { address, identity }: Recipient, code: string): Promise<void> {
+function deliver(
+  settings: Settings,
+  { address, identity }: Recipient,
+  code: string,
+): Promise<void> {
   const { codeLifeMs: lifeMs } = accountLimits;
   const subject = `${code} is your Orbit code`;
   const text = `${subject}. It works for ${lifeMs / MINUTE} minutes. Don't share it with anyone.`;

@@ -15,7 +15,7 @@ import { type Recipient, recipientIn } from "./recipients.ts";
 import { freeNumber, idleAccount, refusalToOpen } from "./recycled-numbers.ts";
 import { createSignIn, endSignIns } from "./sign-ins.ts";
 import { signToken } from "./tokens.ts";
-import { createUser, setPasswordHash, statusOf } from "./users.ts";
+import { createUser, setPasswordHash } from "./users.ts";
 
 /** Gives the account to sign in to. A refusal that is returned, not thrown, keeps what was written. */
 type Opener = (tx: Tx, holderId: string | undefined) => Promise<string | ApiError>;
@@ -38,7 +38,9 @@ async function enrol(tx: Tx, { context, recipient, given }: Arrival<Credentials>
   return userId;
 }
 
-async function byNumber(arrival: Arrival<Extract<Credentials, { phone: string }>>): Promise<Opener> {
+async function byNumber(
+  arrival: Arrival<Extract<Credentials, { phone: string }>>,
+): Promise<Opener> {
   const { context, recipient, given, network } = arrival;
   const spendCode = await checkCode(context, recipient, given, network);
   return async (tx, holderId) => {
@@ -77,7 +79,11 @@ async function byEmail(arrival: Arrival<Extract<Credentials, { email: string }>>
   };
 }
 
-export async function signIn(context: Context, given: Credentials, network: string): Promise<Session> {
+export async function signIn(
+  context: Context,
+  given: Credentials,
+  network: string,
+): Promise<Session> {
   const recipient = recipientIn(context, given);
   const { hash } = recipient.identity;
   const open = await ("phone" in given
@@ -87,14 +93,16 @@ export async function signIn(context: Context, given: Credentials, network: stri
   const { db, clock } = context;
   const knownId = (await holderOf(db, hash)) ?? (await orphanAwaiting(db, hash, clock.now()));
   const touched = [IDENTITIES, knownId, given.invitation && invitationLock(given.invitation)];
-  const opened = await context.write(touched.filter((name) => name !== undefined), async (tx) => {
-    const userId = await open(tx, await holderOf(tx.db, hash));
-    if (userId instanceof ApiError) return userId;
-    if ((await statusOf(tx.db, userId)) === "deleted") throw new ApiError("unavailable");
-    if (given.invitation) await redeem(tx, userId, given.invitation);
-    await rememberNetwork(tx, userId, network);
-    return { userId, signInId: await createSignIn(tx, userId, given.deviceName ?? "") };
-  });
+  const opened = await context.write(
+    touched.filter((name) => name !== undefined),
+    async (tx) => {
+      const userId = await open(tx, await holderOf(tx.db, hash));
+      if (userId instanceof ApiError) return userId;
+      if (given.invitation) await redeem(tx, userId, given.invitation);
+      await rememberNetwork(tx, userId, network);
+      return { userId, signInId: await createSignIn(tx, userId, given.deviceName ?? "") };
+    },
+  );
   if (opened instanceof ApiError) throw opened;
   return { token: await signToken(context.keys, opened.signInId), userId: opened.userId };
 }

@@ -1,4 +1,8 @@
-import { type Invitation, type InvitationTerms, invitationLimits } from "@orbit/contract/api/invitations";
+import {
+  type Invitation,
+  type InvitationTerms,
+  invitationLimits,
+} from "@orbit/contract/api/invitations";
 import { ApiError } from "@orbit/contract/errors";
 import type { Page, PageQuery } from "@orbit/contract/route";
 import { DAY } from "@orbit/contract/time";

@@ -1,3 +1,48 @@
-import type { Named } from "#platform/database/transaction";
+import { ApiError } from "@orbit/contract/errors";
+import { statusOf } from "#features/accounts/users";
+import { sendRequest } from "#features/connections/send-request";
+import type { Tx } from "#platform/database/transaction";
+import type { Job } from "#platform/feature";
 
-export const requestInviters: Named<{ userId: string }> = { name: "requestInviters" };
+async function request(tx: Tx, userId: string, inviterId: string): Promise<ApiError | undefined> {
+  for (const id of [userId, inviterId]) if ((await statusOf(tx.db, id)) !== "active") return;
+  try {
+    await sendRequest(tx, userId, inviterId);
+  } catch (error) {
+    if (error instanceof ApiError) return error;
+    throw error;
+  }
+}
+
+/**
+ * Turns the invitations that a member has used into requests, once their profile is finished. It
+ * runs apart from their call, so that a block or a cooldown stops it without their hearing of it.
+ */
+export const requestInviters: Job<{ userId: string }> = {
+  name: "requestInviters",
+  async run({ db, write }, { userId }): Promise<void> {
+    const waiting = await db
+      .selectFrom("invitationUses")
+      .innerJoin("users", "users.id", "invitationUses.userId")
+      .innerJoin("invitations", "invitations.id", "invitationId")
+      .select(["invitationId", "inviterId"])
+      .where("userId", "=", userId)
+      .where("pending", "=", 1)
+      .where("profileComplete", "=", 1)
+      .$narrowType<{ inviterId: string }>()
+      .execute();
+    for (const { invitationId, inviterId } of waiting) {
+      await write([userId, inviterId], async (tx) => {
+        const refusal = await request(tx, userId, inviterId);
+        if (refusal?.code === "requestLimit")
+          return tx.enqueue(requestInviters, { userId }, refusal.retryAt);
+        await tx.db
+          .updateTable("invitationUses")
+          .set({ pending: 0 })
+          .where("userId", "=", userId)
+          .where("invitationId", "=", invitationId)
+          .execute();
+      });
+    }
+  },
+};

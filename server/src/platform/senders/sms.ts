@@ -18,7 +18,11 @@ const RETRY_AFTER_MS = [250, 750];
 const UNDELIVERABLE = new Set([21211, 21610, 21612, 21614]);
 const refusal = z.object({ code: z.number() });
 
-function post(settings: Settings, { to, text, lifeMs }: Sms, signal: AbortSignal): Promise<Response> {
+function post(
+  settings: Settings,
+  { to, text, lifeMs }: Sms,
+  signal: AbortSignal,
+): Promise<Response> {
   const { TWILIO_URL, TWILIO_ACCOUNT_SID, TWILIO_AUTH_TOKEN, TWILIO_FROM = "" } = settings;
   const sender = /^MG[0-9a-f]{32}$/i.test(TWILIO_FROM) ? "MessagingServiceSid" : "From";
   return fetch(new URL(`/2010-04-01/Accounts/${TWILIO_ACCOUNT_SID}/Messages.json`, TWILIO_URL), {

@@ -1,0 +1,57 @@
+import type { Context } from "#platform/context";
+import type { Tables } from "#platform/database/tables/all";
+import { meChanged } from "#platform/events/kinds";
+import { OperatorError } from "#platform/operator-error";
+import { codeChannels } from "./channels.ts";
+import { holderOf, IDENTITIES } from "./identities.ts";
+import { orphanAwaiting } from "./orphans.ts";
+import { recipientTyped } from "./recipients.ts";
+
+export async function setRole(
+  context: Context,
+  typed: string,
+  role: Tables["users"]["role"],
+): Promise<string> {
+  const { address, identity } = recipientTyped(context, typed);
+  const userId = await holderOf(context.db, identity.hash);
+  if (!userId) throw new OperatorError(`No account has ${address}. They must sign up first.`);
+  await context.write([userId], async (tx) => {
+    await tx.db.updateTable("users").set({ role }).where("id", "=", userId).execute();
+    tx.publish(meChanged, userId, null);
+  });
+  return `${address} is ${role === "moderator" ? "now" : "no longer"} a moderator.`;
+}
+
+/**
+ * Promises the account that lost a number to whoever next proves `newAddress` with a code. The
+ * operator's word is no proof of an address, so a typo here makes nobody findable by it.
+ */
+export async function restoreAccount(
+  context: Context,
+  lostNumber: string,
+  newAddress: string,
+): Promise<string> {
+  const lost = recipientTyped(context, lostNumber);
+  const heir = recipientTyped(context, newAddress);
+  const { kind, hash: heirHash } = heir.identity;
+  if (codeChannels(context.settings)[kind] === "off")
+    throw new OperatorError(`This server has no sender that could prove ${heir.address}.`);
+  return context.write([IDENTITIES], async ({ db, now }) => {
+    const found = await db
+      .selectFrom("orphans")
+      .leftJoin("profiles", "profiles.userId", "orphans.userId")
+      .select(["orphans.userId", "expiresAt", "firstName"])
+      .where("lostHash", "=", lost.identity.hash)
+      .where("expiresAt", ">", now)
+      .orderBy("expiresAt", "desc")
+      .executeTakeFirst();
+    if (!found) throw new OperatorError(`No account that lost ${lost.address} is being kept.`);
+    if (await holderOf(db, heirHash))
+      throw new OperatorError(`${heir.address} has an account. Delete it, or use another address.`);
+    if (((await orphanAwaiting(db, heirHash, now)) ?? found.userId) !== found.userId)
+      throw new OperatorError(`${heir.address} is already promised another account.`);
+    await db.updateTable("orphans").set({ heirHash }).where("userId", "=", found.userId).execute();
+    const lastDay = new Date(found.expiresAt).toISOString().slice(0, 10);
+    return `${found.firstName ?? "The owner"} gets the account back by signing up with ${heir.address} before ${lastDay}.`;
+  });
+}
