@@ -1,17 +1,124 @@
+import type { PastConnection } from "@orbit/contract/api/safety";
+import type { Page, PageQuery } from "@orbit/contract/route";
+import { sql } from "kysely";
+import type { Db } from "#platform/database/database";
+import { newestFirst } from "#platform/database/paging";
 import type { Tx } from "#platform/database/transaction";
 
-/** Lets a member still report or block someone whose thread or request has gone. */
-export async function rememberTie({ db, now }: Tx, userId: string, otherId: string): Promise<void> {
-  const other = await db
+export async function currentName(db: Db, personId: string): Promise<string | null> {
+  const profile = await db
     .selectFrom("profiles")
     .select("firstName")
-    .where("userId", "=", otherId)
+    .where("userId", "=", personId)
     .executeTakeFirst();
-  if (!other) return;
-  const lastSeen = { firstName: other.firstName, endedAt: now };
-  await db
-    .insertInto("pastTies")
-    .values({ userId, otherId, ...lastSeen })
-    .onConflict((conflict) => conflict.columns(["userId", "otherId"]).doUpdateSet(lastSeen))
-    .execute();
+  return profile?.firstName ?? null;
+}
+
+export async function rememberedName(
+  db: Db,
+  userId: string,
+  otherId: string,
+): Promise<string | null> {
+  const tie = await db
+    .selectFrom("pastTies")
+    .select("firstName")
+    .where("userId", "=", userId)
+    .where("otherId", "=", otherId)
+    .executeTakeFirst();
+  return tie?.firstName ?? null;
+}
+
+/** `members` is a query for the `userId` of each member who is to remember the person. */
+async function remember({ db, now }: Tx, personId: string, members: unknown): Promise<void> {
+  await sql`
+    insert into "pastTies" ("userId", "otherId", "firstName", "endedAt")
+    select members."userId", person."userId", person."firstName", cast(${now} as bigint)
+    from (${members}) as members, profiles as person where person."userId" = ${personId}
+    on conflict ("userId", "otherId")
+    do update set "firstName" = excluded."firstName", "endedAt" = excluded."endedAt"`.execute(db);
+}
+
+/** Lets a member still report or block someone whose thread or request has gone. */
+export function rememberTie(tx: Tx, userId: string, otherId: string): Promise<void> {
+  return remember(tx, otherId, sql`select cast(${userId} as text) as "userId"`);
+}
+
+/** For when a person's requests leave every inbox at once, as they do on pausing. */
+export function rememberRequestsFrom(tx: Tx, personId: string): Promise<void> {
+  return remember(
+    tx,
+    personId,
+    sql`select "toId" as "userId" from requests where "fromId" = ${personId} and state = 'pending'`,
+  );
+}
+
+/** For when a person's threads leave too, as they do on suspension. */
+export async function rememberTiesWith(tx: Tx, personId: string): Promise<void> {
+  await rememberRequestsFrom(tx, personId);
+  await remember(
+    tx,
+    personId,
+    sql`select "otherId" as "userId" from connections where "userId" = ${personId}`,
+  );
+}
+
+/** Whether the two are connected, or either has a pending request to the other. */
+export async function hasLiveTie(db: Db, one: string, other: string): Promise<boolean> {
+  const tie = await db
+    .selectFrom("connections")
+    .select("userId")
+    .where("userId", "=", one)
+    .where("otherId", "=", other)
+    .unionAll(
+      db
+        .selectFrom("requests")
+        .select("fromId as userId")
+        .where("fromId", "in", [one, other])
+        .where("toId", "in", [one, other])
+        .where("state", "=", "pending"),
+    )
+    .executeTakeFirst();
+  return tie !== undefined;
+}
+
+/** True while the person's thread or request is in the member's inbox again. */
+const isBack = sql<boolean>`(
+  exists (
+    select 1 from connections
+    where connections."userId" = "pastTies"."userId" and connections."otherId" = person.id
+      and person.status = 'active'
+  ) or exists (
+    select 1 from requests
+    where "fromId" = person.id and "toId" = "pastTies"."userId" and state = 'pending'
+      and person.status = 'active' and person.paused = 0
+  )
+)`;
+
+/** Every row looks the same, whether its person left, blocked the member, paused or was suspended. */
+export async function listPastTies(
+  db: Db,
+  userId: string,
+  page: PageQuery,
+): Promise<Page<PastConnection>> {
+  const gone = db
+    .selectFrom("pastTies")
+    .innerJoin("users as person", "person.id", "pastTies.otherId")
+    .leftJoin("blocks", (join) =>
+      join
+        .onRef("blockerId", "=", "pastTies.userId")
+        .onRef("blockedId", "=", "otherId")
+        .onRef("listedId", "=", "otherId"),
+    )
+    .select(["otherId", "pastTies.firstName", "listedId"])
+    .where("pastTies.userId", "=", userId)
+    .where(({ not }) => not(isBack));
+  const { items, nextCursor } = await newestFirst(gone, ["endedAt", "otherId"], page);
+  return {
+    items: items.map(({ otherId, firstName, listedId }) => ({
+      personId: otherId,
+      firstName,
+      blocked: listedId !== null,
+    })),
+    nextCursor,
+  };
 }
