@@ -2,13 +2,19 @@ import { Command } from "commander";
 import { OperatorError } from "#platform/operator-error";
 import manifest from "../../../package.json" with { type: "json" };
 import { backupCommand, restoreCommand, resyncCommand } from "./backup.ts";
+import { inviteCommand } from "./invite.ts";
+import { moderatorCommand } from "./moderator.ts";
 import { moveCommand } from "./move.ts";
+import { restoreAccountCommand } from "./restore-account.ts";
 import { serveCommand } from "./serve.ts";
 
 const program = new Command("orbit")
   .description(manifest.description)
   .version(manifest.version)
   .addCommand(serveCommand)
+  .addCommand(moderatorCommand)
+  .addCommand(inviteCommand)
+  .addCommand(restoreAccountCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
   .addCommand(resyncCommand)

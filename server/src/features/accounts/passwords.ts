@@ -20,7 +20,7 @@ function derive(password: string, salt: Buffer, { m, t, p }: typeof COST): Promi
 export async function hashPassword(password: string): Promise<string> {
   const salt = randomBytes(16);
   const hash = await derive(password, salt, COST);
-  return serialize({ id: "argon2id", version: 19, params: COST, salt, hash });
+  return serialize({ id: "argon2id", version: 19, params: { ...COST }, salt, hash });
 }
 
 /** Takes as long without a stored hash, so that timing does not tell whether an account exists. */

@@ -1,9 +1,8 @@
 import { invitationLimits } from "@orbit/contract/api/invitations";
 import { DAY } from "@orbit/contract/time";
 import type { ExpressionOrFactory, SqlBool } from "kysely";
-import { everyRow } from "#features/connections/every-row";
 import type { Context } from "#platform/context";
-import { newestFirst } from "#platform/database/paging";
+import { everyRow, newestFirst } from "#platform/database/paging";
 import type { Tables } from "#platform/database/tables/all";
 import type { ExportedRecords, Job } from "#platform/feature";
 import { deleteInvitations } from "./invitations.ts";
