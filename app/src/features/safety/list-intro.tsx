@@ -1,0 +1,11 @@
+import type { ReactNode } from "react";
+import { Text } from "@/ui/text";
+import { space } from "@/ui/tokens";
+
+export function ListIntro({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="label" color="textMuted" style={{ paddingVertical: space.sm }}>
+      {children}
+    </Text>
+  );
+}
