@@ -1,0 +1,36 @@
+import type { NewMessage } from "@orbit/contract/api/chat";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { KeyValueStore } from "../../device/key-value.ts";
+import { without } from "./chats.ts";
+
+export const emptyDraft: NewMessage = { text: "" };
+
+/** What the member has written and not sent, by conversation. It never leaves the device. */
+export class Drafts {
+  readonly store: StoreApi<Record<string, NewMessage>> = createStore(() => ({}));
+  readonly #storage: KeyValueStore;
+
+  constructor(storage: KeyValueStore) {
+    this.#storage = storage;
+  }
+
+  async restore(): Promise<void> {
+    for (const id of await this.#storage.keys()) {
+      const saved = await this.#storage.get(id);
+      if (saved) this.store.setState((drafts) => ({ [id]: JSON.parse(saved), ...drafts }));
+    }
+  }
+
+  get(id: string): NewMessage {
+    return this.store.getState()[id] ?? emptyDraft;
+  }
+
+  edit(id: string, change: Partial<NewMessage>): void {
+    const draft = { ...this.get(id), ...change };
+    const empty = !draft.text && !draft.photo && !draft.replyTo;
+    this.store.setState((all) => (empty ? without(all, id) : { ...all, [id]: draft }), true);
+    (empty ? this.#storage.remove(id) : this.#storage.set(id, JSON.stringify(draft))).catch(() => {
+      // It is still on screen, and sending will say if the device is full.
+    });
+  }
+}
