@@ -6,6 +6,7 @@ import type { Context, Demo } from "#platform/context";
 import { Writer } from "#platform/database/writer";
 import { GraphIndex } from "#platform/graph/graph-index";
 import { createLog, type Log } from "#platform/log";
+import type { MediaStore } from "#platform/media/media-store";
 import type { Settings } from "#platform/settings";
 import { openStorage } from "#platform/storage";
 
@@ -14,6 +15,8 @@ export interface ContextOptions {
   /** The data folder. Without one, nothing is written to disk. */
   folder?: string;
   demo?: Demo;
+  /** Takes the place of the store that the settings name. */
+  media?: MediaStore;
   clock?: Clock;
   log?: Log;
   print?(line: string): void;
@@ -55,7 +58,7 @@ export async function openContext(options: ContextOptions): Promise<OpenContext>
     write: writer.write,
     writeInBulk: writer.writeInBulk,
     graph: new GraphIndex(database.db),
-    media,
+    media: options.media ?? media,
     clock,
     keys,
     settings,

@@ -2,6 +2,7 @@ import { Command } from "commander";
 import { OperatorError } from "#platform/operator-error";
 import manifest from "../../../package.json" with { type: "json" };
 import { backupCommand, restoreCommand, resyncCommand } from "./backup.ts";
+import { demoCommand } from "./demo.ts";
 import { inviteCommand } from "./invite.ts";
 import { moderatorCommand } from "./moderator.ts";
 import { moveCommand } from "./move.ts";
@@ -12,6 +13,7 @@ const program = new Command("orbit")
   .description(manifest.description)
   .version(manifest.version)
   .addCommand(serveCommand)
+  .addCommand(demoCommand)
   .addCommand(moderatorCommand)
   .addCommand(inviteCommand)
   .addCommand(restoreAccountCommand)
