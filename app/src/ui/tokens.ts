@@ -57,3 +57,14 @@ export const typeScale = {
 export const motion = { quick: 150, normal: 220 } as const;
 
 export const shadow = "0 8px 40px rgba(0, 0, 0, 0.24)";
+
+/** The gradient behind a caption on a photo: white text on it keeps a contrast of 4.5 even over white. */
+export const captionShade = {
+  colors: [
+    "rgba(20, 17, 16, 0)",
+    "rgba(20, 17, 16, 0.14)",
+    "rgba(20, 17, 16, 0.58)",
+    "rgba(20, 17, 16, 0.8)",
+  ],
+  locations: [0, 0.16, 0.52, 1],
+} as const;

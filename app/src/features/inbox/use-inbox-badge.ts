@@ -1,3 +1,6 @@
+import { useUnreadCount } from "@/features/chat/use-unread-count";
+import { useReceived } from "./use-requests";
+
 export function useInboxBadge(): number {
-  return 0;
+  return (useReceived().items?.length ?? 0) + useUnreadCount();
 }

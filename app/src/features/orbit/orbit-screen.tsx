@@ -1,7 +1,126 @@
-import type { ReactNode } from "react";
+import type { OrbitEntry, OrbitKind } from "@orbit/contract/api/orbit";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { useOfflineReason } from "@/data/use-online";
 import { t } from "@/i18n";
+import { Chip } from "@/ui/chip";
+import { IconButton } from "@/ui/icon-button";
+import { PagedList } from "@/ui/paged-list";
 import { Screen } from "@/ui/screen";
+import { Row } from "@/ui/stack";
+import { layout, space } from "@/ui/tokens";
+import { badgeIcons } from "./badge";
+import { CARD_MARGIN, Card, CardSkeletons } from "./card";
+import { EmptyOrbit, NoMatch } from "./empty-orbit";
+import { FilterSheet } from "./filter-sheet";
+import { NameSearch } from "./name-search";
+import { useOrbit } from "./use-orbit";
+
+/** Past two columns, no card is narrower than this. */
+const CARD_WIDTH = 220;
+
+function renderCard(entry: OrbitEntry): ReactElement {
+  return <Card entry={entry} />;
+}
+
+function RefreshButton({ refresh }: { refresh(): Promise<unknown> }): ReactNode {
+  const [busy, setBusy] = useState(false);
+  return (
+    <IconButton
+      icon="refreshCw"
+      label={t("common.refresh")}
+      busy={busy}
+      disabledReason={useOfflineReason()}
+      onPress={() => {
+        setBusy(true);
+        void refresh().finally(() => setBusy(false));
+      }}
+    />
+  );
+}
 
 export function OrbitScreen(): ReactNode {
-  return <Screen title={t("common.tabs.orbit")} />;
+  const [kinds, setKinds] = useState<OrbitKind[]>([]);
+  const [filtering, setFiltering] = useState(false);
+  const [name, setName] = useState<string>();
+  const orbit = useOrbit(kinds, name ?? "");
+  const width = Math.min(useWindowDimensions().width, layout.wide);
+  const columns = Math.max(2, Math.floor(width / CARD_WIDTH));
+  const searching = name !== undefined;
+  const filtered = kinds.length > 0;
+
+  function showEveryone(): void {
+    setKinds([]);
+    setName(undefined);
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon={searching ? "x" : "search"}
+        label={t(searching ? "orbit.search.close" : "orbit.search.open")}
+        onPress={() => setName(searching ? undefined : "")}
+      />
+      <IconButton
+        icon="slidersHorizontal"
+        variant={filtered ? "soft" : "plain"}
+        label={t(filtered ? "orbit.filter.openActive" : "orbit.filter.open", {
+          count: kinds.length,
+        })}
+        onPress={() => setFiltering(true)}
+      />
+      <RefreshButton refresh={orbit.refetch} />
+    </>
+  );
+  return (
+    <Screen title={t("common.tabs.orbit")} actions={actions} scroll={false} wide>
+      {searching && (
+        <NameSearch
+          autoFocus
+          placeholder={t("orbit.search.placeholder")}
+          value={name}
+          onChangeText={setName}
+        />
+      )}
+      {filtered && (
+        <Row wrap style={styles.chips}>
+          {kinds.map((kind) => (
+            <Chip
+              key={kind}
+              icon={badgeIcons[kind]}
+              label={t(`orbit.filter.kinds.${kind}`)}
+              onRemove={() => setKinds(kinds.filter((other) => other !== kind))}
+            />
+          ))}
+        </Row>
+      )}
+      <PagedList
+        // A narrower list starts again from its top.
+        key={`${kinds}/${Boolean(name)}`}
+        pages={orbit}
+        numColumns={columns}
+        gutter={layout.gutter - CARD_MARGIN}
+        keyboardDismissMode="on-drag"
+        renderItem={renderCard}
+        skeleton={<CardSkeletons columns={columns} />}
+        empty={
+          filtered || name?.trim() ? (
+            <NoMatch name={filtered ? undefined : name?.trim()} onClear={showEveryone} />
+          ) : (
+            <EmptyOrbit />
+          )
+        }
+      />
+      <FilterSheet
+        open={filtering}
+        onClose={() => setFiltering(false)}
+        kinds={kinds}
+        onChange={setKinds}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0, paddingHorizontal: layout.gutter, paddingBottom: space.xs },
+});

@@ -1,1 +1,56 @@
-export const connections = {} as const;
+export const connections = {
+  request: "Request",
+  requested: "Requested",
+  requestedHint: "Waiting for {{name}}. Tap to cancel.",
+  accept: "Accept",
+  decline: "Decline",
+  otherAnswers: "Other ways to answer {{name}}",
+  message: "Message",
+  cooldown: "You can ask again on {{date}}",
+  nowConnected: "You and {{name}} are now connected",
+  cancel: {
+    title: "Cancel your request to {{name}}?",
+    message: "It leaves their inbox. You can ask again later.",
+    confirm: "Cancel request",
+    keep: "Keep it",
+  },
+  note: {
+    open: "Add a note",
+    title: "A note for {{name}}",
+    optional: "Note (optional)",
+    placeholder: "Say how you know each other, or why you'd like to meet",
+    send: "Send request",
+    discardTitle: "Discard your note?",
+    discardMessage: "It hasn't been sent.",
+    discard: "Discard",
+    keep: "Keep writing",
+  },
+  mutuals: {
+    count_one: "{{count, number}} mutual connection",
+    count_other: "{{count, number}} mutual connections",
+    one: "You both know {{first}}",
+    two: "You both know {{first}} and {{second}}",
+    many: "You both know {{first}} and {{count, number}} others",
+    open: "Open {{name}}'s profile",
+  },
+  quiet: {
+    accept: "Accept as chat-only",
+    make: "Make chat-only",
+    undo: "Undo chat-only",
+    hint: "You can message, but neither of you sees the other's connections. They aren't notified.",
+    undoHint: "Your orbits open to each other, unless they chose chat-only too.",
+    title: "Chat-only",
+    notice: "You made this connection chat-only, so neither of you sees the other's connections.",
+  },
+  disconnect: {
+    action: "Disconnect",
+    title: "Disconnect from {{name}}?",
+    message:
+      "They aren't notified or blocked. Your conversation leaves both inboxes, and doesn't come back if you connect again.",
+    done: "Disconnected from {{name}}",
+  },
+  gone: {
+    title: "This profile isn't available",
+    message: "You can only open people who are in your orbit.",
+  },
+} as const;

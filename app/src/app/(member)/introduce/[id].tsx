@@ -1,0 +1,1 @@
+export { IntroduceScreen as default } from "@/features/introductions/introduce-screen";

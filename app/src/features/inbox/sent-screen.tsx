@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from "react";
+import { t } from "@/i18n";
+import { EmptyState } from "@/ui/empty-state";
+import { Divider } from "@/ui/list";
+import { PagedList } from "@/ui/paged-list";
+import { Screen } from "@/ui/screen";
+import { AcceptedOfferRow, MadeRow, SentAskRow, SentRequestRow } from "./sent-rows";
+import { type Sent, useSent } from "./use-requests";
+
+function renderRow(item: Sent): ReactElement {
+  if ("people" in item) return <MadeRow made={item} />;
+  if ("asker" in item) return <SentAskRow key={item.id} ask={item} />;
+  if ("introducer" in item) return <AcceptedOfferRow key={item.id} offer={item} />;
+  return <SentRequestRow key={item.id} request={item} />;
+}
+
+export function SentScreen(): ReactNode {
+  return (
+    <Screen title={t("inbox.sent.title")} back="/inbox?tab=requests" scroll={false}>
+      <PagedList
+        pages={useSent()}
+        renderItem={renderRow}
+        ItemSeparatorComponent={Divider}
+        empty={
+          <EmptyState
+            icon="send"
+            title={t("inbox.sent.empty")}
+            message={t("inbox.sent.emptyMessage")}
+          />
+        }
+      />
+    </Screen>
+  );
+}

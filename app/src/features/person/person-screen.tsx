@@ -1,0 +1,85 @@
+import { type Person, profileRoutes } from "@orbit/contract/api/profiles";
+import { ApiError } from "@orbit/contract/errors";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { isTransient } from "@/data/api";
+import { useRoute } from "@/data/use-route";
+import { Badge } from "@/features/orbit/badge";
+import { ProfileSkeleton, ProfileView } from "@/features/profile/profile-view";
+import { PersonMenu } from "@/features/safety/person-menu";
+import { t } from "@/i18n";
+import { Button } from "@/ui/button";
+import { EmptyState } from "@/ui/empty-state";
+import { Loaded } from "@/ui/error-state";
+import { Notice } from "@/ui/notice";
+import { Screen } from "@/ui/screen";
+import { MainAction } from "./main-action";
+import { Mutuals } from "./mutuals";
+import { useConnectionItems } from "./use-connection-items";
+
+/** Past any chat or profile in between, since those may be of the person who has gone. */
+function backToTabs(): void {
+  if (router.canDismiss()) router.dismissAll();
+  else router.replace("/");
+}
+
+function Menu({ person }: { person: Person }): ReactNode {
+  return (
+    <PersonMenu
+      personId={person.personId}
+      firstName={person.firstName}
+      extraItems={useConnectionItems(person, backToTabs)}
+      onGone={backToTabs}
+    />
+  );
+}
+
+function Profile({ person }: { person: Person }): ReactNode {
+  const { standing, mutualCount } = person;
+  return (
+    <>
+      <ProfileView
+        profile={person}
+        badge={<Badge of={person} />}
+        mutuals={mutualCount > 0 ? <Mutuals person={person} /> : undefined}
+      />
+      {standing.state === "connected" && standing.quiet && (
+        <Notice
+          icon="messageCircle"
+          title={t("connections.quiet.title")}
+          message={t("connections.quiet.notice")}
+        />
+      )}
+    </>
+  );
+}
+
+export function PersonScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRoute(profileRoutes.person, { params: { id } });
+  const { error } = query;
+  const person = !error || isTransient(error) ? query.data : undefined;
+  const gone = error instanceof ApiError && ["notFound", "invalid"].includes(error.code);
+  return (
+    <Screen
+      back
+      title={person?.firstName}
+      actions={person && <Menu person={person} />}
+      footer={person && <MainAction person={person} />}
+    >
+      {gone ? (
+        <EmptyState title={t("connections.gone.title")} message={t("connections.gone.message")}>
+          <Button
+            variant="secondary"
+            label={t("common.goHome")}
+            onPress={() => router.dismissTo("/")}
+          />
+        </EmptyState>
+      ) : (
+        <Loaded query={query} skeleton={<ProfileSkeleton />}>
+          {(loaded) => <Profile person={loaded} />}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}
