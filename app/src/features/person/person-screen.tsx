@@ -23,12 +23,14 @@ function backToTabs(): void {
   else router.replace("/");
 }
 
-function Menu({ person }: { person: Person }): ReactNode {
+/** It outlasts the profile, so that someone who is blocked while looking can still report. */
+function Menu({ person, gone }: { person: Person; gone: boolean }): ReactNode {
+  const connectionItems = useConnectionItems(person, backToTabs);
   return (
     <PersonMenu
       personId={person.personId}
       firstName={person.firstName}
-      extraItems={useConnectionItems(person, backToTabs)}
+      extraItems={gone ? [] : connectionItems}
       onGone={backToTabs}
     />
   );
@@ -64,7 +66,7 @@ export function PersonScreen(): ReactNode {
     <Screen
       back
       title={person?.firstName}
-      actions={person && <Menu person={person} />}
+      actions={query.data && <Menu person={query.data} gone={gone} />}
       footer={person && <MainAction person={person} />}
     >
       {gone ? (

@@ -1,9 +1,8 @@
 import type { Context } from "#platform/context";
-import { newestFirst } from "#platform/database/paging";
+import { everyRow, newestFirst } from "#platform/database/paging";
 import { oneOf } from "#platform/database/sql";
 import { tiesChanged } from "#platform/events/kinds";
 import type { ExportedRecords } from "#platform/feature";
-import { everyRow } from "./every-row.ts";
 
 const CHUNK = 100;
 

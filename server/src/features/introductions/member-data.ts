@@ -1,7 +1,6 @@
 import { HOUR } from "@orbit/contract/time";
-import { everyRow } from "#features/connections/every-row";
 import type { Context } from "#platform/context";
-import { newestFirst } from "#platform/database/paging";
+import { everyRow, newestFirst } from "#platform/database/paging";
 import { oneOf } from "#platform/database/sql";
 import type { ExportedRecords, Job } from "#platform/feature";
 import { expiredUpTo } from "./open.ts";
