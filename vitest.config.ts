@@ -6,7 +6,8 @@ const projects = {
   app: "app/**/*.node.test.ts",
   tools: "{scripts,bench}/**/*.test.ts",
   operations: "e2e/operations/*.test.ts",
-  // Only `npm run test:cluster` starts the services that these need.
+  // Only `npm run test:cluster` and `npm run test:package` ask for these.
+  ...(process.env.TEST_PACKAGE && { package: "e2e/package/*.test.ts" }),
   ...(process.env.TEST_S3_URL && { cluster: "e2e/cluster/*.test.ts" }),
 };
 

@@ -1,11 +1,25 @@
 import { cpSync, globSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { build } from "esbuild";
+import { build, type Plugin } from "esbuild";
 import manifest from "../package.json" with { type: "json" };
 import { root } from "./run.ts";
 import { ensureWebBuild, webBuild } from "./set-up.ts";
 
 const dist = join(root, "dist");
+
+/** Each worker is bundled beside the main file, so the URLs that start them have to follow. */
+const workerUrls: Plugin = {
+  name: "worker-urls",
+  setup({ onLoad }): void {
+    onLoad({ filter: /server.src.*\.ts$/ }, ({ path }) => ({
+      loader: "ts",
+      contents: readFileSync(path, "utf8").replace(
+        /URL\("[^"]*\/([\w-]+-worker)\.ts"/g,
+        'URL("./$1.js"',
+      ),
+    }));
+  },
+};
 
 /** The licences of the bundled packages, which ask to travel with their code. */
 function noticesFor(inputs: string[]): string {
@@ -26,7 +40,9 @@ export async function buildPackage(): Promise<void> {
   rmSync(dist, { recursive: true, force: true });
   const { metafile } = await build({
     absWorkingDir: root,
-    entryPoints: ["server/src/cli/main.ts"],
+    entryPoints: ["server/src/cli/main.ts", "server/src/**/*-worker.ts"],
+    entryNames: "[name]",
+    plugins: [workerUrls],
     outdir: join(dist, "server"),
     bundle: true,
     splitting: true,

@@ -1,4 +1,4 @@
-import { join } from "node:path";
+import { join, relative } from "node:path";
 import { ensureChromium } from "./browser.ts";
 import { root, run, StepFailed, typedIn } from "./run.ts";
 import { ensurePrograms } from "./services/programs.ts";
@@ -18,6 +18,7 @@ async function testBrowser(args: string[]): Promise<void> {
   await run("playwright", ["test", ...args]);
 }
 
+// A task that needs packages is imported late, since set-up may only just have installed them.
 const tasks: Record<string, (args: string[]) => Promise<void>> = {
   async test(): Promise<void> {
     for (const suite of [testNode, testPhones, testBrowser]) await suite([]);
@@ -25,8 +26,11 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
   "test:node": testNode,
   "test:phones": testPhones,
   "test:browser": testBrowser,
-  // Imported late, because it uses packages that set-up may only just have installed.
   "test:cluster": async (args) => (await import("./test-cluster.ts")).testCluster(args),
+  "test:package": (args) =>
+    run("vitest", ["run", "--project=package", ...args], { env: { TEST_PACKAGE: "1" } }),
+  prepare: async () => (await import("./build-package.ts")).buildPackage(),
+  fixture: () => run(process.execPath, ["e2e/operations/make-fixture.ts"]),
   async bench(args): Promise<void> {
     await ensureWebBuild();
     await ensurePrograms();
@@ -43,9 +47,16 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
   },
 };
 
+/** npm runs `prepare` to pack and to install from git, but also after `npm install` in a checkout. */
+function isOwnInstall(): boolean {
+  const isPacking = ["pack", "publish"].includes(process.env.npm_command ?? "");
+  return !isPacking && !relative(root, typedIn).startsWith("..");
+}
+
 export async function runTask([name = "", ...args]: string[]): Promise<void> {
   const task = tasks[name];
   if (!task) throw new StepFailed(`Choose a task: ${Object.keys(tasks).join(", ")}.`);
+  if (name === "prepare" && isOwnInstall()) return;
   await ensurePackages();
   await task(args);
 }

@@ -43,6 +43,11 @@ export async function signIn(server: Server, phone = newNumber()): Promise<Membe
   return { id: userId, phone, token, call: createClient({ serverUrl: server.url, token }) };
 }
 
+/** The same sign-in, talking to another server. */
+export function through(server: Server, member: Member): Member {
+  return { ...member, call: createClient({ serverUrl: server.url, token: member.token }) };
+}
+
 export async function join(
   server: Server,
   firstName: string,
@@ -78,4 +83,13 @@ export async function connect(one: Member, other: Member): Promise<string> {
   const id = await request(one, other);
   await other.call(connectionRoutes.accept, { params: { id }, body: {} });
   return conversationIdOf(one.id, other.id);
+}
+
+/** The status with which each of the member's own photos is served. */
+export async function photoStatuses(server: Server, member: Member): Promise<number[]> {
+  const { photos } = await through(server, member).call(profileRoutes.own);
+  const headers = { authorization: `Bearer ${member.token}` };
+  return Promise.all(
+    photos.map(async ({ url }) => (await fetch(server.url + url, { headers })).status),
+  );
 }

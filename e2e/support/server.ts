@@ -4,6 +4,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
+import { settingNames } from "../../server/src/platform/settings.ts";
 
 const main = join(import.meta.dirname, "../../server/src/cli/main.ts");
 
@@ -12,6 +13,8 @@ export interface ServerOptions {
   /** `serve` on a fresh data folder, unless this says otherwise. */
   command?: "serve" | "demo";
   args?: string[];
+  /** An installed `orbit` command, in place of the checkout's. */
+  program?: string;
 }
 
 export interface Outcome {
@@ -22,10 +25,10 @@ export interface Outcome {
 
 /** The environment without the developer's own settings, which could name a real database. */
 function environment(extra: Record<string, string> = {}) {
-  const inherited = Object.entries(process.env).filter(
-    ([name]) => !/^(ORBIT_|DATABASE_URL$|S3_|TWILIO_|SMTP_|PORT$|HOST$|FORCE_COLOR$)/.test(name),
+  const unset = Object.fromEntries(
+    [...settingNames, "FORCE_COLOR"].map((name) => [name, undefined]),
   );
-  return { ...Object.fromEntries(inherited), ...extra };
+  return { ...process.env, ...unset, ...extra };
 }
 
 /** Runs an `orbit` command to its end. */
@@ -63,10 +66,12 @@ export class Server implements AsyncDisposable {
   /** Starts it, on the port and the data that it had before. `env` adds to its environment. */
   async start(env?: Record<string, string>): Promise<this> {
     this.#options = { ...this.#options, env: { ...this.#options.env, ...env } };
-    const { command = "serve", args = [] } = this.#options;
+    const { command = "serve", args = [], program } = this.#options;
     const place = ["--port", this.url ? new URL(this.url).port : "0"];
     if (command === "serve") place.push("--data", this.data);
-    const child = spawn(process.execPath, [main, command, ...place, ...args], {
+    const script = program ? [] : [main];
+    const child = spawn(program ?? process.execPath, [...script, command, ...place, ...args], {
+      cwd: this.folder,
       env: environment(this.#options.env),
     });
     this.#process = { child, closed: once(child, "close") };

@@ -11,8 +11,9 @@ export interface Postgres extends AsyncDisposable {
   url: string;
   /** Of the process that it first started with. */
   pid: number | undefined;
-  /** Stops it without warning or a checkpoint, as a crash would, and starts it again. */
-  crashAndRecover(): Promise<void>;
+  /** Stops it without warning or a checkpoint. */
+  crash(): Promise<void>;
+  recover(): Promise<void>;
 }
 
 const nobody = { uid: 65534, gid: 65534 };
@@ -52,8 +53,8 @@ export async function startPostgres(extraSettings: string[] = []): Promise<Postg
   return {
     url: `postgres://orbit:${password}@127.0.0.1:${port}/postgres`,
     pid: daemon.pid,
-    async crashAndRecover(): Promise<void> {
-      await daemon.stop("SIGQUIT");
+    crash: () => daemon.stop("SIGQUIT"),
+    async recover(): Promise<void> {
       daemon = await start();
     },
     async [Symbol.asyncDispose](): Promise<void> {

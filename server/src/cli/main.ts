@@ -22,6 +22,9 @@ const program = new Command("orbit")
   .addCommand(resyncCommand)
   .addCommand(moveCommand);
 
+// A mistake gets one line.
+for (const command of program.commands) command.showSuggestionAfterError(false);
+
 /** The system's and SQLite's own words name the cause: a missing permission, a full disk, a damaged file. */
 function isForTheOperator(error: unknown): error is Error {
   if (!(error instanceof Error)) return false;

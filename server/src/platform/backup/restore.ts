@@ -1,6 +1,6 @@
-import { copyFile, rename } from "node:fs/promises";
+import { chmod, copyFile, rename } from "node:fs/promises";
 import { join } from "node:path";
-import { sql } from "kysely";
+import Sqlite from "better-sqlite3";
 import { claimDataFolder, databaseFile, photosFolder, restoringFile } from "../data-folder.ts";
 import { migrate } from "../database/migrate.ts";
 import { openSqlite } from "../database/sqlite.ts";
@@ -14,10 +14,22 @@ import { copyMedia } from "./copy-media.ts";
 import { copyKeyFiles, fillEmptyFolder, readManifest } from "./folder.ts";
 import type { Progress } from "./progress.ts";
 
+/** An empty file is a sound database too, so it must also have a table that every release has. */
+function isSound(file: string): boolean {
+  const db = new Sqlite(file);
+  try {
+    db.prepare("select 1 from counters");
+    return db.pragma("quick_check(1)", { simple: true }) === "ok";
+  } catch {
+    return false;
+  } finally {
+    db.close();
+  }
+}
+
 async function makeReady(file: string): Promise<void> {
+  if (!isSound(file)) throw new OperatorError("The backup's database is damaged.");
   await using database = openSqlite(file, createLog("silent"));
-  const { rows } = await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(database.db);
-  if (rows[0]?.quick_check !== "ok") throw new OperatorError("The backup's database is damaged.");
   await migrate(database.db);
   await resetCursors(database.db, Date.now());
 }
@@ -42,6 +54,7 @@ export async function restore(settings: Settings, from: string, progress: Progre
     const unfinished = join(folder, restoringFile);
     progress("Restoring the database", 0, 1);
     await copyFile(join(from, databaseFile), unfinished);
+    await chmod(unfinished, 0o600);
     await makeReady(unfinished);
     progress("Restoring the database", 1, 1);
     await copyMedia(photos, await openMedia(settings, folder), keys, progress);
