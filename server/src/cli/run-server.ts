@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { type RunningServer, type ServerOptions, startServer } from "../server.ts";
 
@@ -11,7 +12,7 @@ export async function runServer(
   options: ServerOptions,
   announce: (server: RunningServer) => void,
 ): Promise<void> {
-  await using server = await startServer({ webRoot, ...options });
+  await using server = await startServer({ ...(existsSync(webRoot) && { webRoot }), ...options });
   const stopping = Promise.withResolvers<NodeJS.Signals>();
   // Ctrl-C arrives from the terminal, npm and the launcher alike, so a repeat means nothing more.
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, stopping.resolve);

@@ -1,7 +1,7 @@
 import { SECOND } from "@orbit/contract/time";
 import { Hono } from "hono";
 import { bearerAuth } from "hono/bearer-auth";
-import { routePath } from "hono/route";
+import { matchedRoutes } from "hono/route";
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from "prom-client";
 import type { Context } from "../context.ts";
 import { readCounter } from "../database/counters.ts";
@@ -61,7 +61,7 @@ export function createMetrics(context: Context): Hono {
       // The pattern and never the path, which holds ids and has no end of values.
       stop({
         method: exchange.req.method,
-        route: routePath(exchange),
+        route: matchedRoutes(exchange).find(({ method }) => method !== "ALL")?.path ?? "none",
         status: exchange.res.status,
       });
     });
