@@ -26,6 +26,8 @@ export interface SessionState {
 
 export interface SessionStore extends StoreApi<SessionState> {
   restore(): Promise<void>;
+  /** Stops saving, and forgets what `restore` read. The device keeps everything. */
+  close(): void;
   begin(session: Session): Promise<void>;
   /** Returns to Welcome after a refused token, keeping the account's storage and so its outbox. */
   expire(): Promise<void>;
@@ -88,6 +90,10 @@ export function createSessionStore(device: SessionDevice, queries: QueryClient):
   return {
     ...store,
     expire,
+    close(): void {
+      stopPersisting();
+      store.setState(store.getInitialState());
+    },
     async restore(): Promise<void> {
       const serverUrl = (await device.storage.get("serverUrl")) ?? device.defaultServerUrl;
       const saved: (Session & { serverUrl: string }) | null = JSON.parse(

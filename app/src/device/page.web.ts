@@ -8,3 +8,7 @@ export function preparePage(language: string, direction: "ltr" | "rtl"): void {
     // The app works without it, and the next visit tries again.
   });
 }
+
+export function setPageTitle(title: string): void {
+  document.title = title;
+}

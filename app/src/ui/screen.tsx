@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import { createContext, type ReactNode, use, useEffect } from "react";
 import { Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { setPageTitle } from "@/device/page";
 import { t } from "@/i18n";
 import { Header, type HeaderProps } from "./header";
 import { OfflineBanner } from "./offline-banner";
@@ -45,9 +46,8 @@ export function Screen(props: ScreenProps): ReactNode {
   const content = [column, padded && styles.padded];
 
   useEffect(() => {
-    if (Platform.OS !== "web" || !focused) return;
     const app = t("common.appName");
-    document.title = title && title !== app ? `${title} · ${app}` : app;
+    if (focused) setPageTitle(title && title !== app ? `${title} · ${app}` : app);
   }, [title, focused]);
 
   return (

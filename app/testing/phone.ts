@@ -1,0 +1,45 @@
+type Permission = "contacts" | "location" | "notifications";
+
+function newPhone() {
+  return {
+    disk: new Map<string, string>(),
+    keychain: new Map<string, string>(),
+    files: new Map<string, Uint8Array<ArrayBuffer>>(),
+    /** What the member will tap in each system prompt, and what they have tapped so far. */
+    willAllow: { contacts: true, location: true, notifications: true },
+    allowed: {} as Partial<Record<Permission, boolean>>,
+    contacts: [] as { name: string; numbers: string[] }[],
+    /** The files that the member will choose in the photo picker. */
+    willPick: [] as string[],
+    city: "Portland",
+    toasts: [] as string[],
+    notifications: [] as { title?: string; body?: string; data?: unknown }[],
+    online: true,
+  };
+}
+
+/** The phone that the stand-in device modules read and write. Each test gets a new one. */
+export const phone = newPhone();
+
+export function resetPhone() {
+  Object.assign(phone, newPhone());
+}
+
+export const networkListeners = new Set<(state: { isConnected: boolean }) => void>();
+
+export function setOnline(online: boolean) {
+  phone.online = online;
+  for (const listener of networkListeners) listener({ isConnected: online });
+}
+
+export async function readPermission(name: Permission) {
+  const granted = phone.allowed[name];
+  const status = granted === undefined ? "undetermined" : granted ? "granted" : "denied";
+  return { status, granted: granted === true, canAskAgain: granted !== false, expires: "never" };
+}
+
+/** The system asks once, and afterwards repeats the answer without asking. */
+export function askPermission(name: Permission) {
+  phone.allowed[name] ??= phone.willAllow[name];
+  return readPermission(name);
+}

@@ -1,0 +1,61 @@
+import { phone } from "../phone";
+
+function bytesAt(uri: string) {
+  const bytes = phone.files.get(uri);
+  if (!bytes) throw new Error(`No such file: ${uri}`);
+  return bytes;
+}
+
+class File {
+  readonly uri: string;
+  constructor(...parts: (string | { uri: string })[]) {
+    this.uri = parts.map((part) => (typeof part === "string" ? part : part.uri)).join("/");
+  }
+  get exists() {
+    return phone.files.has(this.uri);
+  }
+  create() {
+    phone.files.set(this.uri, new Uint8Array());
+  }
+  write(content: string | Uint8Array<ArrayBuffer>) {
+    phone.files.set(this.uri, typeof content === "string" ? Buffer.from(content) : content);
+  }
+  async bytes() {
+    return bytesAt(this.uri);
+  }
+  delete() {
+    bytesAt(this.uri);
+    phone.files.delete(this.uri);
+  }
+}
+
+export const fileSystem = { File, Paths: { cache: { uri: "file:///cache" } } };
+
+export const imagePicker = {
+  async launchImageLibraryAsync({ selectionLimit = 0 }) {
+    const uris = phone.willPick.splice(0).slice(0, selectionLimit || undefined);
+    if (uris.length === 0) return { canceled: true, assets: null };
+    return { canceled: false, assets: uris.map((uri) => ({ uri, mimeType: "image/jpeg" })) };
+  },
+};
+
+/** Saves a copy of the bytes as they are: it decodes and resizes nothing. */
+export const imageManipulator = {
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
+  ImageManipulator: {
+    manipulate: (uri: string) => ({
+      release() {},
+      async renderAsync() {
+        const bytes = bytesAt(uri);
+        return {
+          release() {},
+          async saveAsync() {
+            const copy = `file:///cache/${crypto.randomUUID()}`;
+            phone.files.set(copy, bytes);
+            return { uri: copy };
+          },
+        };
+      },
+    }),
+  },
+};

@@ -1,0 +1,50 @@
+import { askPermission, phone, readPermission } from "../phone";
+
+function need(name: keyof typeof phone.allowed) {
+  if (!phone.allowed[name]) throw new Error(`Missing ${name} permission`);
+}
+
+export const location = {
+  Accuracy: { Lowest: 1, Low: 2 },
+  requestForegroundPermissionsAsync: () => askPermission("location"),
+  async getCurrentPositionAsync() {
+    need("location");
+    return { coords: { latitude: 45.5, longitude: -122.7 } };
+  },
+  reverseGeocodeAsync: async () => [{ city: phone.city }],
+};
+
+export const contacts = {
+  ContactField: { FULL_NAME: "fullName", PHONES: "phones", EMAILS: "emails" },
+  getPermissionsAsync: () => readPermission("contacts"),
+  requestPermissionsAsync: () => askPermission("contacts"),
+  Contact: {
+    async getAllDetails(_fields: string[], { offset = 0, limit = Infinity } = {}) {
+      need("contacts");
+      return phone.contacts
+        .map(({ name, numbers }, id) => ({
+          id: String(id),
+          fullName: name,
+          phones: numbers.map((number) => ({ number })),
+          emails: [],
+        }))
+        .slice(offset, offset + limit);
+    },
+  },
+};
+
+const subscription = { remove() {} };
+
+export const notifications = {
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  getPermissionsAsync: () => readPermission("notifications"),
+  requestPermissionsAsync: () => askPermission("notifications"),
+  setNotificationHandler() {},
+  async setNotificationChannelAsync() {},
+  addNotificationResponseReceivedListener: () => subscription,
+  getLastNotificationResponse: () => null,
+  async scheduleNotificationAsync({ content }: { content: (typeof phone.notifications)[number] }) {
+    if (phone.allowed.notifications) phone.notifications.push(content);
+    return crypto.randomUUID();
+  },
+};
