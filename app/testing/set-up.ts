@@ -1,3 +1,5 @@
+// Brings the stand-ins for Reanimated, Worklets and Gesture Handler.
+import "expo-router/testing-library";
 import "@shopify/flash-list/jestSetup";
 import { configure } from "@testing-library/react-native";
 import { Alert } from "react-native";
