@@ -1,4 +1,5 @@
 import type { Findability } from "@orbit/contract/api/privacy";
+import { rememberRequestsFrom } from "#features/safety/past-ties";
 import { flag } from "#platform/database/flag";
 import type { Tx } from "#platform/database/transaction";
 import { meChanged } from "#platform/events/kinds";
@@ -9,6 +10,7 @@ export async function savePrivacyChoices(
   { findability, paused }: { findability?: Findability; paused?: boolean },
 ): Promise<void> {
   if (findability === undefined && paused === undefined) return;
+  if (paused) await rememberRequestsFrom(tx, userId);
   await tx.db
     .updateTable("users")
     .set({ findability, paused: paused === undefined ? undefined : flag(paused) })

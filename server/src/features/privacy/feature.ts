@@ -1,17 +1,14 @@
-import { privacyLimits, privacyRoutes } from "@orbit/contract/api/privacy";
+import { privacyRoutes } from "@orbit/contract/api/privacy";
 import { writeAs } from "#features/accounts/authenticate";
 import { IDENTITIES } from "#features/accounts/identities";
-import type { Context } from "#platform/context";
+import { everyRow } from "#platform/database/paging";
 import type { Feature } from "#platform/feature";
 import { handle } from "#platform/http/handler";
 import { keyedHash } from "#platform/keys";
 import { savePrivacyChoices } from "./choices.ts";
 import { deleteAccount, eraseMember } from "./deletion.ts";
+import { exportMember } from "./export.ts";
 import { applyHides, carryHides, eraseHides, hideFrom, listHides, unhide } from "./hiding.ts";
-
-async function* allHides({ db }: Context, userId: string): AsyncIterable<object> {
-  yield* (await listHides(db, userId, { limit: privacyLimits.hides })).items;
-}
 
 export const privacy: Feature = {
   handlers: [
@@ -26,6 +23,7 @@ export const privacy: Feature = {
     handle(privacyRoutes.unhide, (context, { caller, params }) =>
       writeAs(context, caller, [IDENTITIES], (tx) => unhide(tx, caller.id, [params.id])),
     ),
+    handle(privacyRoutes.export, async (context, { caller }) => exportMember(context, caller.id)),
     handle(privacyRoutes.deleteAccount, (context, { caller }) => deleteAccount(context, caller.id)),
   ],
   jobs: [eraseMember],
@@ -37,5 +35,5 @@ export const privacy: Feature = {
       savePrivacyChoices(tx, userId, { findability: "nobody", paused: false }),
     );
   },
-  export: (context, userId) => ({ hides: allHides(context, userId) }),
+  export: ({ db }, userId) => ({ hides: everyRow((page) => listHides(db, userId, page)) }),
 };
