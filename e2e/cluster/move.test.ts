@@ -10,21 +10,27 @@ import { connect, join, photoStatuses, signIn, through } from "../support/member
 import { orbit, Server } from "../support/server.ts";
 import { clusterSettings } from "./cluster.ts";
 
-async function expectSameRows(file: string, connectionString: string) {
-  const [source, target] = [new Sqlite(file), new pg.Pool({ connectionString })];
-  const asText = (rows: unknown[]) => rows.map((row) => JSON.stringify(row)).sort();
-  for (const table of source
+async function expectSameRows(file: string, url: string) {
+  await using stack = new AsyncDisposableStack();
+  const source = stack.adopt(new Sqlite(file), (db) => void db.close());
+  const target = stack.adopt(await new pg.Client(url).connect(), (client) => client.end());
+  // PostgreSQL's driver gives large numbers as text.
+  const asText = (rows: unknown[]) =>
+    rows
+      .map((row) =>
+        JSON.stringify(row, (_, value) => (typeof value === "number" ? String(value) : value)),
+      )
+      .sort();
+  const tables = source
     .prepare("select name from sqlite_schema where type = 'table'")
     .pluck()
-    .all()) {
-    if (String(table).startsWith("kysely_")) continue;
+    .all();
+  for (const table of tables.filter((name) => !String(name).startsWith("kysely_"))) {
     const query = `select * from "${table}"`;
     expect(asText((await target.query(query)).rows), query).toEqual(
       asText(source.prepare(query).all()),
     );
   }
-  source.close();
-  await target.end();
 }
 
 test("an installation moves whole, and its apps carry on", async () => {

@@ -2,14 +2,14 @@ import { chatRoutes } from "@orbit/contract/api/chat";
 import { connectionLimits, connectionRoutes } from "@orbit/contract/api/connections";
 import { safetyRoutes } from "@orbit/contract/api/safety";
 import pg from "pg";
-import { afterAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, test } from "vitest";
 import { listen } from "../../server/src/testing/sockets.ts";
 import { say } from "../support/chat.ts";
 import { connect, join, type Member, request, shareContacts, through } from "../support/members.ts";
 import { startCluster } from "./cluster.ts";
 
 const cluster = await startCluster();
-const db = new pg.Pool({ connectionString: cluster.databaseUrl });
+const db = await new pg.Client(cluster.databaseUrl).connect();
 afterAll(async () => {
   await db.end();
   await cluster[Symbol.asyncDispose]();
@@ -17,11 +17,14 @@ afterAll(async () => {
 const { nodes } = cluster;
 
 const crowd: Member[] = [];
-while (crowd.length < connectionLimits.requestsPerDay + 5) {
-  crowd.push(...(await Promise.all(nodes.map((node) => join(node, "Someone")))));
-}
-/** A race is run many times, since any one run may happen not to overlap. */
-const rivals = crowd.slice(0, 20).map((member) => through(nodes[1], member));
+/** A race is run against each of these, since any one run may happen not to overlap. */
+const rivals: Member[] = [];
+beforeAll(async () => {
+  while (crowd.length < connectionLimits.requestsPerDay + 5) {
+    crowd.push(...(await Promise.all(nodes.map((node) => join(node, "Someone")))));
+  }
+  rivals.push(...crowd.slice(0, 20).map((member) => through(nodes[1], member)));
+});
 
 const ask = (from: Member, to: Member) =>
   from.call(connectionRoutes.request, { body: { toId: to.id } });
