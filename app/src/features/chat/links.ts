@@ -1,0 +1,16 @@
+import { find } from "linkifyjs";
+
+export interface Link {
+  href: string;
+  start: number;
+  end: number;
+}
+
+/** Web and mail addresses only: any other scheme could start something on the reader's device. */
+export function linksIn(text: string): Link[] {
+  // A direction mark could make one address read as another.
+  if (/[\u202a-\u202e\u2066-\u2069]/.test(text)) return [];
+  return find(text, { defaultProtocol: "https" }).filter(({ href }) =>
+    /^(https?|mailto):/i.test(href),
+  );
+}

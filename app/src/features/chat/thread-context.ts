@@ -1,0 +1,28 @@
+import { createContext, use } from "react";
+import { describeError } from "@/data/describe-error";
+import { toast } from "@/device/toast";
+import type { Entry } from "./entries";
+
+/** What every bubble of a thread needs. It changes rarely, so a new message redraws no old one. */
+export interface ThreadScope {
+  userId: string;
+  /** The other person's. */
+  name: string;
+  deleted: boolean;
+  photosShown: boolean;
+  openActions(entry: Entry): void;
+  openPhoto(entry: Entry): void;
+  jumpTo(seq: number): void;
+}
+
+export const ThreadContext = createContext<ThreadScope | null>(null);
+
+export function useThreadScope(): ThreadScope {
+  const scope = use(ThreadContext);
+  if (!scope) throw new Error("A bubble needs its thread");
+  return scope;
+}
+
+export function showFailure(error: unknown): void {
+  toast.error(describeError(error));
+}
