@@ -1,1 +1,51 @@
-export const invitations = {} as const;
+export const invitations = {
+  title: "Invitations",
+  text: "Join me on Orbit, where people meet through friends:",
+  copied: "Invitation copied",
+  create: "New invitation",
+  empty: {
+    title: "Bring your people",
+    message: "Send a link, or show its QR code. Whoever uses it asks to connect with you.",
+  },
+  used: "Used {{uses, number}} of {{maxUses, number}}",
+  until: "Works until {{when}}",
+  form: {
+    who: "Who is it for?",
+    people_one: "One person",
+    people_other: "Up to {{count, number}} people",
+    howLong: "How long should it work?",
+    days_one: "{{count, number}} day",
+    days_other: "{{count, number}} days",
+    submit: "Create link",
+  },
+  sheet: {
+    title: "Your invitation",
+    qr: "QR code of the invitation link",
+    note: "Whoever holds this sees only your first name, and you choose whether to connect.",
+    share: "Share link",
+    revoke: "Revoke",
+    revoked: "Invitation revoked",
+  },
+  holder: {
+    title: "Invitation",
+    from: "{{name}} invited you",
+    fromOperator: "You're invited",
+    afterSignUp:
+      "Orbit is where people meet through friends. Once you're in, {{name}} gets your request to connect.",
+    alreadyIn: "This link is for joining, and you're already in.",
+    ask: "{{name}} will see your profile and choose whether to connect.",
+    accept: "Ask to connect",
+    accepted: "Invitation accepted",
+    notNow: "Not now",
+    dismiss: "Skip invitation",
+    openApp: "Open in the app",
+    gone: "This link has ended",
+  },
+  otherServer: {
+    title: "Switch to {{host}}?",
+    message:
+      "This invitation is for another community. Its operator will hold your profile, photos and messages, so switch only if you trust whoever sent it.",
+    switch: "Switch server",
+    stay: "Stay on {{host}}",
+  },
+} as const;

@@ -2,6 +2,7 @@ import { accountRoutes } from "@orbit/contract/api/accounts";
 import type { Feature } from "#platform/feature";
 import { handle } from "#platform/http/handler";
 import { writeAs } from "./authenticate.ts";
+import { browserName } from "./browser-name.ts";
 import { checkSignInSettings } from "./check-settings.ts";
 import { changePassword, setIdentity } from "./credentials.ts";
 import { readMe } from "./me.ts";
@@ -18,7 +19,7 @@ export const accounts: Feature = {
       sendCode(context, recipientIn(context, body), body.verifier, networkOf(context, origin)),
     ),
     handle(accountRoutes.signIn, (context, { body, ...origin }) =>
-      signIn(context, body, networkOf(context, origin)),
+      signIn(context, { deviceName: browserName(origin), ...body }, networkOf(context, origin)),
     ),
     handle(accountRoutes.signOut, ({ write }, { caller }) =>
       write([caller.id], (tx) => endSignIns(tx, caller.id, { only: caller.signInId })),

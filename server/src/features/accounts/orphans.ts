@@ -1,10 +1,12 @@
 import { accountLimits } from "@orbit/contract/api/accounts";
+import { suspensionOf } from "#features/moderation/suspensions";
+import { rememberTiesWith } from "#features/safety/past-ties";
 import type { Db } from "#platform/database/database";
 import type { Tx } from "#platform/database/transaction";
 import { endSignIns } from "./sign-ins.ts";
-import { setStatus, statusOf } from "./users.ts";
+import { setStatus } from "./users.ts";
 
-/** Hides an account that has no way in. A suspended one stays so, or restoring it would lift that. */
+/** Hides an account that has no way in. */
 export async function orphan(tx: Tx, userId: string, lostHash: string): Promise<void> {
   await endSignIns(tx, userId);
   const expiresAt = tx.now + accountLimits.orphanKeptMs;
@@ -12,7 +14,8 @@ export async function orphan(tx: Tx, userId: string, lostHash: string): Promise<
     .insertInto("orphans")
     .values({ userId, lostHash, heirHash: null, expiresAt })
     .execute();
-  if ((await statusOf(tx.db, userId)) === "active") await setStatus(tx, userId, "orphaned");
+  await rememberTiesWith(tx, userId);
+  await setStatus(tx, userId, "orphaned");
 }
 
 /** The orphaned account that the operator has promised to whoever proves this identity. */
@@ -32,5 +35,5 @@ export async function orphanAwaiting(
 
 export async function adopt(tx: Tx, userId: string): Promise<void> {
   await tx.db.deleteFrom("orphans").where("userId", "=", userId).execute();
-  if ((await statusOf(tx.db, userId)) === "orphaned") await setStatus(tx, userId, "active");
+  await setStatus(tx, userId, (await suspensionOf(tx.db, userId)) ? "suspended" : "active");
 }

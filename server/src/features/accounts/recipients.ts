@@ -1,7 +1,6 @@
 import { emailAddress } from "@orbit/contract/contact-hash";
-import { ApiError } from "@orbit/contract/errors";
 import { numbersIn } from "@orbit/contract/phone";
-import { parsePhoneNumberFromString } from "libphonenumber-js/max";
+import { readOwnNumber } from "@orbit/contract/typed-number";
 import type { Context } from "#platform/context";
 import { OperatorError } from "#platform/operator-error";
 import { type Identity, identityHash } from "./identities.ts";
@@ -15,21 +14,14 @@ export interface Recipient {
 
 type Named = { phone: string; region?: string | undefined } | { email: string };
 
-/** libphonenumber's region for numbers that belong to no country. */
-const WORLD = "001";
-
 export function recipientIn({ keys, demo }: Context, named: Named): Recipient {
   if ("email" in named) {
     const { email } = named;
     const hash = identityHash(keys, email);
     return { address: email, identity: { hash, kind: "email", country: null, email } };
   }
-  const [found, another] = numbersIn(named.phone, { region: named.region?.toUpperCase() });
-  if (another) throw new ApiError("severalNumbers", { field: "phone" });
-  // The demo lets in made-up numbers too.
-  const address = found ?? (demo && parsePhoneNumberFromString(named.phone)?.number);
-  if (!address) throw new ApiError("notANumber", { field: "phone" });
-  const country = parsePhoneNumberFromString(address)?.country ?? WORLD;
+  const region = named.region?.toUpperCase();
+  const { number: address, country } = readOwnNumber(named.phone, region, demo !== undefined);
   const hash = identityHash(keys, address);
   return { address, identity: { hash, kind: "phone", country, email: null } };
 }

@@ -1,0 +1,16 @@
+import { accountLimits, type Credentials } from "@orbit/contract/api/accounts";
+import { auth } from "@/data/session";
+import { deviceName } from "@/device/device-name";
+import { rememberOwnNumber } from "@/features/accounts/own-number";
+import { heldInvitation, holdInvitation } from "@/features/invitations/held-invitation";
+
+/** Signs in, and hands the server the invitation that brought the person here. */
+export async function signIn(credentials: Credentials): Promise<void> {
+  await auth.signIn({
+    ...credentials,
+    deviceName: deviceName()?.slice(0, accountLimits.deviceName),
+    invitation: await heldInvitation(),
+  });
+  await holdInvitation(undefined);
+  if ("phone" in credentials) await rememberOwnNumber(credentials.phone);
+}
