@@ -63,6 +63,7 @@ import play from "lucide-react-native/icons/play";
 import plus from "lucide-react-native/icons/plus";
 import qrCode from "lucide-react-native/icons/qr-code";
 import refreshCw from "lucide-react-native/icons/refresh-cw";
+import reply from "lucide-react-native/icons/reply";
 import rotateCw from "lucide-react-native/icons/rotate-cw";
 import scale from "lucide-react-native/icons/scale";
 import search from "lucide-react-native/icons/search";
@@ -161,6 +162,7 @@ export const icons = {
   plus,
   qrCode,
   refreshCw,
+  reply,
   rotateCw,
   scale,
   search,

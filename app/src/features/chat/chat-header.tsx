@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useOfflineReason } from "@/data/use-online";
 import { useSync } from "@/data/use-sync";
+import { openPerson } from "@/features/orbit/open-person";
 import { PersonMenu } from "@/features/safety/person-menu";
 import { t } from "@/i18n";
 import { Icon } from "@/ui/icon";
@@ -33,7 +34,7 @@ export function ChatTitle({ conversation }: { conversation: Conversation }): Rea
     <Touchable
       role="link"
       aria-label={t("chat.viewProfile", { name })}
-      onPress={() => router.push(`/people/${personId}`)}
+      onPress={() => openPerson(personId)}
       style={styles.title}
     >
       {face}

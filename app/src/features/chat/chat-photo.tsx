@@ -1,7 +1,7 @@
 import { photoUrl } from "@orbit/contract/api/photos";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePhoto } from "@/data/use-photo";
 import { t } from "@/i18n";

@@ -14,7 +14,7 @@ import { themedStyles, useColors } from "@/ui/theme";
 import { layout, radius, space, typeScale } from "@/ui/tokens";
 import { describeMessage } from "./describe-message";
 import { quoteOf } from "./entries";
-import { hasMouse, isSendKey } from "./keyboard";
+import { hasMouse } from "./has-mouse";
 import { Quote } from "./quote";
 import { useComposer } from "./use-composer";
 
@@ -40,8 +40,11 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   }, [draft.replyTo]);
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
-    if (event.nativeEvent.key === "Escape") edit({ replyTo: null });
-    if (!isSendKey(event.nativeEvent)) return;
+    const { key, shiftKey, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
+    // Keys that end an input method's composition are meant for it alone.
+    if (!hasMouse() || isComposing) return;
+    if (key === "Escape") edit({ replyTo: null });
+    if (key !== "Enter" || shiftKey) return;
     event.preventDefault();
     send();
   }

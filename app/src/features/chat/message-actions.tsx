@@ -42,7 +42,9 @@ function ReactionPicker({ entry, onClose }: MessageActionsProps): ReactNode {
       {reaction.options.map((emoji) => (
         <Touchable
           key={emoji}
-          aria-label={t(emoji === chosen ? "chat.actions.unreact" : "chat.actions.react", { emoji })}
+          aria-label={t(emoji === chosen ? "chat.actions.unreact" : "chat.actions.react", {
+            emoji,
+          })}
           disabled={offline}
           onPress={() => toggle(emoji)}
           style={[styles.emoji, emoji === chosen && styles.chosen]}
@@ -83,11 +85,12 @@ function useItems(entry: Entry, open: boolean): (MenuItem | false)[] {
       onPress: () => drafts.edit(entry.conversationId, { replyTo: entry.id }),
     },
     entry.text !== "" && { label: t("chat.actions.copy"), icon: "copy", onPress: copy },
-    onPhone && entry.photo !== null && {
-      label: t("chat.photos.view"),
-      icon: "image",
-      onPress: () => openPhoto(entry),
-    },
+    onPhone &&
+      entry.photo !== null && {
+        label: t("chat.photos.view"),
+        icon: "image",
+        onPress: () => openPhoto(entry),
+      },
     ...[...new Set(onPhone ? linksIn(entry.text).map(({ href }) => href) : [])].map(
       (href): MenuItem => ({
         label: href,

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { IconButton } from "@/ui/icon-button";
 import { layout } from "@/ui/tokens";
-import { hasMouse } from "./keyboard";
+import { hasMouse } from "./has-mouse";
 import type { MessageTargetProps } from "./message-target";
 
 /** A mouse must be free to select the text, so it and the keyboard get a button beside the bubble. */
@@ -24,9 +24,15 @@ export function MessageTarget({ mine, label, onOpen, children }: MessageTargetPr
       )}
       {onOpen && (
         <View
-          onFocus={({ target }) => setFocused((target as unknown as Element).matches(":focus-visible"))}
+          onFocus={({ target }) =>
+            setFocused((target as unknown as Element).matches(":focus-visible"))
+          }
           onBlur={() => setFocused(false)}
-          style={[styles.beside, mine ? styles.before : styles.after, !hovered && !focused && styles.unseen]}
+          style={[
+            styles.beside,
+            mine ? styles.before : styles.after,
+            !hovered && !focused && styles.unseen,
+          ]}
         >
           <IconButton icon="ellipsis" label={label} onPress={onOpen} />
         </View>

@@ -13,6 +13,7 @@ export const chat = {
   announce: "{{name}}: {{text}}",
   messages: "Messages with {{name}}",
   latest: "Go to the latest message",
+  latestUnread: "Go to the new messages",
   newMessages: "New messages",
   earlier: "Load earlier messages",
   earlierOffline: "Earlier messages will load when you're back online.",
@@ -34,7 +35,7 @@ export const chat = {
     typing: "Typing…",
     unread: "{{count, number}} unread",
   },
-  state: { sending: "Sending", sent: "Sent", seen: "Seen", failed: "Not sent" },
+  state: { sending: "Sending", sent: "Sent", seen: "Seen", failed: "Not sent. {{reason}}" },
   composer: {
     label: "Message",
     placeholder: "Write a message",
@@ -57,6 +58,7 @@ export const chat = {
     retry: "Retry",
     discard: "Delete",
     react: "React with {{emoji}}",
+    unreact: "Remove your {{emoji}}",
     reacted: "{{name}} reacted with {{emoji}}",
     quoted: "In reply to {{name}}: {{text}}",
     unsend: "Unsend",
@@ -69,6 +71,7 @@ export const chat = {
     yours: "Your photo",
     show: "Tap to show",
     showLabel: "Show the photo from {{name}}",
+    view: "View the photo",
     removed: "Photo removed",
   },
   settings: {
