@@ -1,6 +1,6 @@
 import { chatRoutes } from "@orbit/contract/api/chat";
 import type { Page } from "@playwright/test";
-import { bubble, choose, composerIn, pair, say, threadIn, write } from "./support/chat.ts";
+import { bubble, choose, composerIn, pair, say, threadIn, write } from "./support/chat-screen.ts";
 import { expect, photoFiles, screenshot, test } from "./support/test.ts";
 
 test("a reply quotes its message, and unsending removes both texts", async ({ people }) => {

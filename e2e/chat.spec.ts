@@ -1,7 +1,15 @@
 import { chatRoutes } from "@orbit/contract/api/chat";
 import { privacyRoutes } from "@orbit/contract/api/privacy";
 import { safetyRoutes } from "@orbit/contract/api/safety";
-import { bubble, composerIn, pair, say, storedTexts, threadIn, write } from "./support/chat.ts";
+import {
+  bubble,
+  composerIn,
+  pair,
+  say,
+  storedTexts,
+  threadIn,
+  write,
+} from "./support/chat-screen.ts";
 import { expect, screenshot, test } from "./support/test.ts";
 
 const INBOX = "/inbox?tab=messages";
@@ -38,7 +46,7 @@ test("two people chat, and reading clears the unread mark", async ({ people }) =
 test("a text past the limit is kept, explained and not sent", async ({ people }) => {
   const { ana, chat } = await pair(people);
   const page = await ana.open(chat, { viewport: { width: 320, height: 568 } });
-  await composerIn(page).fill("word ".repeat(400) + "end");
+  await composerIn(page).fill(`${"word ".repeat(400)}end`);
   await expect(page.getByText("3 characters too long")).toBeVisible();
   await page.keyboard.press("Enter");
   await expect(page.getByRole("button", { name: "Send", exact: true })).toBeDisabled();

@@ -1,4 +1,4 @@
-import { bubble, composerIn, pair, storedTexts, threadIn, write } from "../support/chat.ts";
+import { bubble, composerIn, pair, storedTexts, threadIn, write } from "../support/chat-screen.ts";
 import { expect, screenshot, test } from "../support/test.ts";
 
 test("a message written offline shows sending, then sent, and arrives once", async ({ people }) => {
