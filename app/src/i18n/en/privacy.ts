@@ -1,1 +1,77 @@
-export const privacy = {} as const;
+export const privacy = {
+  title: "Who can find you",
+  findability: {
+    label: "Who can find you by your number or email?",
+    anyone: "Anyone who saved it",
+    mutual: "Only people I saved too",
+    nobody: "Nobody",
+    note: "Your connections' connections can see you whichever you choose.",
+  },
+  pause: {
+    label: "Pause my profile",
+    hint: "Leave every orbit but your connections'. Your chats carry on.",
+  },
+  hidden: {
+    title: "Hidden from",
+    empty: "You aren't hiding from anyone",
+    note: "These people can't see you unless you are connected or you send them a request. Their names are kept only on this device.",
+  },
+  hide: {
+    title: "Hide from someone",
+    summary: "Vanish for certain people, even if they join later.",
+    message:
+      "They won't see you, even through friends or if they join later, and they aren't told. Being connected, or sending them a request, overrides this.",
+    field: "Their number or email",
+    hint: "For a number abroad, start with + and the country code.",
+    unreadable: "Enter a full phone number or an email, or choose a contact.",
+    fromContacts: "Choose from contacts",
+    label: "Hide",
+    submit_one: "Hide from {{count, number}} person",
+    submit_other: "Hide from {{count, number}} people",
+    done_one: "Hidden from {{count, number}} person",
+    done_other: "Hidden from {{count, number}} people",
+    unnamed: "Name not on this device",
+    since: "Since {{date}}",
+  },
+  unhide: {
+    label: "Unhide",
+    named: "Unhide: {{name}}",
+    title: "Stop hiding?",
+    message: "This person will be able to see you again: {{name}}.",
+    confirm: "Stop hiding",
+  },
+  export: {
+    title: "Your data",
+    message: "Get a zip file of what this server holds about you.",
+    profile: "Your profile and photos",
+    ties: "Connections, requests and invitations",
+    messages: "Your conversations",
+    settings: "Settings, devices, blocks and reports",
+    note: "The file isn't locked, so keep it somewhere private.",
+    label: "Download my data",
+    progress: "Downloading: {{megabytes, number}} MB so far",
+    done: "Your data has been downloaded",
+  },
+  delete: {
+    title: "Delete account",
+    message: "Deleting your Orbit account happens at once, and can't be undone.",
+    gone: {
+      title: "What goes",
+      message: "Your profile, photos, shared contacts, requests and connections.",
+    },
+    chats: {
+      title: "What others keep",
+      message: "The messages that you sent them, shown as from “Deleted user”.",
+    },
+    kept: {
+      title: "What stays for safety",
+      message:
+        "Blocks and suspensions follow your number or email for a year. Reports stay until 90 days after they are closed.",
+    },
+    field: "Type {{word}} to confirm",
+    confirm: "Delete my account",
+    done: "Your account has been deleted",
+    signInFirst: "Sign in first, so that nobody else can delete your account.",
+    signIn: "Sign in to delete",
+  },
+} as const;

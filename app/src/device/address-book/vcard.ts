@@ -1,0 +1,58 @@
+import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding-browser.js";
+import ICAL from "ical.js";
+import quotedPrintable from "quoted-printable";
+import type { SavedContact } from "./types.ts";
+
+const WANTED = /^(?:[\w-]+\.)?(BEGIN|FN|N|ORG|TEL|EMAIL)(;(?:"[^"]*"|[^:"])*)?:(.*)$/is;
+const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
+
+/** Joins folded lines, and those that version 2.1 breaks with a final `=`. */
+function* unfolded(text: string): Generator<string> {
+  let line = "";
+  let encoded = false;
+  for (const [next] of text.matchAll(/[^\r\n]+/g)) {
+    const softBreak: boolean = encoded && line.endsWith("=") && !/^(BEGIN|END):VCARD/i.test(next);
+    if (softBreak) line = line.slice(0, -1) + next;
+    else if (/^[ \t]/.test(next)) line += next.slice(1);
+    else {
+      yield line;
+      line = next.replace(/^\ufeff/, "");
+      encoded = QUOTED_PRINTABLE.test(line);
+    }
+  }
+  yield line;
+}
+
+function decoded(value: string, parameters: string): string {
+  if (!/(?:;|;ENCODING=)QUOTED-PRINTABLE/i.test(parameters)) return value;
+  const charset = normalizeEncoding(/;CHARSET=([\w-]+)/i.exec(parameters)?.[1] ?? "");
+  const bytes = Uint8Array.from(quotedPrintable.decode(value), (byte) => byte.charCodeAt(0));
+  return legacyHookDecode(bytes, charset ?? "utf-8");
+}
+
+/** The library knows versions 3 and 4, so it is not shown 2.1's parameters. */
+function partsOf(property: string, value: string): string[] {
+  const [, , , parsed] = ICAL.parse.property(`${property}:${value}`, ICAL.design.vcard);
+  return [parsed].flat(2).map((part) => String(part).trim());
+}
+
+/** Each card, read a line at a time so that a damaged one loses nothing else. */
+export function* readVcards(text: string): Generator<SavedContact> {
+  let card: SavedContact | undefined;
+  for (const line of unfolded(text)) {
+    const [, name = "", parameters = "", raw = ""] = WANTED.exec(line) ?? [];
+    const property = name.toUpperCase();
+    if (property === "BEGIN") {
+      if (card) yield card;
+      card = { name: "", phones: [], emails: [] };
+    } else if (card && property) {
+      const parts = partsOf(property, decoded(raw, parameters));
+      const [first = "", second = ""] = parts;
+      if (property === "TEL") card.phones.push(first);
+      else if (property === "EMAIL") card.emails.push(first);
+      else if (property === "FN") card.name = first || card.name;
+      else card.name ||= property === "N" ? `${second} ${first}`.trim() : first;
+    }
+  }
+  if (card) yield card;
+}

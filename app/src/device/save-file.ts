@@ -1,0 +1,24 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+export interface FileToSave {
+  name: string;
+  mediaType: string;
+  pieces: AsyncIterable<Uint8Array<ArrayBuffer>>;
+}
+
+/** Writes the file as it arrives, then offers it to the share sheet, which can save it to Files or Drive. */
+export async function saveFile({ name, mediaType, pieces }: FileToSave): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  const writer = file.writableStream().getWriter();
+  try {
+    for await (const piece of pieces) await writer.write(piece);
+    await writer.close();
+  } catch (error) {
+    await writer.abort();
+    file.delete();
+    throw error;
+  }
+  await shareAsync(file.uri, { mimeType: mediaType });
+}

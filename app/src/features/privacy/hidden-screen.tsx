@@ -1,0 +1,54 @@
+import { privacyRoutes } from "@orbit/contract/api/privacy";
+import { type ReactNode, useState } from "react";
+import { useOfflineReason } from "@/data/use-online";
+import { usePages } from "@/data/use-pages";
+import { useAddressBook } from "@/features/contacts/use-address-book";
+import { t } from "@/i18n";
+import { Button } from "@/ui/button";
+import { EmptyState } from "@/ui/empty-state";
+import { Divider } from "@/ui/list";
+import { PagedList } from "@/ui/paged-list";
+import { Screen } from "@/ui/screen";
+import { SkeletonRows } from "@/ui/skeleton";
+import { Text } from "@/ui/text";
+import { space } from "@/ui/tokens";
+import { HiddenRow } from "./hidden-rows";
+import { HideSheet } from "./hide-sheet";
+
+export function HiddenScreen(): ReactNode {
+  const hides = usePages(privacyRoutes.hides);
+  const book = useAddressBook();
+  const [hiding, setHiding] = useState(false);
+  const add = (
+    <Button
+      icon="eyeOff"
+      label={t("privacy.hide.title")}
+      disabledReason={useOfflineReason()}
+      onPress={() => setHiding(true)}
+    />
+  );
+  const note = (
+    <Text color="textMuted" style={{ paddingVertical: space.sm }}>
+      {t("privacy.hidden.note")}
+    </Text>
+  );
+  return (
+    <Screen title={t("privacy.hidden.title")} back="/settings" scroll={false} footer={add}>
+      <PagedList
+        pages={hides}
+        header={hides.items?.length ? note : null}
+        skeleton={<SkeletonRows avatar={false} />}
+        ItemSeparatorComponent={Divider}
+        empty={
+          <EmptyState
+            icon="eyeOff"
+            title={t("privacy.hidden.empty")}
+            message={t("privacy.hide.message")}
+          />
+        }
+        renderItem={(hide) => <HiddenRow hide={hide} />}
+      />
+      {hiding && <HideSheet book={book} onClose={() => setHiding(false)} />}
+    </Screen>
+  );
+}
