@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 import { readContactsFile } from "./read-file.ts";
 
-const read = (...parts) => readContactsFile(new Blob(parts));
-const card = (version, ...lines) =>
+const read = (...parts: BlobPart[]) => readContactsFile(new Blob(parts));
+const card = (version: string, ...lines: string[]) =>
   ["BEGIN:VCARD", `VERSION:${version}`, ...lines, "END:VCARD", ""].join("\r\n");
 const zoe = { name: "Zoë Quill", phones: ["+1 201-555-0123"], emails: ["zoe@example.com"] };
 
@@ -92,5 +92,7 @@ test.each(["", "Name,Birthday\nAna,1990-02-28", "\x89PNG\r\n\x1a\n"])(
 );
 
 test("refuses an oversized file without reading it", async () => {
-  await expect(readContactsFile({ size: 2 ** 31 })).rejects.toMatchObject({ problem: "tooLarge" });
+  await expect(readContactsFile({ size: 2 ** 31 } as Blob)).rejects.toMatchObject({
+    problem: "tooLarge",
+  });
 });

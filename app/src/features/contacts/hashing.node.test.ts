@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { hashAddressBook, hashSaved } from "./hashing.ts";
 
 const hashing = { contactSalt: "salt", region: "US" };
-const sha256 = (text) => createHash("sha256").update(text).digest("hex");
+const sha256 = (text: string) => createHash("sha256").update(text).digest("hex");
 
 test.each([
   "Sam@Example.com ",
@@ -13,13 +13,13 @@ test.each([
   "\u202asam@example.com\u202c",
   "ｓａｍ＠example.com",
 ])("hashes the email %j as sign-up does", (saved) => {
-  expect(hashSaved({ name: "Sam", phones: [], emails: [saved] }, hashing).hashes).toEqual([
+  expect(hashSaved({ name: "Sam", phones: [], emails: [saved] }, hashing)?.hashes).toEqual([
     sha256("sam@example.comsalt"),
   ]);
 });
 
 test("drops repeats and entries with nothing usable, and sorts by name", async () => {
-  const entry = (name, phone) => ({ name, phones: [phone], emails: [] });
+  const entry = (name: string, phone: string) => ({ name, phones: [phone], emails: [] });
   const book = [
     entry("zed", "201-555-0123"),
     entry("Émile", "202-555-0147"),

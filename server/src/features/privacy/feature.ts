@@ -29,11 +29,6 @@ export const privacy: Feature = {
   jobs: [eraseMember],
   identityClaimed: applyHides,
   identityReleased: carryHides,
-  async erase(context, userId): Promise<void> {
-    await eraseHides(context, userId);
-    await context.write([userId], (tx) =>
-      savePrivacyChoices(tx, userId, { findability: "nobody", paused: false }),
-    );
-  },
+  erase: eraseHides,
   export: ({ db }, userId) => ({ hides: everyRow((page) => listHides(db, userId, page)) }),
 };
