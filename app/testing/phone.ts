@@ -9,6 +9,9 @@ function newPhone() {
     willAllow: { contacts: true, location: true, notifications: true },
     allowed: {} as Partial<Record<Permission, boolean>>,
     contacts: [] as { name: string; numbers: string[] }[],
+    /** When set, access is limited to `contacts`, and the member will add these in the system's list. */
+    willAddContacts: undefined as { name: string; numbers: string[] }[] | undefined,
+    sharedFiles: [] as Uint8Array[],
     /** The files that the member will choose in the photo picker. */
     willPick: [] as string[],
     city: "Portland",

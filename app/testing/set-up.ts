@@ -21,6 +21,7 @@ jest.mock("expo-sqlite/kv-store", () => require("./stand-ins/core").kvStore);
 jest.mock("expo-file-system", () => require("./stand-ins/media").fileSystem);
 jest.mock("expo-image-manipulator", () => require("./stand-ins/media").imageManipulator);
 jest.mock("expo-image-picker", () => require("./stand-ins/media").imagePicker);
+jest.mock("expo-sharing", () => require("./stand-ins/media").sharing);
 jest.mock("expo-contacts", () => require("./stand-ins/permitted").contacts);
 jest.mock("expo-location", () => require("./stand-ins/permitted").location);
 jest.mock("expo-notifications", () => require("./stand-ins/permitted").notifications);

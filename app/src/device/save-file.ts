@@ -11,12 +11,9 @@ export interface FileToSave {
 export async function saveFile({ name, mediaType, pieces }: FileToSave): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  const writer = file.writableStream().getWriter();
   try {
-    for await (const piece of pieces) await writer.write(piece);
-    await writer.close();
+    for await (const piece of pieces) await file.write(piece, { append: true });
   } catch (error) {
-    await writer.abort();
     file.delete();
     throw error;
   }

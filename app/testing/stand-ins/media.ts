@@ -17,8 +17,10 @@ class File {
   create() {
     phone.files.set(this.uri, new Uint8Array());
   }
-  write(content: string | Uint8Array<ArrayBuffer>) {
-    phone.files.set(this.uri, typeof content === "string" ? Buffer.from(content) : content);
+  write(content: string | Uint8Array<ArrayBuffer>, { append = false } = {}) {
+    const before = append ? [bytesAt(this.uri)] : [];
+    const added = typeof content === "string" ? Buffer.from(content) : content;
+    phone.files.set(this.uri, Buffer.concat([...before, added]));
   }
   async bytes() {
     return bytesAt(this.uri);
@@ -30,6 +32,10 @@ class File {
 }
 
 export const fileSystem = { File, Paths: { cache: { uri: "file:///cache" } } };
+
+export const sharing = {
+  shareAsync: async (uri: string) => void phone.sharedFiles.push(bytesAt(uri)),
+};
 
 export const imagePicker = {
   async launchImageLibraryAsync({ selectionLimit = 0 }) {

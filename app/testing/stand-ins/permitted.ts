@@ -17,8 +17,16 @@ export const location = {
 export const contacts = {
   ContactField: { FULL_NAME: "fullName", PHONES: "phones", EMAILS: "emails" },
   getPermissionsAsync: () => readPermission("contacts"),
-  requestPermissionsAsync: () => askPermission("contacts"),
+  requestPermissionsAsync: async () => ({
+    ...(await askPermission("contacts")),
+    accessPrivileges: phone.willAddContacts ? "limited" : "all",
+  }),
   Contact: {
+    async presentAccessPicker() {
+      const added = phone.willAddContacts?.splice(0) ?? [];
+      phone.contacts.push(...added);
+      return added;
+    },
     async getAllDetails(_fields: string[], { offset = 0, limit = Infinity } = {}) {
       need("contacts");
       return phone.contacts

@@ -8,19 +8,22 @@ const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 
 /** Joins folded lines, and those that version 2.1 breaks with a final `=`. */
 function* unfolded(text: string): Generator<string> {
-  let line = "";
+  let parts: string[] = [];
   let encoded = false;
   for (const [next] of text.matchAll(/[^\r\n]+/g)) {
-    const softBreak: boolean = encoded && line.endsWith("=") && !/^(BEGIN|END):VCARD/i.test(next);
-    if (softBreak) line = line.slice(0, -1) + next;
-    else if (/^[ \t]/.test(next)) line += next.slice(1);
-    else {
-      yield line;
-      line = next.replace(/^\ufeff/, "");
-      encoded = QUOTED_PRINTABLE.test(line);
+    const last = parts.at(-1)?.trimEnd();
+    if (encoded && last?.endsWith("=") && !/^(BEGIN|END):VCARD/i.test(next)) {
+      parts.splice(-1, 1, last.slice(0, -1), next);
+    } else if (/^[ \t]/.test(next)) {
+      parts.push(next.slice(1));
+    } else {
+      yield parts.join("");
+      // Files that were joined end to end each keep their byte-order mark.
+      parts = [next.replace(/^\ufeff/, "")];
+      encoded = QUOTED_PRINTABLE.test(next);
     }
   }
-  yield line;
+  yield parts.join("");
 }
 
 function decoded(value: string, parameters: string): string {

@@ -9,6 +9,7 @@ import type { AddressBookReader } from "@/features/contacts/use-address-book";
 import { useHashing } from "@/features/contacts/use-hashing";
 import { t } from "@/i18n";
 import { Button } from "@/ui/button";
+import { confirm } from "@/ui/dialog";
 import { Sheet } from "@/ui/sheet";
 import { Text } from "@/ui/text";
 import { TextField } from "@/ui/text-field";
@@ -52,8 +53,18 @@ export function HideSheet({ book, onClose }: HideSheetProps): ReactNode {
   }
 
   const count = chosen.length + (typed.trim() ? 1 : 0);
+
+  async function close(): Promise<void> {
+    const question = {
+      title: t("privacy.hide.discard.title"),
+      message: t("privacy.hide.discard.message"),
+      confirmLabel: t("privacy.hide.discard.confirm"),
+    };
+    if (count === 0 || (await confirm(question))) onClose();
+  }
+
   return (
-    <Sheet open guarded={count > 0} title={t("privacy.hide.title")} onClose={onClose}>
+    <Sheet open guarded={count > 0} title={t("privacy.hide.title")} onClose={close}>
       <Text color="textMuted">{t("privacy.hide.message")}</Text>
       <TextField
         label={t("privacy.hide.field")}

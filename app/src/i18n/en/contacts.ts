@@ -23,7 +23,7 @@ export const contacts = {
   showMore: "Show more ({{count, number}} left)",
   review: {
     title: "Choose who to share",
-    message: "Untick anyone you want to leave out. Nothing has been uploaded yet.",
+    message: "Untick anyone you want to leave out. Only hashes are uploaded.",
     share_one: "Share {{count, number}} contact",
     share_other: "Share {{count, number}} contacts",
   },

@@ -20,7 +20,7 @@ export const privacy = {
     title: "Hide from someone",
     summary: "Vanish for certain people, even if they join later.",
     message:
-      "They won't see you, even through friends or if they join later, and they aren't told. Being connected, or sending them a request, overrides this.",
+      "People you hide from won't see you, even through friends or if they join later, and they aren't told. Being connected, or sending them a request, overrides this.",
     field: "Their number or email",
     hint: "For a number abroad, start with + and the country code.",
     unreadable: "Enter a full phone number or an email, or choose a contact.",
@@ -30,6 +30,11 @@ export const privacy = {
     submit_other: "Hide from {{count, number}} people",
     done_one: "Hidden from {{count, number}} person",
     done_other: "Hidden from {{count, number}} people",
+    discard: {
+      title: "Close without hiding?",
+      message: "The people you just chose will still be able to see you.",
+      confirm: "Close",
+    },
     unnamed: "Name not on this device",
     since: "Since {{date}}",
   },
