@@ -1,0 +1,163 @@
+import { accountLimits, accountRoutes } from "@orbit/contract/api/accounts";
+import type { Client } from "@orbit/contract/client";
+import { DAY, MINUTE } from "@orbit/contract/time";
+import { describe, expect, test } from "vitest";
+import { nextPhone } from "#testing/members";
+import { lastCode, startTwilio } from "#testing/senders";
+import { enter, enterByCode, PASSWORD, visitorAt } from "#testing/sign-in";
+import { startTestServer } from "#testing/test-server";
+
+const phone = "+13015550123";
+const email = "ana@example.com";
+const behindProxy = { ORBIT_TRUSTED_PROXIES: "127.0.0.1, 10.0.0.0/8" };
+
+const outcome = (call: Promise<unknown>) =>
+  call.then(
+    () => "ok",
+    (error) => error.code,
+  );
+const ask = (client: Client, to = phone) =>
+  outcome(client(accountRoutes.sendCode, { body: { phone: to } }));
+
+describe("codes", () => {
+  test("are a minute apart and five a day, even in a burst, and say when to return", async () => {
+    const server = await startTestServer();
+    const burst = await Promise.all([1, 2, 3].map(() => ask(server.anonymous)));
+    expect(burst.sort()).toEqual(["codeTooSoon", "codeTooSoon", "ok"]);
+    for (let count = 1; count < 5; count++) {
+      server.clock.advance(MINUTE);
+      expect(await ask(server.anonymous)).toBe("ok");
+    }
+    const refusal = await server
+      .anonymous(accountRoutes.sendCode, { body: { phone } })
+      .catch((error) => error);
+    expect(refusal).toMatchObject({ code: "codeLimit", status: 429 });
+    server.clock.advance(refusal.retryAt - server.clock.now());
+    expect(await ask(server.anonymous)).toBe("ok");
+  });
+
+  test("strangers who use up a number's cap do not lock its member out", async () => {
+    const server = await startTestServer({ environment: behindProxy });
+    const home = visitorAt(server, "198.51.100.7");
+    const ana = await enterByCode(server, { phone }, {}, home);
+    const outcomes = [];
+    for (let index = 0; index < accountLimits.codesPerRecipient; index++)
+      outcomes.push(await ask(visitorAt(server, `203.0.113.${index}`)));
+    expect(outcomes.slice(-2)).toEqual(["ok", "codeLimit"]);
+    expect((await enterByCode(server, { phone }, {}, home)).id).toBe(ana.id);
+  });
+
+  test("one address has a share of the server's cap, and members keep a reserve", async () => {
+    await using twilio = await startTwilio();
+    const server = await startTestServer({
+      environment: { ...twilio.env, ...behindProxy, ORBIT_CODES_PER_DAY: "10" },
+    });
+    const home = visitorAt(server, "198.51.100.7");
+    await ask(home);
+    await enter(server, { phone, code: lastCode(twilio) }, home);
+
+    async function sentFrom(address: string) {
+      const asked = Array.from({ length: 6 }, () => ask(visitorAt(server, address), nextPhone()));
+      return (await Promise.all(asked)).filter((result) => result === "ok").length;
+    }
+    expect([await sentFrom("203.0.113.1"), await sentFrom("203.0.113.2")]).toEqual([4, 3]);
+    for (const expected of ["ok", "ok", "codeLimit"]) {
+      server.clock.advance(MINUTE);
+      expect(await ask(home)).toBe(expected);
+    }
+    expect(twilio.delivered).toHaveLength(10);
+  });
+
+  test("printed codes meet no cap, and a used one is not counted", async () => {
+    const server = await startTestServer({ environment: { ORBIT_CODES_PER_DAY: "1" } });
+    for (let count = 0; count < 25; count++) await enterByCode(server, { phone });
+    expect(await ask(server.anonymous, nextPhone())).toBe("ok");
+  });
+
+  test("expired rows are deleted", async () => {
+    const server = await startTestServer();
+    await enterByCode(server, { phone });
+    await ask(server.anonymous);
+    const counts = () =>
+      Promise.all(
+        (["codes", "attempts", "familiarNetworks"] as const).map(
+          async (table) =>
+            (await server.context.db.selectFrom(table).selectAll().execute()).length > 0,
+        ),
+      );
+    expect(await counts()).toEqual([true, true, true]);
+    server.clock.advance(2 * DAY);
+    await server.jobs.drain();
+    expect(await counts()).toEqual([false, false, true]);
+  });
+});
+
+test.each([
+  [
+    "without a trusted proxy, the header is ignored",
+    {},
+    "203.0.113.1",
+    "203.0.113.2",
+    "codeTooSoon",
+  ],
+  ["behind one, it counts", behindProxy, "203.0.113.1", "203.0.113.2", "ok"],
+  ["and behind two", behindProxy, "203.0.113.1, 10.1.1.1", "203.0.113.2, 10.1.1.1", "ok"],
+  [
+    "what the client adds is ignored",
+    behindProxy,
+    "192.0.2.1, 203.0.113.1",
+    "192.0.2.2, 203.0.113.1",
+    "codeTooSoon",
+  ],
+  [
+    "a port makes no new address",
+    behindProxy,
+    "203.0.113.1:4000",
+    "::ffff:203.0.113.1",
+    "codeTooSoon",
+  ],
+  [
+    "nor does a home's IPv6 range",
+    behindProxy,
+    "2001:db8:0:1::1",
+    "[2001:db8:0:2::9]:443",
+    "codeTooSoon",
+  ],
+  ["another home's does", behindProxy, "2001:db8:0:100::1", "2001:db8:0:200::1", "ok"],
+  ["junk is one address", behindProxy, "unknown", "junk", "codeTooSoon"],
+])("forwarded addresses: %s", async (_, environment, first, second, expected) => {
+  const server = await startTestServer({ environment });
+  expect(await ask(visitorAt(server, first))).toBe("ok");
+  expect(await ask(visitorAt(server, second))).toBe(expected);
+});
+
+describe("wrong passwords", () => {
+  const guess = (client: Client, password = "a wrong guess", as = email) =>
+    outcome(client(accountRoutes.signIn, { body: { email: as, password } }));
+
+  test.each([email, "nobody@example.com"])("for %s are throttled, even in a burst", async (as) => {
+    const server = await startTestServer({ environment: behindProxy });
+    await enterByCode(server, { email });
+    const stranger = visitorAt(server, "203.0.113.1");
+    const burst = await Promise.all(Array.from({ length: 14 }, () => guess(stranger, "wrong", as)));
+    expect(burst.filter((code) => code === "wrongPassword")).toHaveLength(10);
+    expect(await guess(stranger, PASSWORD, as)).toBe("passwordLimit");
+
+    expect(await guess(visitorAt(server, "198.51.100.7"), PASSWORD)).toBe("ok");
+    server.clock.advance(accountLimits.passwordWindowMs);
+    expect(await guess(stranger, "wrong", as)).toBe("wrongPassword");
+  });
+
+  test("from many addresses stop at a hundred, and the member still gets in", async () => {
+    const server = await startTestServer({ environment: behindProxy });
+    await enterByCode(server, { email });
+    await Promise.all(
+      Array.from({ length: 100 }, (_, index) => guess(visitorAt(server, `203.0.113.${index}`))),
+    );
+    const away = visitorAt(server, "198.51.100.7");
+    expect(await guess(away, PASSWORD)).toBe("passwordLimit");
+    await expect(enterByCode(server, { email }, {}, away)).resolves.toBeDefined();
+    for (let count = 0; count < 11; count++)
+      expect(await guess(server.anonymous, PASSWORD)).toBe("ok");
+  });
+});
