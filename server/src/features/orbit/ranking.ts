@@ -28,77 +28,93 @@ function compare(one: Rank, other: Rank): number {
   );
 }
 
-// Shared by every call and left zeroed, so that a page costs what its viewer reaches and not what the community holds.
-let mutualCounts = new Int32Array();
-let reached = new Int32Array();
+/** Shared by every call and left zeroed, so that a page costs what its viewer reaches, not what the community holds. */
+let scratch = { counts: new Int32Array(), reached: new Int32Array() };
 
-/** Fills `mutualCounts` for everyone two steps away, lists them in `reached`, and returns how many they are. */
-function countMutuals(sight: Sight): number {
+/** The mutual connections of everyone two steps away, by node, and a list of those people. */
+function countMutuals(sight: Sight): typeof scratch {
   const { network } = sight;
-  if (mutualCounts.length < network.size) {
-    mutualCounts = new Int32Array(network.size * 2);
-    reached = new Int32Array(network.size * 2);
+  if (scratch.counts.length <= network.size) {
+    const size = Math.ceil(network.size * 1.1) + 1;
+    scratch = { counts: new Int32Array(size), reached: new Int32Array(size) };
   }
+  const { counts, reached } = scratch;
   let total = 0;
   for (const bridge of sight.bridges()) {
     const edges = network.edgesOf(bridge);
     for (let index = 0; index < edges.length; index++) {
       const edge = edges[index] as number;
-      if (!isQuiet(edge) && (mutualCounts[nodeAt(edge)] as number)++ === 0)
-        reached[total++] = nodeAt(edge);
+      if (isQuiet(edge)) continue;
+      const person = nodeAt(edge);
+      // Always written and kept only the first time: a branch here is mispredicted, and doubles the loop's time.
+      reached[total] = person;
+      total += ((counts[person] as number)++ - 1) >>> 31;
     }
   }
-  return total;
+  return { counts, reached: reached.subarray(0, total) };
+}
+
+/** The best `count` of the ranks that it is offered, in order. */
+class Shortlist {
+  readonly ranks: Rank[] = [];
+  readonly #count: number;
+
+  constructor(count: number) {
+    this.#count = count;
+  }
+
+  /** The rank to beat, once the list is full. */
+  get last(): Rank | undefined {
+    return this.ranks[this.#count - 1];
+  }
+
+  offer(rank: Rank): void {
+    const { ranks, last } = this;
+    if (last && compare(rank, last) > 0) return;
+    let place = last ? ranks.length - 1 : ranks.length;
+    for (; place > 0 && compare(rank, ranks[place - 1] as Rank) < 0; place--)
+      ranks[place] = ranks[place - 1] as Rank;
+    ranks[place] = rank;
+  }
 }
 
 /** The closest `count` people after the cursor, found without sorting the whole orbit. */
 export function closest(sight: Sight, { count, after, kinds, searchName }: Wanted): Rank[] {
   const { network, viewer, ties } = sight;
-  const best: Rank[] = [];
+  const { counts, reached } = countMutuals(sight);
+  const shortlist = new Shortlist(count);
 
-  function offer(person: Node, kind: OrbitKind | undefined, recency: number): void {
+  /** Zeroing the count marks that the person has had their turn. */
+  function consider(person: Node, kind: OrbitKind | undefined, recency: number): void {
+    const mutualCount = counts[person] as number;
+    counts[person] = 0;
     if (!kind || !kinds.includes(kind)) return;
     if (searchName && !network.searchNameOf(person).includes(searchName)) return;
-    const rank = {
-      kind,
-      mutualCount: mutualCounts[person] as number,
-      recency,
-      personId: network.idOf(person),
-    };
-    if (after && compare(rank, after) <= 0) return;
-    if (best.length === count && compare(rank, best[count - 1] as Rank) > 0) return;
-    const place = best.findLastIndex((other) => compare(other, rank) < 0) + 1;
-    best.splice(place, 0, rank);
-    if (best.length > count) best.pop();
+    const rank = { kind, mutualCount, recency, personId: network.idOf(person) };
+    if (!after || compare(rank, after) > 0) shortlist.offer(rank);
   }
 
-  const total = countMutuals(sight);
-  // A count of zero from here on means that the person has had their turn.
-  const waiting = new Map(ties);
+  const unconnected = new Map(ties);
   const edges = network.edgesOf(viewer);
-  for (const [index, edge] of edges.entries()) {
-    const person = nodeAt(edge);
-    offer(person, sight.kindOf(person, true, 0, ties.get(person)), edges.length - index);
-    waiting.delete(person);
-    mutualCounts[person] = 0;
+  for (let index = 0; index < edges.length; index++) {
+    const person = nodeAt(edges[index] as number);
+    consider(person, sight.kindOf(person, true, 0, ties.get(person)), edges.length - index);
+    unconnected.delete(person);
   }
-  for (const [person, tie] of waiting) {
-    offer(
-      person,
-      sight.kindOf(person, false, mutualCounts[person] as number, tie),
-      tie.requestedAt ?? network.joinedAt(person),
-    );
-    mutualCounts[person] = 0;
+  for (const [person, tie] of unconnected) {
+    const kind = sight.kindOf(person, false, counts[person] as number, tie);
+    consider(person, kind, tie.requestedAt ?? network.joinedAt(person));
   }
-  const filledByCloser = best.length === count;
-  for (let index = 0; index < total; index++) {
+
+  let needed = shortlist.last ? Number.POSITIVE_INFINITY : 1;
+  for (let index = 0; index < reached.length; index++) {
     const person = reached[index] as Node;
-    const mutualCount = mutualCounts[person] as number;
-    const last = best[count - 1];
-    if (mutualCount > 0 && !filledByCloser && (!last || mutualCount >= last.mutualCount)) {
-      offer(person, sight.kindOf(person, false, mutualCount), network.joinedAt(person));
+    const mutualCount = counts[person] as number;
+    if (mutualCount >= needed) {
+      consider(person, sight.kindOf(person, false, mutualCount), network.joinedAt(person));
+      needed = shortlist.last?.mutualCount ?? 1;
     }
-    mutualCounts[person] = 0;
+    counts[person] = 0;
   }
-  return best;
+  return shortlist.ranks;
 }

@@ -2,9 +2,14 @@ import {
   type Compilable,
   type CompiledQuery,
   type Expression,
+  type KyselyPlugin,
+  OperationNodeTransformer,
+  type PrimitiveValueListNode,
   type RawBuilder,
   type SqlBool,
   sql,
+  ValueListNode,
+  ValueNode,
 } from "kysely";
 import { type Db, isPostgres } from "./database.ts";
 
@@ -34,7 +39,28 @@ export type Argument<Args> = <Name extends keyof Args & string>(
   name: Name,
 ) => RawBuilder<Args[Name]>;
 
-/** A query for a hot path. It is built once, since building costs more than SQLite takes to run it. */
+/** Writes every value but the placeholders into the SQL. They are constants of the code, never input. */
+class InlineConstants extends OperationNodeTransformer {
+  protected override transformValue(node: ValueNode): ValueNode {
+    return node.value instanceof Placeholder ? node : ValueNode.createImmediate(node.value);
+  }
+
+  protected override transformPrimitiveValueList(
+    node: PrimitiveValueListNode,
+  ): PrimitiveValueListNode {
+    return ValueListNode.create(node.values.map(ValueNode.createImmediate)) as never;
+  }
+}
+
+const inlineConstants: KyselyPlugin = {
+  transformQuery: ({ node }) => new InlineConstants().transformNode(node),
+  transformResult: async ({ result }) => result,
+};
+
+/**
+ * A query for a hot path: built once and planned once, either of which costs more than running it.
+ * SQLite plans again whenever a bare parameter changes, so it gets constants as text and `+?` for the rest.
+ */
 export function prepared<Args extends Record<string, string | number | null>, Row>(
   build: (db: Db, argument: Argument<Args>) => Compilable<Row>,
 ): (db: Db, args: Args) => Promise<Row[]> {
@@ -42,7 +68,11 @@ export function prepared<Args extends Record<string, string | number | null>, Ro
   return async (db, args) => {
     let query = byDialect.get(isPostgres(db));
     if (!query) {
-      query = build(db, (name) => sql`${sql.val(new Placeholder(name))}`).compile();
+      const plus = sql.raw(isPostgres(db) ? "" : "+");
+      query = build(
+        db.withPlugin(inlineConstants),
+        (name) => sql`${plus}${sql.val(new Placeholder(name))}`,
+      ).compile();
       byDialect.set(isPostgres(db), query);
     }
     const parameters = query.parameters.map((value) =>

@@ -30,7 +30,9 @@ async function readBody(exchange: Exchange<Env>, { upload, body }: Route): Promi
       message: `body: The limit is ${maxSize} bytes.`,
     });
   };
-  await bodyLimit({ maxSize, onError })(exchange, async () => {});
+  // The middleware turns the body into a web stream, which costs more than storing a message.
+  const declared = Number(exchange.req.header("content-length"));
+  if (!(declared <= maxSize)) await bodyLimit({ maxSize, onError })(exchange, async () => {});
   return body
     ? parseInput(body, parseJsonBody(await exchange.req.text()))
     : Buffer.from(await exchange.req.arrayBuffer());
@@ -100,10 +102,6 @@ export function createApi(context: Context, authenticate: Authenticate): Hono<En
 function json(body: unknown, status: number): Response {
   return new Response(JSON.stringify(body), {
     status,
-    headers: {
-      "content-type": "application/json",
-      "cache-control": "no-store",
-      "x-content-type-options": "nosniff",
-    },
+    headers: { "content-type": "application/json", "cache-control": "no-store" },
   });
 }
