@@ -39,7 +39,7 @@ function mayBeMobile(number: PhoneNumber): boolean {
 function withoutPlus(run: string): PhoneNumber | undefined {
   const digits = digitsOf(run);
   const number = digits.length >= MIN_WITHOUT_PLUS ? readInternational(digits) : undefined;
-  if (!number || !mayBeMobile(number)) return undefined;
+  if (!number || !mayBeMobile(number) || /\/| - /.test(run)) return undefined;
   const firstGroup = /\d+/.exec(run)?.[0] ?? "";
   return firstGroup === number.countryCallingCode || firstGroup.length > 4 ? number : undefined;
 }

@@ -45,6 +45,8 @@ const NOT_NUMBERS = [
   // Extensions, and what is dialled after a pause or ends in a hash.
   /(?<=\d{2}\s?)(?:,,+|;;+|[pwx#]+|;?ext\w*[.:=]?\s?|;(?:isub|postd)=)\d[\d,;*#pw]*/gi,
   /(?<=\d)[,;]\d+#/g,
+  // A short note in brackets, such as opening hours.
+  /(?<=\d ?)\([\d -]{1,5}\)(?![ .-]*\d)/g,
   // The markers of a list.
   /(?<=^|\s)[1-9]\)(?=\s)/g,
 ];

@@ -64,7 +64,16 @@ async function* zipped(entries: AsyncIterable<Entry>): AsyncIterable<Uint8Array>
 
 /** A zip that is made as it is read, so a slow download holds only one piece in memory. */
 export function exportMember(context: Context, userId: string): Response {
-  return new Response(ReadableStream.from(zipped(entriesOf(context, userId))), {
+  async function* pieces(): AsyncIterable<Uint8Array> {
+    try {
+      yield* zipped(entriesOf(context, userId));
+    } catch (err) {
+      // The reply has begun, so all that is left is to break it off.
+      context.log.error({ err }, "export failed");
+      throw new Error("The export was broken off");
+    }
+  }
+  return new Response(ReadableStream.from(pieces()), {
     headers: {
       "content-type": "application/zip",
       "content-disposition": 'attachment; filename="orbit-data.zip"',
