@@ -30,7 +30,11 @@ export function OtherServer({ serverUrl }: { serverUrl: string }): ReactNode {
       title={t("invitations.otherServer.title", { host })}
       message={t("invitations.otherServer.message")}
     >
-      <Button label={t("invitations.otherServer.switch")} busy={busy} onPress={change} />
+      <Button
+        label={t("invitations.otherServer.switch")}
+        busy={busy}
+        onPress={() => void change()}
+      />
       <Button
         variant="ghost"
         label={t("invitations.otherServer.stay", { host: hostOf(current.serverUrl) })}

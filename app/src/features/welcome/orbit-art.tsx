@@ -69,7 +69,7 @@ export function OrbitArt(): ReactNode {
       style={styles.room}
       onLayout={({ nativeEvent: { layout } }) => setSize(Math.min(layout.width, layout.height))}
     >
-      <View style={{ position: "absolute", width: size, height: size }}>
+      <View style={[styles.canvas, { width: size, height: size }]}>
         <Svg width={size} height={size} viewBox="-50 -50 100 100" style={StyleSheet.absoluteFill}>
           <Circle r={OUTER} fill="none" stroke={colors.border} strokeWidth={0.45} />
           <Circle r={INNER} fill={colors.accentSoft} />
@@ -109,12 +109,12 @@ export function OrbitArt(): ReactNode {
             <Badge
               icon="bookUser"
               label={t("accounts.welcome.friend")}
-              style={{ right: scaled(66), top: scaled(66) }}
+              style={{ left: scaled(2), top: scaled(66) }}
             />
             <Badge
               icon="waypoints"
               label={t("accounts.welcome.friendOfFriend")}
-              style={{ right: scaled(-3), top: scaled(31) }}
+              style={{ right: scaled(-2), top: scaled(32) }}
             />
           </>
         )}
@@ -131,6 +131,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
   },
+  canvas: { position: "absolute", direction: "ltr" },
   face: {
     position: "absolute",
     overflow: "hidden",

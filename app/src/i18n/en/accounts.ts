@@ -1,7 +1,8 @@
 export const accounts = {
   welcome: {
-    title: "Meet the people your people know",
-    pitch: "Your contacts, your friends and their friends. No strangers, no swiping, always free.",
+    title: "Meet the people your\u00a0people know",
+    pitch:
+      "Your contacts, your friends and their friends. No\u00a0strangers, no\u00a0swiping, always free.",
     friend: "In your contacts",
     friendOfFriend: "Via 2 connections",
     phone: "Continue with phone",
