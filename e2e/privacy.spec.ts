@@ -1,6 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { accountRoutes } from "@orbit/contract/api/accounts";
+import { moderationRoutes } from "@orbit/contract/api/moderation";
 import { orbitRoutes } from "@orbit/contract/api/orbit";
+import { safetyRoutes } from "@orbit/contract/api/safety";
 import { unzipSync } from "fflate";
 import { chooseContacts, vcards } from "./support/address-book.ts";
 import { connect, expect, newNumber, screenshot, shareContacts, test } from "./support/test.ts";
@@ -112,4 +114,40 @@ test("the deletion page opens signed out, and leads to sign-in", async ({ people
   await expect(page.getByText("What stays for safety")).toBeVisible();
   await page.getByRole("button", { name: "Sign in to delete" }).click();
   await expect(page).toHaveURL(/welcome/);
+});
+
+test("a suspended member can download their data and delete their account", async ({
+  people,
+  server,
+}) => {
+  const [ana, ben, mo] = [
+    await people.join("Ana"),
+    await people.join("Ben"),
+    await people.join("Mo"),
+  ];
+  await server.grantModerator(mo.phone);
+  await connect(ben, ana);
+  const { id } = await ben.call(safetyRoutes.report, {
+    body: { targetId: ana.id, reason: "spam" },
+  });
+  await mo.call(moderationRoutes.suspend, { params: { id }, body: {} });
+
+  const page = await ana.open("/delete-account");
+  const download = page.waitForEvent("download");
+  await page.getByRole("button", { name: "Download my data" }).click();
+  expect((await download).suggestedFilename()).toBe("orbit-data.zip");
+  await page.getByLabel(/Type .*DELETE/).fill("DELETE");
+  await page.getByRole("button", { name: "Delete my account" }).click();
+  await expect(page).toHaveURL(/welcome/);
+  await expect(ana.call(accountRoutes.me)).rejects.toMatchObject({ status: 401 });
+});
+
+test("offline, the privacy choices are shown but cannot seem to change", async ({ people }) => {
+  const page = await (await people.join("Ana")).open("/settings/privacy");
+  await expect(page.getByRole("radio", { name: "Nobody" })).toBeEnabled();
+  await page.context().setOffline(true);
+  await expect(page.getByRole("radio", { name: "Nobody" })).toBeDisabled();
+  await expect(page.getByRole("switch", { name: "Pause my profile" })).toBeDisabled();
+  await expect(page.getByRole("radio", { name: "Anyone who saved it" })).toBeChecked();
+  await screenshot(page, "privacy-offline");
 });
