@@ -4,6 +4,8 @@ import { type Argument, prepared } from "../database/sql.ts";
 import { commonEvents } from "./kinds.ts";
 
 export const EVENTS_PER_READ = 500;
+/** Few enough that even the longest messages stay within one socket's backlog. */
+export const EVENTS_PER_CATCH_UP = 32;
 
 export interface StoredEvent {
   seq: number;
@@ -32,7 +34,7 @@ export const memberEventsBetween = prepared(
       .where("seq", ">", argument("after"))
       .where("seq", "<=", argument("upTo"))
       .orderBy("seq")
-      .limit(EVENTS_PER_READ),
+      .limit(EVENTS_PER_CATCH_UP),
 );
 
 /** What each event's member may see of it now, by `seq`. */

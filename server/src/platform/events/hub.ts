@@ -4,6 +4,7 @@ import type { Authenticate, Caller, Context } from "../context.ts";
 import { readCounter } from "../database/counters.ts";
 import { singleFlight } from "../single-flight.ts";
 import {
+  EVENTS_PER_CATCH_UP,
   EVENTS_PER_READ,
   eventsAfter,
   memberEventsBetween,
@@ -38,6 +39,7 @@ export class Hub {
   readonly #context: Context;
   readonly #authenticate: Authenticate;
   readonly #live = new Map<string, Subscriber[]>();
+  readonly #joining = new Map<string, number>();
   #head: number | undefined;
 
   constructor(context: Context, authenticate: Authenticate) {
@@ -72,15 +74,17 @@ export class Hub {
     const head = this.#head as number;
     const { id: userId, signInId } = await this.#admit(token);
     const subscriber: Subscriber = { connection, token, userId, signInId, cursor: after ?? head };
-    if (
-      subscriber.cursor > head ||
-      subscriber.cursor < (await readCounter(this.#context.db, "eventFloor"))
-    ) {
-      subscriber.cursor = head;
-      connection.send({ type: "reset", cursor: head });
+    if (subscriber.cursor > head) this.#reset(subscriber, head);
+
+    // Each socket that is catching up holds a backlog, so these are limited too.
+    if (this.#countJoining(userId, 1) > realtimeLimits.socketsPerMember)
+      connection.close(closeCodes.tooMuch);
+    try {
+      while (connection.open && subscriber.cursor < (this.#head as number))
+        await this.#catchUp(subscriber);
+    } finally {
+      this.#countJoining(userId, -1);
     }
-    while (connection.open && subscriber.cursor < (this.#head as number))
-      await this.#catchUp(subscriber);
     if (!connection.open) return undefined;
 
     const others = this.subscribersOf(userId);
@@ -103,13 +107,36 @@ export class Hub {
     return caller;
   }
 
+  #countJoining(userId: string, change: number): number {
+    const count = (this.#joining.get(userId) ?? 0) + change;
+    if (count > 0) this.#joining.set(userId, count);
+    else this.#joining.delete(userId);
+    return count;
+  }
+
+  #reset(subscriber: Subscriber, cursor: number): void {
+    subscriber.cursor = cursor;
+    subscriber.connection.send({ type: "reset", cursor });
+  }
+
   async #catchUp(subscriber: Subscriber): Promise<void> {
-    const { userId, cursor: after, connection } = subscriber;
+    const { userId, cursor: after, connection, token } = subscriber;
+    const { db } = this.#context;
     const upTo = this.#head as number;
-    const events = await memberEventsBetween(this.#context.db, { userId, after, upTo });
+    const events = await memberEventsBetween(db, { userId, after, upTo });
+    // Read second, so that pruning in between cannot pass for a stretch with no events.
+    if (after < (await readCounter(db, "eventFloor"))) {
+      await this.#admit(token);
+      return this.#reset(subscriber, upTo);
+    }
     await this.#deliver(events, () => [subscriber]);
-    if (events.length < EVENTS_PER_READ) subscriber.cursor = upTo;
-    else await connection.flushed();
+    if (events.length < EVENTS_PER_CATCH_UP) {
+      subscriber.cursor = upTo;
+      return;
+    }
+    await connection.flushed();
+    // The wait was the client's to choose, and its sign-out may lie far ahead in the log.
+    await this.#admit(token);
   }
 
   async #deliver(

@@ -44,7 +44,8 @@ class Socket implements Connection {
   }
 
   flushed(): Promise<void> {
-    return new Promise((resolve) => this.#ws.ping(undefined, false, () => resolve()));
+    // A ping would be answered, and a long catch-up would then count as a flood.
+    return new Promise((resolve) => this.#ws.pong(undefined, false, () => resolve()));
   }
 
   close(code: number): void {
