@@ -95,8 +95,8 @@ export function MessageList(props: MessageListProps): ReactNode {
         keyboardDismissMode={Platform.OS === "web" ? "none" : "interactive"}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={hasOlder ? <Earlier load={older} /> : null}
-        ListFooterComponent={<Typing id={id} name={name} />}
       />
+      <Typing id={id} name={name} />
       {!atEnd && (
         <IconButton
           icon="arrowDown"
