@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
-import { Linking, Platform } from "react-native";
+import { Linking } from "react-native";
 import { useSession } from "@/data/use-session";
+import { inPhoneBrowser } from "@/device/phone-browser";
 import { t } from "@/i18n";
 import { Button } from "@/ui/button";
 
 /** One app serves every community, so it cannot claim their domains: a phone's browser hands the link over. */
 export function OpenInApp({ code }: { code: string }): ReactNode {
   const { serverUrl } = useSession();
-  if (Platform.OS !== "web" || !matchMedia("(pointer: coarse)").matches) return null;
+  if (!inPhoneBrowser) return null;
   return (
     <Button
       small

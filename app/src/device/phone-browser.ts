@@ -1,0 +1,1 @@
+export const inPhoneBrowser: boolean = false;

@@ -1,0 +1,1 @@
+export const inPhoneBrowser = matchMedia("(pointer: coarse)").matches;
