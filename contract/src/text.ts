@@ -11,7 +11,11 @@ const MAX_UNITS_PER_CHARACTER = 16;
 
 const UNSTORABLE = /[^\P{Cc}\n\t]|\p{Cs}/gu;
 const DIRECTION_MARKS = /\p{Bidi_Control}/gu;
-const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{Cf}\p{M}\u2800]/u;
+/** The three listed are a braille cell, a stand-in for an object and a note head, all drawn as nothing. */
+const VISIBLE =
+  /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cs}\p{Cf}\p{M}\u2800\ufffc\u{1d159}]/u;
+const OTHER_LINE_BREAKS = /\r\n?|[\v\f\x85]/g;
+const DIGIT = /\p{Nd}/u;
 
 /** Characters as a reader counts them: a flag or a family emoji is one. */
 export function characterCount(text: string): number {
@@ -26,7 +30,12 @@ function fits(text: string, max: number): boolean {
 function limited(max: number, tidy: (text: string) => string): z.ZodString {
   return z
     .string()
-    .overwrite((text) => (VISIBLE.test(text) ? tidy(text.replace(UNSTORABLE, "")).trim() : ""))
+    .overwrite((text) => {
+      if (!VISIBLE.test(text)) return "";
+      // Normalizing takes quadratic time on a pile of marks, so what is far too long goes straight to its refusal.
+      const storable = text.replace(OTHER_LINE_BREAKS, "\n").replace(UNSTORABLE, "").trim();
+      return storable.length > max * MAX_UNITS_PER_CHARACTER ? storable : tidy(storable).trim();
+    })
     .check(({ value, issues }) => {
       if (!fits(value, max)) {
         issues.push({
@@ -53,4 +62,14 @@ export function paragraph(max: number): z.ZodString {
 
 export function required(text: z.ZodString): z.ZodString {
   return text.min(1, "blank");
+}
+
+/** Writes the digits of any script as 0 to 9. Unicode keeps them in order from zero, in unbroken sets of ten. */
+export function asciiDigits(text: string): string {
+  return text.replace(/\p{Nd}/gu, (digit) => {
+    const point = digit.codePointAt(0) as number;
+    let first = point;
+    while (DIGIT.test(String.fromCodePoint(first - 1))) first--;
+    return String((point - first) % 10);
+  });
 }

@@ -55,7 +55,7 @@ export const photoRoutes = {
     path: "/photos",
     access: "active",
     summary: "Upload a JPEG or PNG",
-    upload: { maxBytes: photoLimits.bytes },
+    upload: { maxBytes: photoLimits.bytes, tooLarge: "photoTooLarge" },
     reply: ownPhoto,
   },
   fetch: {

@@ -1,5 +1,6 @@
 import { ApiError } from "@orbit/contract/errors";
 import { codeChannels } from "#features/accounts/channels";
+import { requestInviters } from "#features/invitations/request-inviters";
 import type { Tx } from "#platform/database/transaction";
 import type { Settings } from "#platform/settings";
 import { readProfile } from "./rows.ts";
@@ -25,4 +26,5 @@ export async function completeOnboarding(
     throw new ApiError("numberMissing");
   await tx.db.updateTable("users").set({ profileComplete: 1 }).where("id", "=", userId).execute();
   tx.graphChanged(userId);
+  tx.enqueue(requestInviters, { userId });
 }

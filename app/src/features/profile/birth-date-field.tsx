@@ -1,0 +1,82 @@
+import { ageOn } from "@orbit/contract/birth-date";
+import { type ReactNode, useRef } from "react";
+import { View } from "react-native";
+import { locale, t } from "@/i18n";
+import { FieldError } from "@/ui/field-error";
+import { Column, Row } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { TextField, type TextFieldHandle } from "@/ui/text-field";
+import {
+  type DatePart,
+  dateOrder,
+  formatBirthDate,
+  readTypedDate,
+  type TypedDate,
+} from "./typed-date";
+
+interface BirthDateFieldProps {
+  value: TypedDate;
+  onChange(value: TypedDate): void;
+  onSubmit(): unknown;
+  error: string | undefined;
+}
+
+const order = dateOrder(locale);
+const digits: Record<DatePart, number> = { day: 2, month: 2, year: 4 };
+
+/** Three boxes in the member's own order. The date is read back in words, since it cannot be corrected later. */
+export function BirthDateField({
+  value,
+  onChange,
+  onSubmit,
+  error,
+}: BirthDateFieldProps): ReactNode {
+  const boxes = useRef<(TextFieldHandle | null)[]>([]);
+  const now = Date.now();
+  const { birthDate } = readTypedDate(value, now);
+  const note = birthDate
+    ? t("profiles.birthDate.reading", {
+        date: formatBirthDate(birthDate, locale),
+        age: ageOn(birthDate, now),
+      })
+    : t("profiles.birthDate.hint");
+  return (
+    <Column gap="sm" role="group" aria-label={t("profiles.birthDate.label")}>
+      <Text variant="label" strong>
+        {t("profiles.birthDate.label")}
+      </Text>
+      <Row>
+        {order.map((part, index) => (
+          <Column key={part} gap="xs" style={{ flex: part === "year" ? 3 : 2 }}>
+            <TextField
+              ref={(box) => {
+                boxes.current[index] = box;
+              }}
+              hideLabel
+              label={t(`profiles.birthDate.${part}`)}
+              placeholder={t(`profiles.birthDate.pattern.${part}`)}
+              inputMode="numeric"
+              autoComplete={`birthdate-${part}`}
+              maxLength={digits[part]}
+              selectTextOnFocus
+              value={value[part]}
+              onChangeText={(text) => onChange({ ...value, [part]: text })}
+              onSubmitEditing={() => (index < 2 ? boxes.current[index + 1]?.focus() : onSubmit())}
+            />
+            <View aria-hidden>
+              <Text variant="caption" color="textMuted">
+                {t(`profiles.birthDate.${part}`)}
+              </Text>
+            </View>
+          </Column>
+        ))}
+      </Row>
+      <FieldError error={error} />
+      {!error && (
+        <Text variant="label" color="textMuted" aria-live="polite">
+          {note}
+        </Text>
+      )}
+    </Column>
+  );
+}
