@@ -53,7 +53,7 @@ export const safety = {
     emptyTitle: "No notices",
     emptyMessage: "When you report someone, the outcome appears here.",
     acknowledge: "Got it",
-    about: "Reason: {{reason}}",
+    about: "{{reason}} · {{date}}",
     warned: {
       title: "A warning",
       message:
@@ -83,6 +83,8 @@ export const safety = {
     noEnd: "Nobody can see or message you, and no end date is set.",
     inherited:
       "This number or email belonged to a suspended account. If that wasn't you, please say so in an appeal.",
+    reason: "Reason: {{reason}}",
+    noMessage: "The moderator left no message.",
     appeal: "Appeal",
     appealTitle: "Appeal this suspension",
     appealLabel: "What should the moderators know?",

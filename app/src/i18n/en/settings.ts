@@ -1,1 +1,17 @@
-export const settings = {} as const;
+export const settings = {
+  title: "Settings",
+  you: "You",
+  account: "Account",
+  devices: "Signed-in devices",
+  notifications: "Notifications",
+  chat: "Chat",
+  people: "Finding people",
+  contacts: "Contacts",
+  invitations: "Invitations",
+  privacy: "Who can find you",
+  hidden: "Hide from people",
+  safety: "Safety",
+  about: "Your data and the rules",
+  data: "Download your data",
+  deleteAccount: "Delete account",
+} as const;
