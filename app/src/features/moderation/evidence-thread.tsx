@@ -19,7 +19,6 @@ export function EvidenceThread({ report }: { report: ReportInFull }): ReactNode 
   return messages.map(({ fromTarget, text, photoUrl, unsent, createdAt }, index) => {
     const name = nameOrDeleted(fromTarget ? report.targetName : report.reporterName);
     return (
-      // biome-ignore lint/suspicious/noArrayIndexKey: evidence never changes.
       <Column key={index} gap="xs" style={fromTarget ? styles.theirs : styles.reporters}>
         <Text variant="caption" color="textMuted">
           {t(unsent ? "moderation.report.unsentBy" : "moderation.report.sentBy", {

@@ -105,7 +105,7 @@ export function RemovePhotoSheet({
           />
         ))}
       </ListSection>
-      {handles?.length === 0 && <FieldError message={t("moderation.removePhoto.choose")} />}
+      {handles?.length === 0 && <FieldError error={t("moderation.removePhoto.choose")} />}
     </DecisionSheet>
   );
 }

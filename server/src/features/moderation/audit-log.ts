@@ -5,6 +5,7 @@ import { newestFirst } from "#platform/database/paging";
 import type { Tables } from "#platform/database/tables/all";
 import type { Tx } from "#platform/database/transaction";
 import { newId } from "#platform/ids";
+import { statusOf } from "./status.ts";
 
 export type Decision = Pick<Tables["moderationActions"], "kind" | "moderatorId"> & {
   message?: string | null;
@@ -23,7 +24,7 @@ export async function logAction(
       id: newId(),
       kind,
       moderatorId,
-      message: message || null,
+      message: (await statusOf(db, matter.targetId)) === "deleted" ? null : message || null,
       until: until ?? null,
       createdAt: now,
     })

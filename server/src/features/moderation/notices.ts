@@ -6,6 +6,7 @@ import { newestFirst } from "#platform/database/paging";
 import type { Tx } from "#platform/database/transaction";
 import { eventKind } from "#platform/events/kinds";
 import { newId } from "#platform/ids";
+import { statusOf } from "./status.ts";
 
 /** It may be shown on a lock screen, so it says nothing of the matter. */
 export const noticeSent = eventKind<null>("notice", async () => ({
@@ -19,11 +20,7 @@ export async function sendNotice(
   userId: string,
   { kind, reason, message }: Pick<Notice, "kind" | "reason"> & { message?: string | null },
 ): Promise<void> {
-  const { status } = await tx.db
-    .selectFrom("users")
-    .select("status")
-    .where("id", "=", userId)
-    .executeTakeFirstOrThrow();
+  const status = await statusOf(tx.db, userId);
   if (status === "deleted") return;
   await tx.db
     .insertInto("notices")

@@ -8,6 +8,7 @@ import type { Tables } from "#platform/database/tables/all";
 import type { Tx } from "#platform/database/transaction";
 import { listActions } from "./audit-log.ts";
 import { photosStillShown } from "./evidence.ts";
+import { statusOf } from "./status.ts";
 
 /** More than any time, so that a target reported as underage outranks all who have waited longer. */
 const URGENT = 1e14;
@@ -88,11 +89,7 @@ export async function readReport(db: Db, moderatorId: string, id: string): Promi
   if (!row) throw new ApiError("notFound");
   const { evidence, ...report } = row;
   const page = { limit: moderationLimits.earlierActions };
-  const { status } = await db
-    .selectFrom("users")
-    .select("status")
-    .where("id", "=", report.targetId)
-    .executeTakeFirstOrThrow();
+  const status = await statusOf(db, report.targetId);
   return {
     ...report,
     evidence: JSON.parse(evidence),

@@ -7,17 +7,13 @@ import type { Tables } from "#platform/database/tables/all";
 import type { Tx } from "#platform/database/transaction";
 import type { Job } from "#platform/feature";
 import { sendNotice } from "./notices.ts";
+import { statusOf } from "./status.ts";
 
 type Suspension = Tables["suspensions"];
 type Terms = Pick<Suspension, "reportId" | "reason" | "message" | "until">;
 
 export function suspensionOf(db: Db, userId: string): Promise<Suspension | undefined> {
   return db.selectFrom("suspensions").selectAll().where("userId", "=", userId).executeTakeFirst();
-}
-
-async function statusOf(db: Db, userId: string): Promise<Tables["users"]["status"]> {
-  const user = db.selectFrom("users").select("status").where("id", "=", userId);
-  return (await user.executeTakeFirstOrThrow()).status;
 }
 
 /** A new suspension replaces one that would end sooner, and brings a new appeal. It never shortens one. */

@@ -1,0 +1,81 @@
+import { chatRoutes } from "@orbit/contract/api/chat";
+import { moderationLimits, moderationRoutes as routes } from "@orbit/contract/api/moderation";
+import { profileRoutes } from "@orbit/contract/api/profiles";
+import { DAY } from "@orbit/contract/time";
+import { expect, test } from "vitest";
+import { say } from "#testing/chat";
+import { deleteMe } from "#testing/contacts";
+import type { TestMember } from "#testing/members";
+import { uploadSample } from "#testing/photos";
+import { block, report, startCase } from "#testing/safety";
+import { connect, makeModerator } from "#testing/ties";
+
+async function statusOfPhoto({ server, token }: TestMember, url: string | null | undefined) {
+  return (await fetch(server.url + url, { headers: { authorization: `Bearer ${token}` } })).status;
+}
+
+test("the profile is kept as the reporter could see it", async () => {
+  const { ana, ben, mo } = await startCase();
+  await ben.call(profileRoutes.save, {
+    body: {
+      firstName: "Ben",
+      birthDate: "1994-05-17",
+      photos: ben.photos,
+      bio: "Open",
+      religion: "Close",
+      sexuality: "Secret",
+      audiences: { religion: "connections", sexuality: "onlyMe" },
+    },
+  });
+  const whileConnected = await report(ana, ben);
+  await block(ben, ana);
+  const afterwards = await report(ana, ben);
+  const read = async (params: { id: string }) =>
+    JSON.stringify(await mo.call(routes.report, { params }));
+  expect((await read(whileConnected)).match(/Open|Close|Secret|1994-/g)).toEqual(["Open", "Close"]);
+  expect((await read(afterwards)).match(/Open|Close|Secret|1994-/g)).toEqual(["Open"]);
+});
+
+test("it holds the pair's last 50 messages, unsent ones too, and no other chat", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  const cy = await server.join("Cy");
+  await connect(ben, cy);
+  for (let number = 1; number <= 50; number++) await say(ana, ben, `${number}`);
+  const { id: uuid, conversationId: id } = await say(ben, ana, "A threat");
+  await ben.call(chatRoutes.unsend, { params: { id, uuid } });
+  await say(ben, cy, "Elsewhere");
+  const params = await report(ana, ben);
+  await say(ben, ana, "Later");
+  const { messages } = (await mo.call(routes.report, { params })).evidence;
+  expect(messages).toHaveLength(moderationLimits.evidenceMessages);
+  expect(messages[0]).toMatchObject({ text: "2", fromTarget: false, unsent: false });
+  expect(messages.at(-1)).toMatchObject({ text: "A threat", fromTarget: true, unsent: true });
+});
+
+test("it outlives the target's deletion, for moderators alone, until 90 days after closing", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  await makeModerator(ana);
+  await say(ben, ana, "Look", { photo: (await uploadSample(ben)).handle });
+  const params = await report(ana, ben);
+  const { evidence } = await mo.call(routes.report, { params });
+  await deleteMe(ben);
+  server.clock.advance(200 * DAY);
+  await server.jobs.drain();
+  await mo.call(routes.dismiss, { params });
+  server.clock.advance(89 * DAY);
+  await server.jobs.drain();
+
+  expect(await mo.call(routes.report, { params })).toMatchObject({ evidence, targetName: null });
+  const urls = [evidence.profile?.photos[0]?.url, evidence.messages[0]?.photoUrl];
+  const cy = await server.join("Cy");
+  for (const url of urls) {
+    expect(await statusOfPhoto(mo, url)).toBe(200);
+    for (const other of [ana, cy]) expect(await statusOfPhoto(other, url)).toBe(404);
+  }
+
+  server.clock.advance(2 * DAY);
+  await server.jobs.drain();
+  await expect(mo.call(routes.report, { params })).rejects.toMatchObject({ code: "notFound" });
+  const photos = server.context.db.selectFrom("photos").selectAll().where("ownerId", "=", ben.id);
+  expect(await photos.execute()).toEqual([]);
+});
