@@ -57,6 +57,9 @@ test("a text past the limit is kept, explained and not sent", async ({ people })
 test("a refused message fails, and can be retried", async ({ people }) => {
   const { ana, ben, chat } = await pair(people);
   const [anas, bens] = [await ana.open(chat), await ben.open(chat)];
+  // With no socket, sends go over HTTP.
+  await anas.routeWebSocket(/realtime/, (socket) => socket.close());
+  await anas.reload();
   const json = { code: "forbidden", message: "Action not allowed" };
   await anas.route("**/messages/*", (route) => route.fulfill({ status: 403, json }), { times: 1 });
   await write(anas, "First");

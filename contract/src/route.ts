@@ -12,6 +12,8 @@ export interface Route {
   readonly path: string;
   readonly summary: string;
   readonly access: Access;
+  /** It may also be called over the realtime socket, so its write must check that the sign-in still holds. */
+  readonly socketName?: string;
   readonly query?: z.ZodObject;
   readonly body?: z.ZodType;
   /** The body is a file instead of JSON. `tooLarge` is the code of the refusal past its limit. */

@@ -69,7 +69,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     .route(apiPrefix, createApi(context, authenticate));
   if (options.webRoot) app.route("/", createWebApp(options.webRoot));
   const { server, url } = started.use(await listen(app, options.settings));
-  started.use(serveSockets(server, hub));
+  started.use(serveSockets(server, context, hub));
 
   const running = started.move();
   return { url, context, jobs, hub, [Symbol.asyncDispose]: () => running.disposeAsync() };

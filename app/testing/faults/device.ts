@@ -42,6 +42,11 @@ export class Device implements Disposable {
   constructor(world: World, member: Member) {
     this.#world = world;
     this.member = member;
+    this.link.losesAnswer = (): boolean => {
+      const lost = world.pickFault() === "reply lost after commit";
+      if (lost) world.count("answer lost on the socket");
+      return lost;
+    };
   }
 
   async start(): Promise<this> {

@@ -4,6 +4,8 @@ import { type AddressInfo, connect, createServer, type Socket } from "node:net";
 /** One device's way to the server for its WebSocket, on which the test can pull or pinch the cable. */
 export class Link implements Disposable {
   up = true;
+  /** Asked for each call on the socket: whether the cable is pulled as its answer comes back. */
+  losesAnswer = (): boolean => false;
   readonly #ends = new Set<Socket>();
   readonly #relay = createServer((near) => {
     if (!this.up) return void near.destroy();
@@ -16,6 +18,13 @@ export class Link implements Disposable {
       from.pipe(to);
       from.on("error", () => to.destroy()).on("close", () => this.#ends.delete(from));
     }
+    let chunks = 0;
+    near.on("data", (chunk) => {
+      // After the upgrade and the first frame, only a call is this long.
+      if (++chunks <= 2 || chunk.length < 100 || !this.losesAnswer()) return;
+      far.unpipe().resume();
+      far.once("data", () => this.cut());
+    });
   });
   #port = 0;
 

@@ -167,6 +167,7 @@ export const chatRoutes = {
     path: "/conversations/:id/messages/:uuid",
     access: "member",
     summary: "Send a message; a repeat returns the stored one",
+    socketName: "send",
     body: newMessage,
     reply: message,
   },

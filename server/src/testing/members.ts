@@ -18,6 +18,7 @@ export interface TestMember {
   /** The handles of their four profile photos. */
   readonly photos: string[];
   readonly token: string;
+  readonly signInId: string;
   readonly call: Client;
   readonly server: RunningServer;
 }
@@ -64,6 +65,7 @@ export async function joinMember(server: RunningServer, firstName: string): Prom
     phone,
     photos,
     token,
+    signInId,
     server,
     call: createClient({ serverUrl: server.url, token }),
   };

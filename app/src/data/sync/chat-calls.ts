@@ -13,15 +13,18 @@ import type { Lanes } from "./lanes.ts";
 import { isFinal, type Outgoing } from "./outbox.ts";
 import { nextOlder, withInbox, withMessages } from "./pages.ts";
 import type { Replica } from "./replica.ts";
+import type { Socket } from "./socket.ts";
 
 /** The chat routes, each of which brings its reply into the replica. */
 export class ChatCalls {
   readonly #api: Client;
+  readonly #socket: Socket;
   readonly #replica: Replica;
   readonly #lanes: Lanes;
 
-  constructor(api: Client, replica: Replica, lanes: Lanes) {
+  constructor(api: Client, socket: Socket, replica: Replica, lanes: Lanes) {
     this.#api = api;
+    this.#socket = socket;
     this.#replica = replica;
     this.#lanes = lanes;
   }
@@ -60,7 +63,9 @@ export class ChatCalls {
   }
 
   deliver({ id: uuid, conversationId: id, body }: Outgoing): Promise<Message> {
-    const call = (): Promise<Message> => this.#api(chatRoutes.send, { params: { id, uuid }, body });
+    const input = { params: { id, uuid }, body };
+    const call = async (): Promise<Message> =>
+      (await this.#socket.call(chatRoutes.send, input)) ?? this.#api(chatRoutes.send, input);
     return this.#replica.merge(call, withMessage).catch((error: unknown) => {
       if (isFinal(error)) this.loadConversation(id).catch(() => {});
       throw error;

@@ -32,6 +32,7 @@ test(`${messages} messages arrive once and in order through every fault (seed ${
   expect(Object.keys(trial.counts).sort()).toEqual(
     [
       ...Object.keys(faults),
+      "answer lost on the socket",
       ...["request lost", "reply lost after commit", "echo before reply", "reaction", "unsend"],
     ].sort(),
   );

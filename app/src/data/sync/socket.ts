@@ -1,5 +1,12 @@
-import { closeCodes, realtimePath, type ServerFrame } from "@orbit/contract/events";
-import { apiPrefix } from "@orbit/contract/route";
+import type { RawInput } from "@orbit/contract/client";
+import {
+  type AnswerFrame,
+  closeCodes,
+  realtimeLimits,
+  realtimePath,
+  type ServerFrame,
+} from "@orbit/contract/events";
+import { apiPrefix, type Reply, type Route } from "@orbit/contract/route";
 import { backoff, type Timer, type Timing } from "./timing.ts";
 
 interface SocketOptions {
@@ -11,6 +18,7 @@ interface SocketOptions {
   onRefused(): void;
 }
 
+const MAX_BYTES_PER_UNIT = 3;
 const REFUSALS: (number | undefined)[] = [closeCodes.unauthorized, closeCodes.suspended];
 
 /** Keeps one WebSocket alive. It uses timers and never the clock, which a device may have wrong. */
@@ -18,6 +26,9 @@ export class Socket {
   readonly #options: SocketOptions;
   #ws: WebSocket | undefined;
   #failures = 0;
+  #live = false;
+  #lastCallId = 0;
+  readonly #calls = new Map<number, (reply: unknown) => void>();
   /** Whichever comes next: a ping, the deadline for an answer, or another try. */
   #timer: Timer | undefined;
 
@@ -37,6 +48,24 @@ export class Socket {
     this.#ws = undefined;
     clearTimeout(this.#timer);
     ws?.close();
+    this.#live = false;
+    for (const answer of this.#calls.values()) answer(undefined);
+    this.#calls.clear();
+  }
+
+  /** The route's reply, or undefined if the socket gave none for any reason. HTTP then has the last word. */
+  call<R extends Route>(route: R, { params, body }: RawInput): Promise<Reply<R> | undefined> {
+    const id = ++this.#lastCallId;
+    const frame = JSON.stringify({ type: "call", id, name: route.socketName, params, body });
+    const fits = frame.length * MAX_BYTES_PER_UNIT <= realtimeLimits.frameBytes;
+    if (!this.#live || !fits || this.#calls.size >= realtimeLimits.openCalls)
+      return Promise.resolve(undefined);
+    return new Promise((resolve) => {
+      if (this.#calls.size === 0)
+        this.#after(this.#options.timing.answerWithinMs, () => this.#retry());
+      this.#calls.set(id, resolve as (reply: unknown) => void);
+      this.#ws?.send(frame);
+    });
   }
 
   #after(ms: number, next: () => void): void {
@@ -52,10 +81,15 @@ export class Socket {
     ws.onopen = () => ws.send(JSON.stringify(hello()));
     ws.onmessage = ({ data }) => {
       if (ws !== this.#ws) return;
-      const frame: ServerFrame = JSON.parse(data);
-      if (frame.type === "ready") this.#failures = 0;
+      const frame: ServerFrame | AnswerFrame = JSON.parse(data);
+      if (frame.type === "ready") {
+        this.#failures = 0;
+        this.#live = true;
+      }
       this.#after(timing.pingEveryMs, () => this.#ping());
-      onFrame(frame);
+      if (frame.type !== "answer") return onFrame(frame);
+      this.#calls.get(frame.id)?.(frame.reply);
+      this.#calls.delete(frame.id);
     };
     ws.onclose = ({ code }) => {
       if (ws !== this.#ws) return;

@@ -43,7 +43,6 @@ export class Sync {
     this.#listener = listener;
     this.#lanes = new Lanes(timing);
     this.replica = new Replica(storage, timing);
-    this.calls = new ChatCalls(api, this.replica, this.#lanes);
     this.drafts = new Drafts(within(storage, "drafts/"));
     this.outbox = new Outbox(within(storage, "outbox/"), this.#lanes, (message) =>
       this.calls.deliver(message),
@@ -61,6 +60,7 @@ export class Sync {
       },
       onRefused: listener.onDoubt,
     });
+    this.calls = new ChatCalls(api, this.#socket, this.replica, this.#lanes);
     this.restored = this.replica
       .restore()
       .then(() => Promise.allSettled([this.outbox.reload(), this.drafts.restore()]));

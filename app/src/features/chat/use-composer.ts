@@ -2,7 +2,7 @@ import { chatLimits, chatRoutes, type NewMessage } from "@orbit/contract/api/cha
 import { characterCount } from "@orbit/contract/text";
 import { getRandomBytes } from "expo-crypto";
 import { useRef, useState } from "react";
-import { v4 as uuid } from "uuid";
+import { v7 as uuid } from "uuid";
 import { useStore } from "zustand";
 import { emptyDraft } from "@/data/sync/drafts";
 import { useRoute } from "@/data/use-route";

@@ -52,7 +52,7 @@ export const chat: Feature = {
       listMessages(db, caller.id, params.id, query),
     ),
     handle(chatRoutes.send, (context, { caller, params, body }) =>
-      sendMessage(context, { ...body, ...targetOf(caller, params) }),
+      sendMessage(context, { ...body, ...targetOf(caller, params), signInId: caller.signInId }),
     ),
     handle(chatRoutes.unsend, (context, { caller, params }) =>
       writeAs(context, caller, participantsOf(params.id), (tx) =>

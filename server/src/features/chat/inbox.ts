@@ -6,7 +6,7 @@ import type { Page, PageQuery } from "@orbit/contract/route";
 import type { Selectable, SelectQueryBuilder } from "kysely";
 import type { Db } from "#platform/database/database";
 import { newestFirst } from "#platform/database/paging";
-import { type Argument, prepared } from "#platform/database/sql";
+import { type Argument, oneOf, prepared } from "#platform/database/sql";
 import type { Tables } from "#platform/database/tables/all";
 import { READABLE_STATUSES } from "./threads.ts";
 
@@ -67,31 +67,40 @@ function shown(row: InboxRow): Conversation {
   };
 }
 
+const inboxRowsOf = prepared((db, argument: Argument<{ userId: string; ids: string }>) =>
+  inboxRows(db)
+    .where("conversations.userId", "=", argument("userId"))
+    .where(oneOf(db, "conversations.id", argument("ids"))),
+);
+
 export async function listConversations(
   db: Db,
   userId: string,
   query: PageQuery,
 ): Promise<Page<Conversation>> {
-  const { items, nextCursor } = await newestFirst(
-    inboxRows(db).where("conversations.userId", "=", userId),
-    ["conversations.lastMessageAt", "conversations.id"],
-    query,
+  // The page is chosen first, so that only its rows are joined.
+  const open = db
+    .selectFrom("conversations")
+    .select("id")
+    .where("userId", "=", userId)
+    .where("open", "=", 1);
+  const { items, nextCursor } = await newestFirst(open, ["lastMessageAt", "id"], query);
+  const ids = items.map(({ id }) => id);
+  const rows = new Map(
+    (await inboxRowsOf(db, { userId, ids: JSON.stringify(ids) })).map((row) => [
+      row.id,
+      shown(row),
+    ]),
   );
-  return { items: items.map(shown), nextCursor };
+  return { items: ids.flatMap((id) => rows.get(id) ?? []), nextCursor };
 }
-
-const inboxRow = prepared((db, argument: Argument<{ userId: string; id: string }>) =>
-  inboxRows(db)
-    .where("conversations.userId", "=", argument("userId"))
-    .where("conversations.id", "=", argument("id")),
-);
 
 export async function findConversation(
   db: Db,
   userId: string,
   id: string,
 ): Promise<Conversation | undefined> {
-  const [row] = await inboxRow(db, { userId, id });
+  const [row] = await inboxRowsOf(db, { userId, ids: JSON.stringify([id]) });
   return row && shown(row);
 }
 

@@ -13,7 +13,7 @@ export async function openConversation(tx: Tx, one: string, other: string): Prom
       { ...fresh, id, userId: other, otherId: one, firstSeq: 1, lastSeq: 0 },
     ])
     .onConflict((conflict) =>
-      conflict.columns(["userId", "id"]).doUpdateSet((row) => ({
+      conflict.columns(["id", "userId"]).doUpdateSet((row) => ({
         ...fresh,
         firstSeq: row("conversations.lastSeq", "+", 1),
         readSeq: row.ref("conversations.lastSeq"),

@@ -46,18 +46,23 @@ test("a repeat returns the stored message, and another's id is refused", async (
 
 test("one batch numbers its messages, merges its repeats and spares its refusals", async () => {
   const { server, ana, ben, id } = await startChat();
-  const send = (userId: string, text: string, uuid: string = randomUUID(), conversationId = id) =>
-    sendMessage(server.context, { userId, conversationId, id: uuid, text }).then(
+  const send = (
+    { id: userId, signInId },
+    text: string,
+    uuid: string = randomUUID(),
+    conversationId = id,
+  ) =>
+    sendMessage(server.context, { userId, signInId, conversationId, id: uuid, text }).then(
       ({ seq }) => seq,
       ({ code }) => code,
     );
   const uuid = randomUUID();
   const outcomes = await Promise.all([
-    send(ana.id, "a", uuid),
-    send(ana.id, "lost", randomUUID(), "missing"),
-    send(ben.id, "b"),
-    send(ana.id, "a", uuid),
-    send(ana.id, "c"),
+    send(ana, "a", uuid),
+    send(ana, "lost", randomUUID(), "missing"),
+    send(ben, "b"),
+    send(ana, "a", uuid),
+    send(ana, "c"),
   ]);
   expect(outcomes).toEqual([1, "notFound", 2, 1, 3]);
   expect(await inboxOf(ben)).toMatchObject([{ unread: 2, lastText: "c" }]);
@@ -164,7 +169,13 @@ test("nothing is sent to or from a suspended account, until it is back", async (
   await say(ben, ana, "Before");
   // The suspension commits after the request's own check of the token.
   const suspension = write([ben.id], (tx) => setStatus(tx, ben.id, "suspended"));
-  const late = { userId: ben.id, conversationId: id, id: randomUUID(), text: "Late" };
+  const late = {
+    userId: ben.id,
+    signInId: ben.signInId,
+    conversationId: id,
+    id: randomUUID(),
+    text: "Late",
+  };
   await expect(sendMessage(server.context, late)).rejects.toMatchObject({ code: "suspended" });
   await suspension;
   await expect(say(ana, ben, "Hi")).rejects.toMatchObject({ code: "notFound" });

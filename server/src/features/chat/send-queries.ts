@@ -6,9 +6,9 @@ import { type Argument, prepared } from "#platform/database/sql";
 import type { Tables } from "#platform/database/tables/all";
 import type { Tx } from "#platform/database/transaction";
 import type { MessageRow } from "./messages.ts";
-import type { ThreadKey } from "./threads.ts";
 
 export interface SendFacts {
+  /** Of the sender's account, or null if their sign-in has ended. */
   status: Tables["users"]["status"] | null;
   /** Where the message with this id is, if this send is a repeat. */
   storedSeq: number | null;
@@ -20,7 +20,7 @@ const factsOf = prepared((db, argument: Argument<{ sends: string }>) =>
     .selectFrom(
       jsonRows(db, argument("sends"), {
         at: "bigint",
-        userId: "text",
+        signInId: "text",
         conversationId: "text",
         id: "text",
         replyTo: "text",
@@ -32,7 +32,12 @@ const factsOf = prepared((db, argument: Argument<{ sends: string }>) =>
         .select("seq")
         .whereRef("messages.conversationId", "=", "send.conversationId");
       return [
-        send.selectFrom("users").select("status").whereRef("id", "=", "send.userId").as("status"),
+        send
+          .selectFrom("signIns")
+          .innerJoin("users", "users.id", "signIns.userId")
+          .select("status")
+          .whereRef("signIns.id", "=", "send.signInId")
+          .as("status"),
         inThread.whereRef("messages.id", "=", "send.id").as("storedSeq"),
         inThread.whereRef("messages.id", "=", "send.replyTo").as("replyToSeq"),
       ];
@@ -42,11 +47,11 @@ const factsOf = prepared((db, argument: Argument<{ sends: string }>) =>
 
 export function readFacts(
   db: Db,
-  sends: (ThreadKey & { id: string; replyTo?: string | null })[],
+  sends: { signInId: string; conversationId: string; id: string; replyTo?: string | null }[],
 ): Promise<SendFacts[]> {
-  const asked = sends.map(({ userId, conversationId, id, replyTo }, at) => ({
+  const asked = sends.map(({ signInId, conversationId, id, replyTo }, at) => ({
     at,
-    userId,
+    signInId,
     conversationId,
     id,
     replyTo,

@@ -10,6 +10,7 @@ import { readThreads, type Thread } from "./threads.ts";
 
 export interface Send extends NewMessage {
   userId: string;
+  signInId: string;
   conversationId: string;
   id: string;
 }

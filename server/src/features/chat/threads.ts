@@ -29,8 +29,7 @@ const threadsAt = prepared((db, argument: Argument<{ keys: string }>) =>
     .whereRef("conversations.userId", "=", "key.userId")
     .whereRef("conversations.id", "=", "key.id")
     .whereRef("other.id", "=", "conversations.otherId")
-    // As a sum, so that no planner picks the inbox's index over the key.
-    .where((row) => row(row("open", "+", 0), "=", 1))
+    .where("open", "=", 1)
     .where("other.status", "in", READABLE_STATUSES)
     .select(["at", "otherId", "firstSeq", "lastSeq", "readSeq", "unread", "muted"])
     .select("other.status as otherStatus"),

@@ -51,6 +51,7 @@ const KEPT = {
 
 /** Tables that a living member need not be in. A new table belongs here, or in `liveFullLife`. */
 const UNTOUCHED = [
+  "memberEvents",
   "attempts",
   "codes",
   "counters",

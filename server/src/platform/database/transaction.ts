@@ -1,6 +1,7 @@
 import { newId } from "../ids.ts";
 import { reserveNumbers } from "./counters.ts";
 import type { Db } from "./database.ts";
+import { fileEventsIfDue } from "./file-events.ts";
 import { insertAll } from "./insert-all.ts";
 
 /** An event or job, as far as storing one needs: its name, and the type of what it carries. */
@@ -56,6 +57,7 @@ export class Tx {
         "events",
         events.map((event, index) => ({ seq: first + index, createdAt: now, ...event })),
       );
+      await fileEventsIfDue(db, first, first + events.length - 1);
     }
 
     const changed = [...new Set(batch.flatMap((tx) => tx.#changedMembers))];

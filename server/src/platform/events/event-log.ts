@@ -1,4 +1,5 @@
 import type { MemberEvent } from "@orbit/contract/events";
+import { sql } from "kysely";
 import type { Context } from "../context.ts";
 import { type Argument, prepared } from "../database/sql.ts";
 import { commonEvents } from "./kinds.ts";
@@ -26,15 +27,29 @@ export const eventsAfter = prepared((db, argument: Argument<{ after: number }>) 
 );
 
 export const memberEventsBetween = prepared(
-  (db, argument: Argument<{ userId: string; after: number; upTo: number }>) =>
-    db
-      .selectFrom("events")
-      .select(columns)
+  (db, argument: Argument<{ userId: string; after: number; upTo: number }>) => {
+    const filedUpTo = db.selectFrom("counters").select("value").where("name", "=", "eventsFiled");
+    const filed = db
+      .selectFrom("memberEvents")
+      .select("seq")
       .where("userId", "=", argument("userId"))
       .where("seq", ">", argument("after"))
       .where("seq", "<=", argument("upTo"))
       .orderBy("seq")
-      .limit(EVENTS_PER_CATCH_UP),
+      .limit(EVENTS_PER_CATCH_UP);
+    const events = db.selectFrom("events").select(columns);
+    const unfiled = events
+      .where("seq", ">", filedUpTo)
+      .where("userId", "=", argument("userId"))
+      // As a sum, so that the scan starts at the filed events' end and not at an old cursor.
+      .where(sql<boolean>`seq + 0 > ${argument("after")}`)
+      .where("seq", "<=", argument("upTo"));
+    return events
+      .where("seq", "in", filed)
+      .unionAll(unfiled)
+      .orderBy("seq")
+      .limit(EVENTS_PER_CATCH_UP);
+  },
 );
 
 /** What each event's member may see of it now, by `seq`. */

@@ -25,7 +25,7 @@ export interface Subscriber {
   readonly connection: Connection;
   readonly token: string;
   readonly userId: string;
-  readonly signInId: string;
+  readonly caller: Caller;
   cursor: number;
 }
 
@@ -72,8 +72,9 @@ export class Hub {
     // The head is read before the token, so that a sign-out in between is met while catching up.
     await this.pump();
     const head = this.#head as number;
-    const { id: userId, signInId } = await this.#admit(token);
-    const subscriber: Subscriber = { connection, token, userId, signInId, cursor: after ?? head };
+    const caller = await this.#admit(token);
+    const userId = caller.id;
+    const subscriber: Subscriber = { connection, token, userId, caller, cursor: after ?? head };
     if (subscriber.cursor > head) this.#reset(subscriber, head);
 
     // Each socket that is catching up holds a backlog, so these are limited too.

@@ -1,5 +1,6 @@
 import { realtimeLimits } from "@orbit/contract/events";
 import { DAY, HOUR } from "@orbit/contract/time";
+import { sql } from "kysely";
 import type { Tx } from "../database/transaction.ts";
 import type { Job } from "../feature.ts";
 
@@ -24,6 +25,9 @@ async function pruneChunk(
     const dropped = await db.deleteFrom(log).where("seq", "<", upTo).executeTakeFirst();
     return dropped.numDeletedRows > 0;
   }
+  await sql`delete from "memberEvents" where ("userId", seq) in (select "userId", seq from events where seq <= ${upTo})`.execute(
+    db,
+  );
   await db.deleteFrom(log).where("seq", "<=", upTo).execute();
   await db
     .updateTable("counters")

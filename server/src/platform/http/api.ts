@@ -1,23 +1,14 @@
 import type { HttpBindings } from "@hono/node-server";
 import { ApiError, isErrorCode } from "@orbit/contract/errors";
-import { type Access, id, type Route, requestLimits } from "@orbit/contract/route";
+import { type Route, requestLimits } from "@orbit/contract/route";
 import { type Context as Exchange, Hono } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import type { Authenticate, Caller, Context } from "../context.ts";
+import { checkAccess, checkParams, refusalFor } from "./checks.ts";
 import type { Handler } from "./handler.ts";
 import { parseInput, parseJsonBody } from "./input.ts";
 
 type Env = { Bindings: HttpBindings };
-
-/** The codes with which SQLite, the file system and PostgreSQL say that the disk is full. */
-const DISK_FULL = new Set(["SQLITE_FULL", "ENOSPC", "EDQUOT", "53100"]);
-
-function checkAccess(caller: Caller, access: Access): void {
-  if (access === "signedIn") return;
-  if (caller.suspended) throw new ApiError("suspended");
-  if (access === "member" && !caller.profileComplete) throw new ApiError("profileIncomplete");
-  if (access === "moderator" && caller.role !== "moderator") throw new ApiError("forbidden");
-}
 
 async function readBody(exchange: Exchange<Env>, { upload, body }: Route): Promise<unknown> {
   if (!upload && !body) return undefined;
@@ -50,27 +41,15 @@ export function createApi(context: Context, authenticate: Authenticate): Hono<En
       );
       checkAccess(caller, route.access);
     }
-    const params: Record<string, string> = req.param();
-    for (const [field, value] of Object.entries(params)) {
-      if (!id.safeParse(value).success) throw new ApiError("invalid", { field });
-    }
     const reply = await run(context, {
       caller,
-      params,
+      params: checkParams(req.param()),
       query: route.query && parseInput(route.query, req.query()),
       body: await readBody(exchange, route),
       header: (name: string) => req.header(name),
       remoteAddress: env.incoming.socket.remoteAddress ?? "",
     });
     return route.download ? (reply as Response) : json(route.reply ? reply : {}, 200);
-  }
-
-  function refusalFor(err: unknown, route: Route): ApiError {
-    if (err instanceof ApiError) return err;
-    context.log.error({ err, method: route.method, route: route.path }, "request failed");
-    return new ApiError(
-      DISK_FULL.has((err as NodeJS.ErrnoException).code ?? "") ? "storageFull" : "internal",
-    );
   }
 
   function refuse(error: ApiError): Response {
@@ -85,7 +64,7 @@ export function createApi(context: Context, authenticate: Authenticate): Hono<En
     api.on(route.method, route.path, async (exchange) => {
       const startedAt = performance.now();
       const response = await answer(handler, exchange).catch((error: unknown) =>
-        refuse(refusalFor(error, route)),
+        refuse(refusalFor(context.log, route, error)),
       );
       // The pattern is logged and never the path, which holds ids and invitation codes.
       const ms = Math.round(performance.now() - startedAt);

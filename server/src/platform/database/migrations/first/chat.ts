@@ -12,8 +12,9 @@ export async function createChatTables(db: AnyDb): Promise<void> {
       lastMessageAt: "bigint",
       unread: "integer",
     },
-    key: ["userId", "id"],
-    indexes: [{ on: ["userId", "open", "lastMessageAt", "id"] }],
+    // A message then rewrites one page for both sides. An index by time would add two more, so an inbox is sorted when read.
+    key: ["id", "userId"],
+    indexes: [{ on: ["userId", "id"] }],
   });
   for (const column of ["readSeq", "seenSeq", "muted", "photosShown"]) {
     await db.schema
@@ -37,7 +38,8 @@ export async function createChatTables(db: AnyDb): Promise<void> {
     },
     key: ["conversationId", "seq"],
     indexes: [
-      { on: ["conversationId", "id"], unique: true },
+      // The app makes ids in the order of time, so with the id first this grows at its end.
+      { on: ["id", "conversationId"], unique: true },
       { on: ["senderId"], where: "photo is not null" },
     ],
   });
