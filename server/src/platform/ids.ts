@@ -4,3 +4,7 @@ import { randomBytes } from "node:crypto";
 export function newId(): string {
   return randomBytes(8).toString("hex");
 }
+
+export function isId(text: string): boolean {
+  return /^[0-9a-f]{16}$/.test(text);
+}

@@ -90,6 +90,9 @@ export function closest(sight: Sight, { count, after, kinds, searchName }: Wante
     counts[person] = 0;
     if (!kind || !kinds.includes(kind)) return;
     if (searchName && !network.searchNameOf(person).includes(searchName)) return;
+    const { last } = shortlist;
+    if (last?.kind === kind && (mutualCount - last.mutualCount || recency - last.recency) < 0)
+      return;
     const rank = { kind, mutualCount, recency, personId: network.idOf(person) };
     if (!after || compare(rank, after) > 0) shortlist.offer(rank);
   }

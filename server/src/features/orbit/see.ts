@@ -2,6 +2,7 @@ import type { Context } from "#platform/context";
 import type { Tx } from "#platform/database/transaction";
 import { Network, nodeAt } from "#platform/graph/network";
 import { readConnections, readMembers } from "#platform/graph/read-network";
+import { isId } from "#platform/ids";
 import { directTies } from "./direct-ties.ts";
 import { Sight, type Sighting } from "./sight.ts";
 
@@ -38,6 +39,7 @@ export async function seeWithin(
   viewerId: string,
   personId: string,
 ): Promise<Sighting | undefined> {
+  if (!isId(personId)) return undefined;
   const network = new Network();
   await readConnections(db, network, [viewerId, personId]);
   const [mine, theirs] = [viewerId, personId].map(

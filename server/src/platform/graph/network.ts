@@ -1,3 +1,7 @@
+import { isId } from "../ids.ts";
+import { IdTable } from "./id-table.ts";
+import { grown } from "./numbers.ts";
+
 /** A member's place in the index. It means nothing outside this process. */
 export type Node = number;
 
@@ -12,24 +16,9 @@ export const edgeTo = (node: Node, quiet: boolean): Edge => (node << 1) | Number
 export const nodeAt = (edge: Edge): Node => edge >>> 1;
 export const isQuiet = (edge: Edge): boolean => (edge & 1) === 1;
 
-const GROWTH = 1.25;
-
-function grown<Numbers extends Int32Array | Float64Array | Uint8Array>(
-  numbers: Numbers,
-  needed: number,
-): Numbers {
-  if (needed <= numbers.length) return numbers;
-  const larger = new (numbers.constructor as new (length: number) => Numbers)(
-    Math.ceil(needed * GROWTH) + 16,
-  );
-  larger.set(numbers);
-  return larger;
-}
-
 /** Members and their connections in flat arrays: about four bytes for each side of a connection. */
 export class Network {
-  readonly #nodes = new Map<string, Node>();
-  readonly #ids: string[] = [];
+  readonly #ids = new IdTable();
   readonly #names: string[] = [];
   #presence = new Uint8Array();
   #joinedAt = new Float64Array();
@@ -40,22 +29,19 @@ export class Network {
   #edgesUsed = 0;
 
   get size(): number {
-    return this.#ids.length;
+    return this.#ids.size;
   }
 
   find(id: string): Node | undefined {
-    return this.#nodes.get(id);
+    return isId(id) ? this.#ids.find(id) : undefined;
   }
 
-  /** The member's node. A new one is seen by nobody until it is described. */
+  /** The node of a stored member. A new one is seen by nobody until it is described. */
   add(id: string): Node {
-    const known = this.#nodes.get(id);
+    const known = this.#ids.find(id);
     if (known !== undefined) return known;
-    // A slice of a query's result would keep that whole result in memory.
-    const ownId = Buffer.from(id).toString();
-    const size = this.#ids.push(ownId);
+    const size = this.#ids.add(id) + 1;
     this.#names.push("");
-    this.#nodes.set(ownId, size - 1);
     this.#presence = grown(this.#presence, size);
     this.#joinedAt = grown(this.#joinedAt, size);
     this.#start = grown(this.#start, size);
@@ -90,7 +76,7 @@ export class Network {
   }
 
   idOf(node: Node): string {
-    return this.#ids[node] as string;
+    return this.#ids.idOf(node);
   }
 
   presenceOf(node: Node): Presence {
