@@ -19,6 +19,7 @@ const { warnings } = await generateSW({
   // A new build takes over at once, and is what the next page load gets.
   skipWaiting: true,
   clientsClaim: true,
+  importScripts: ["/sw-notifications.js"],
   inlineWorkboxRuntime: true,
   sourcemap: false,
 });

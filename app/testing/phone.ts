@@ -1,5 +1,12 @@
 type Permission = "contacts" | "location" | "notifications";
 
+export interface ShownNotification {
+  identifier: string;
+  title?: string;
+  body?: string;
+  data?: unknown;
+}
+
 function newPhone() {
   return {
     disk: new Map<string, string>(),
@@ -16,7 +23,9 @@ function newPhone() {
     willPick: [] as string[],
     city: "Portland",
     toasts: [] as string[],
-    notifications: [] as { title?: string; body?: string; data?: unknown }[],
+    notifications: [] as ShownNotification[],
+    /** The last notification that the member tapped, until the app clears it. */
+    tapped: undefined as ShownNotification | undefined,
     online: true,
   };
 }

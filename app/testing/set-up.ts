@@ -24,7 +24,7 @@ jest.mock("expo-image-picker", () => require("./stand-ins/media").imagePicker);
 jest.mock("expo-sharing", () => require("./stand-ins/media").sharing);
 jest.mock("expo-contacts", () => require("./stand-ins/permitted").contacts);
 jest.mock("expo-location", () => require("./stand-ins/permitted").location);
-jest.mock("expo-notifications", () => require("./stand-ins/permitted").notifications);
+jest.mock("expo-notifications", () => require("./stand-ins/notifications").notifications);
 
 // This only catches a hang: no test measures time.
 configure({ asyncUtilTimeout: 20_000 });

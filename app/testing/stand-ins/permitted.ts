@@ -40,19 +40,3 @@ export const contacts = {
     },
   },
 };
-
-const subscription = { remove() {} };
-
-export const notifications = {
-  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-  getPermissionsAsync: () => readPermission("notifications"),
-  requestPermissionsAsync: () => askPermission("notifications"),
-  setNotificationHandler() {},
-  async setNotificationChannelAsync() {},
-  addNotificationResponseReceivedListener: () => subscription,
-  getLastNotificationResponse: () => null,
-  async scheduleNotificationAsync({ content }: { content: (typeof phone.notifications)[number] }) {
-    if (phone.allowed.notifications) phone.notifications.push(content);
-    return crypto.randomUUID();
-  },
-};

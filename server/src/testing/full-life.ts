@@ -4,6 +4,7 @@ import { connectionRoutes } from "@orbit/contract/api/connections";
 import { introductionRoutes } from "@orbit/contract/api/introductions";
 import { invitationRoutes } from "@orbit/contract/api/invitations";
 import { moderationRoutes } from "@orbit/contract/api/moderation";
+import { notificationRoutes } from "@orbit/contract/api/notifications";
 import { profileRoutes } from "@orbit/contract/api/profiles";
 import { safetyRoutes } from "@orbit/contract/api/safety";
 import { identityHash } from "#features/accounts/identities";
@@ -83,6 +84,7 @@ export async function liveFullLife(server: TestServer): Promise<FullLife> {
   const uuid = randomUUID();
   await say(ben, ana, "Hello back", { uuid });
   await ana.call(chatRoutes.react, { params: { id, uuid }, body: { emoji: "👍" } });
+  await ana.call(notificationRoutes.choose, { body: { requests: false } });
   await ana.call(chatRoutes.saveSettings, { body: { typing: true } });
   const about = await ben.call(safetyRoutes.report, {
     body: { targetId: ana.id, reason: "spam", note: "Ben's own words" },

@@ -1,3 +1,61 @@
+import { defaultChoices, notificationRoutes } from "@orbit/contract/api/notifications";
+import type { MemberEvent } from "@orbit/contract/events";
+import { focusManager } from "@tanstack/react-query";
+import { router, usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { onMemberEvent } from "@/data/live";
+import { useRoute } from "@/data/use-route";
+import { notifier } from "@/device/notifier";
+import { watchForeground } from "@/device/presence";
+import { notificationsFor } from "./wording";
+
+/** Events that arrive this close together, as they do in catching up, are weighed as one burst. */
+const BURST_MS = 400;
+
+/** Nothing depends on a notification, so one that the system refuses is let go. */
+function ignore(): void {}
+
+function leadsTo(path: string, pathname: string): boolean {
+  return path.split("?")[0] === pathname;
+}
+
+/** Turns events into notifications, and taps on those into navigation. */
 export function NotificationBridge(): null {
+  const choices = useRoute(notificationRoutes.choices).data ?? defaultChoices;
+  const pathname = usePathname();
+
+  const announce = useEffectEvent((events: MemberEvent[]) => {
+    const isInView = (path: string): boolean => focusManager.isFocused() && leadsTo(path, pathname);
+    for (const one of notificationsFor(events, choices, isInView)) notifier.show(one).catch(ignore);
+  });
+
+  useEffect(() => {
+    const burst: MemberEvent[] = [];
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stop = onMemberEvent((event) => {
+      if (burst.push(event) === 1) timer = setTimeout(() => announce(burst.splice(0)), BURST_MS);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, []);
+
+  useEffect(() => {
+    const dismissSeen = (): unknown =>
+      notifier.dismiss((path) => leadsTo(path, pathname)).catch(ignore);
+    dismissSeen();
+    return watchForeground((inFront) => inFront && dismissSeen());
+  }, [pathname]);
+
+  useEffect(
+    () =>
+      notifier.onOpen((path) => {
+        // A push comes from outside, so it may name a screen and never another site.
+        if (/^\/\w/.test(path)) router.navigate(path);
+      }),
+    [],
+  );
+
   return null;
 }

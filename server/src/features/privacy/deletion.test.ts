@@ -58,8 +58,11 @@ const UNTOUCHED = [
   "formerIdentities",
   "jobs",
   "keptBlocks",
-  "notificationChoices",
+  "openSockets",
   "orphans",
+  "pushAddresses",
+  "pushCursor",
+  "socketProcesses",
 ];
 
 test("nothing of a deleted member is left but what the privacy page lists, for as long as it says", async () => {

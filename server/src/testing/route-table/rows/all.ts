@@ -6,6 +6,7 @@ import { contacts } from "./contacts.ts";
 import { introductions } from "./introductions.ts";
 import { invitations } from "./invitations.ts";
 import { moderation } from "./moderation.ts";
+import { notifications } from "./notifications.ts";
 import { orbit } from "./orbit.ts";
 import { photos } from "./photos.ts";
 import { privacy } from "./privacy.ts";
@@ -27,4 +28,5 @@ export const rows: Row[] = [
   chat,
   safety,
   moderation,
+  notifications,
 ].flat();

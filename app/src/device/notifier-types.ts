@@ -1,0 +1,20 @@
+/** `unasked` can still become `granted` from inside the app; `denied` only in the system's settings. */
+export type Permission = "granted" | "unasked" | "denied" | "unsupported";
+
+export interface LocalNotification {
+  title: string;
+  body: string;
+  /** The screen that a tap opens. A later notification for the same screen replaces this one. */
+  path: string;
+}
+
+export interface Notifier {
+  permission(): Promise<Permission>;
+  /** Shows the system's prompt. A browser allows that only after a tap. */
+  ask(): Promise<Permission>;
+  show(notification: LocalNotification): Promise<void>;
+  /** Takes back those whose path fits. */
+  dismiss(fits: (path: string) => boolean): Promise<void>;
+  /** Hears the path of each tapped notification, the one that started the app included. */
+  onOpen(listener: (path: string) => void): () => void;
+}

@@ -1,0 +1,73 @@
+import * as Notifications from "expo-notifications";
+import { t } from "@/i18n";
+import type { LocalNotification, Notifier, Permission } from "./notifier-types";
+
+/** Android's channel. A push that names none lands in the one of this id. */
+const channelId = "default";
+
+// Without a handler, nothing is shown while the app is in front.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android prompts only once a channel exists. On iOS this does nothing. */
+async function createChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name: t("notifications.channel"),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function permissionOf({ granted, canAskAgain }: Notifications.PermissionResponse): Permission {
+  if (granted) return "granted";
+  return canAskAgain ? "unasked" : "denied";
+}
+
+function pathOf({ request }: Notifications.Notification): string {
+  return String(request.content.data?.path ?? "/");
+}
+
+export const notifier: Notifier = {
+  async permission(): Promise<Permission> {
+    await createChannel();
+    return permissionOf(await Notifications.getPermissionsAsync());
+  },
+
+  async ask(): Promise<Permission> {
+    await createChannel();
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+
+  async show({ title, body, path }: LocalNotification): Promise<void> {
+    if ((await notifier.permission()) !== "granted") return;
+    await Notifications.scheduleNotificationAsync({
+      identifier: path,
+      content: { title, body, data: { path } },
+      trigger: { channelId },
+    });
+  },
+
+  async dismiss(fits: (path: string) => boolean): Promise<void> {
+    for (const shown of await Notifications.getPresentedNotificationsAsync()) {
+      if (fits(pathOf(shown)))
+        await Notifications.dismissNotificationAsync(shown.request.identifier);
+    }
+  },
+
+  onOpen(listener: (path: string) => void): () => void {
+    function open(response: Notifications.NotificationResponse | null): void {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      listener(pathOf(response.notification));
+    }
+    open(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+};

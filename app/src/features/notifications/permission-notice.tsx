@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { Linking, Platform } from "react-native";
+import { t } from "@/i18n";
+import { Button } from "@/ui/button";
+import { Notice } from "@/ui/notice";
+import { Row } from "@/ui/stack";
+import { askPermission, usePermission } from "./use-permission";
+
+/** Whether this device may notify, and the way to change that. */
+export function PermissionNotice(): ReactNode {
+  const permission = usePermission();
+  if (!permission) return null;
+  const title = t(`notifications.device.${permission}`);
+  switch (permission) {
+    case "granted":
+      return <Notice icon="bell" title={title} message={t("notifications.device.whileOpen")} />;
+    case "unasked":
+      return (
+        <Notice accent icon="bellOff" title={title} message={t("notifications.device.unaskedHint")}>
+          <Row>
+            <Button small label={t("notifications.device.ask")} onPress={askPermission} />
+          </Row>
+        </Notice>
+      );
+    case "denied":
+      return Platform.OS === "web" ? (
+        <Notice icon="bellOff" title={title} message={t("notifications.device.deniedOnWeb")} />
+      ) : (
+        <Notice icon="bellOff" title={title} message={t("notifications.device.deniedOnPhone")}>
+          <Row>
+            <Button
+              small
+              label={t("notifications.device.openSettings")}
+              onPress={() => Linking.openSettings()}
+            />
+          </Row>
+        </Notice>
+      );
+    case "unsupported":
+      return <Notice title={title} message={t("notifications.device.unsupportedHint")} />;
+  }
+}
