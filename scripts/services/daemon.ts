@@ -6,10 +6,12 @@ import { StepFailed } from "../run.ts";
 
 export interface Daemon {
   pid: number | undefined;
+  /** The last of what it has printed. */
+  output(): string;
   stop(signal: NodeJS.Signals): Promise<void>;
 }
 
-const startWithinMs = 120_000;
+const startWithinMs = 300_000;
 
 /** For programs that cannot be told to pick their own. */
 export async function freePorts(count: number): Promise<number[]> {
@@ -45,5 +47,5 @@ export async function startDaemon(
     }
     await setTimeout(100);
   }
-  return { pid: child.pid, stop };
+  return { pid: child.pid, output: () => output, stop };
 }
