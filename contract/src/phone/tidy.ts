@@ -1,19 +1,12 @@
-const DIGIT = /\p{Nd}/u;
-const HAN_DIGITS = "〇一二三四五六七八九";
+import { asciiDigits } from "../text.ts";
 
-/** Unicode keeps each script's digits in order from zero, in unbroken sets of ten. */
-function asciiDigit(digit: string): string {
-  const point = digit.codePointAt(0) as number;
-  let first = point;
-  while (DIGIT.test(String.fromCodePoint(first - 1))) first--;
-  return String((point - first) % 10);
-}
+const HAN_DIGITS = "〇一二三四五六七八九";
 
 function plainCharacters(saved: string): string {
   return saved
     .normalize("NFKC")
     .replace(/[\p{Default_Ignorable_Code_Point}\p{Cf}\p{Me}]/gu, "")
-    .replace(/[^\P{Nd}0-9]/gu, asciiDigit)
+    .replace(/[^\P{Nd}0-9]/gu, asciiDigits)
     .replace(/[〇零一二三四五六七八九]{2,}/g, (digits) =>
       digits.replace(/./g, (digit) => String(Math.max(0, HAN_DIGITS.indexOf(digit)))),
     )
