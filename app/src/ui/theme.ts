@@ -1,14 +1,21 @@
+import { useSyncExternalStore } from "react";
 import {
+  Appearance,
   type ImageStyle,
   StyleSheet,
   type TextStyle,
-  useColorScheme,
   type ViewStyle,
 } from "react-native";
 import { type Colors, palettes } from "./tokens";
 
+function watchScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+/** The web's `useColorScheme` subscribes afresh on each render, and so can miss a change. */
 export function useScheme(): "light" | "dark" {
-  return useColorScheme() === "dark" ? "dark" : "light";
+  return useSyncExternalStore(watchScheme, Appearance.getColorScheme) === "dark" ? "dark" : "light";
 }
 
 export function useColors(): Colors {

@@ -1,7 +1,6 @@
 import { Fragment, type ReactNode } from "react";
 import { useSession } from "@/data/use-session";
 import { LiveSync } from "@/features/chat/live-sync";
-import { PendingInvitation } from "@/features/invitations/pending-invitation";
 import { NotificationBridge } from "@/features/notifications/notification-bridge";
 import { useStage } from "./use-stage";
 
@@ -13,7 +12,6 @@ export function MemberServices(): ReactNode {
     <Fragment key={account?.token}>
       <LiveSync />
       <NotificationBridge />
-      <PendingInvitation />
     </Fragment>
   );
 }

@@ -1,3 +1,0 @@
-export function PendingInvitation(): null {
-  return null;
-}
