@@ -2,6 +2,9 @@ import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { z } from "zod";
 
+/** A longer field is a note that was saved in the wrong place, and is not read. */
+export const MAX_SAVED_LENGTH = 500;
+
 export const contactHash = z
   .string()
   .toLowerCase()

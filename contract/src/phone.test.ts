@@ -2,9 +2,10 @@ import * as fc from "fast-check";
 import examples from "libphonenumber-js/examples.mobile.json" with { type: "json" };
 import { getCountries, getExampleNumber } from "libphonenumber-js/max";
 import { expect, test } from "vitest";
+import { MAX_SAVED_LENGTH } from "./contact-hash.ts";
 // Model-written and model-labelled.
 import cases from "./phone/saved-numbers.json" with { type: "json" };
-import { MAX_SAVED_LENGTH, numbersIn } from "./phone.ts";
+import { numbersIn } from "./phone.ts";
 
 test.each(cases)("$kind: $saved in $region", ({ saved, expected, region, ownNumber }) => {
   expect(numbersIn(saved, { region, ownNumber })).toEqual(expected);

@@ -1,11 +1,9 @@
 import { type CountryCode, isSupportedCountry } from "libphonenumber-js/max";
+import { MAX_SAVED_LENGTH } from "./contact-hash.ts";
 import { validNumber } from "./phone/international.ts";
 import { withOwnAreaCode } from "./phone/local.ts";
 import { numbersInRun, runsIn } from "./phone/runs.ts";
 import { tidy } from "./phone/tidy.ts";
-
-/** A longer field is a note that was saved in the wrong place, and is not read. */
-export const MAX_SAVED_LENGTH = 500;
 
 export interface NumberContext {
   /** The device's region, such as `US`. */

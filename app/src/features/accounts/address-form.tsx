@@ -1,9 +1,9 @@
 import { emailAddress } from "@orbit/contract/contact-hash";
-import { readOwnNumber } from "@orbit/contract/typed-number";
 import { getLocales } from "expo-localization";
 import type { ReactNode } from "react";
 import { z } from "zod";
 import { useConfig } from "@/data/use-route";
+import { loadNumberRules } from "@/device/load-number-rules";
 import { t } from "@/i18n";
 import { Button } from "@/ui/button";
 import { FormField, useZodForm } from "@/ui/form";
@@ -28,9 +28,10 @@ export function AddressForm({ kind, initial, onSent }: AddressFormProps): ReactN
     address: initial,
   });
 
-  function read(typed: string): Address {
+  async function read(typed: string): Promise<Address> {
     if (kind === "email") return { kind, value: typed, formatted: typed };
     const region = getLocales()[0]?.regionCode ?? undefined;
+    const { readOwnNumber } = await loadNumberRules();
     const { number, formatted } = readOwnNumber(typed, region, inDemo);
     return { kind, value: number, formatted };
   }
@@ -38,7 +39,7 @@ export function AddressForm({ kind, initial, onSent }: AddressFormProps): ReactN
   const submit = useSubmit(form, {
     label: t("accounts.code.send"),
     field: "address",
-    action: async ({ address }) => onSent(await sendCode(read(address))),
+    action: async ({ address }) => onSent(await sendCode(await read(address))),
   });
   return (
     <>

@@ -1,8 +1,9 @@
 import { createHash } from "node:crypto";
+import { numbersIn } from "@orbit/contract/phone";
 import { expect, test } from "vitest";
 import { hashAddressBook, hashSaved } from "./hashing.ts";
 
-const hashing = { contactSalt: "salt", region: "US" };
+const hashing = { contactSalt: "salt", region: "US", numbersIn };
 const sha256 = (text: string) => createHash("sha256").update(text).digest("hex");
 
 test.each([

@@ -1,5 +1,5 @@
-import { emailAddress, hashContact } from "@orbit/contract/contact-hash";
-import { MAX_SAVED_LENGTH, type NumberContext, numbersIn } from "@orbit/contract/phone";
+import { emailAddress, hashContact, MAX_SAVED_LENGTH } from "@orbit/contract/contact-hash";
+import type { NumberContext, numbersIn } from "@orbit/contract/phone";
 import type { SavedContact } from "../../device/address-book/types.ts";
 import { breathe } from "../../device/breathe.ts";
 
@@ -15,6 +15,7 @@ export interface HashedContact {
 
 export interface Hashing extends NumberContext {
   contactSalt: string;
+  numbersIn: typeof numbersIn;
 }
 
 /** The emails in one saved field, such as `Sam <Sam@Example.com>; mailto:sam@work.example`. */
@@ -31,7 +32,7 @@ function emailsIn(saved: string): string[] {
 export function hashSaved(saved: SavedContact, hashing: Hashing): HashedContact | undefined {
   const addresses = [
     ...new Set([
-      ...saved.phones.flatMap((phone) => numbersIn(phone, hashing)),
+      ...saved.phones.flatMap((phone) => hashing.numbersIn(phone, hashing)),
       ...saved.emails.flatMap(emailsIn),
     ]),
   ];

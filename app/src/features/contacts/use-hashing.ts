@@ -2,6 +2,7 @@ import { serviceRoutes } from "@orbit/contract/api/service";
 import { getLocales } from "expo-localization";
 import { useMe } from "@/data/use-route";
 import { useAccount } from "@/data/use-session";
+import { loadNumberRules } from "@/device/load-number-rules";
 import { ownNumber } from "@/features/accounts/own-number";
 import type { Hashing } from "./hashing";
 
@@ -11,6 +12,7 @@ export function useHashing(): () => Promise<Hashing> {
   const { data: me } = useMe();
   return async () => ({
     contactSalt: (await account.api(serviceRoutes.config)).contactSalt,
+    numbersIn: (await loadNumberRules()).numbersIn,
     ownNumber: await ownNumber(),
     ownCountry: me?.phoneCountry,
     region: getLocales()[0]?.regionCode,

@@ -1,0 +1,5 @@
+import * as rules from "./number-rules";
+
+export async function loadNumberRules(): Promise<typeof rules> {
+  return rules;
+}

@@ -1,0 +1,2 @@
+export { numbersIn } from "@orbit/contract/phone";
+export { readOwnNumber } from "@orbit/contract/typed-number";
