@@ -80,6 +80,7 @@ test("two tabs keep each other's outbox, through a reload with no network", asyn
   for (const tab of [one, two]) await expect(bubble(tab, "Saved for later")).toBeVisible();
   await one.waitForFunction("navigator.serviceWorker.ready.then(() => true)");
   await one.context().setOffline(true);
+  for (const tab of [one, two]) await expect(tab.getByText(/^Offline/).last()).toBeVisible();
   await write(one, "From one");
   await write(two, "From two");
   await write(one, "From one again");

@@ -7,6 +7,7 @@ test("a message written offline shows sending, then sent, and arrives once", asy
   await expect(composerIn(anas)).toBeVisible();
 
   await anas.context().setOffline(true);
+  await expect(anas.getByText(/^Offline/).last()).toBeVisible();
   await write(anas, "hi");
   await expect(bubble(anas, "hi")).toBeVisible();
   await expect(threadIn(anas).getByText("Sending")).toBeVisible();
