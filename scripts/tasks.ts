@@ -31,8 +31,14 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
     run("vitest", ["run", "--project=package", ...args], { env: { TEST_PACKAGE: "1" } }),
   prepare: async () => (await import("./build-package.ts")).buildPackage(),
   fixture: () => run(process.execPath, ["e2e/operations/make-fixture.ts"]),
+  async screenshots(args): Promise<void> {
+    await ensureWebBuild();
+    await ensureChromium();
+    await run(process.execPath, [join(root, "e2e/screens/take.ts"), ...args], { cwd: typedIn });
+  },
   async bench(args): Promise<void> {
     await ensureWebBuild();
+    await ensureChromium();
     await ensurePrograms();
     await run(process.execPath, [join(root, "bench/main.ts"), ...args], { cwd: typedIn });
   },

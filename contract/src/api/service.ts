@@ -3,7 +3,6 @@ import type { Route } from "../route.ts";
 
 /** How a sign-in code reaches someone: by a sender, on the operator's terminal, or not at all. */
 const codeDelivery = z.enum(["sent", "printed", "off"]);
-export type CodeDelivery = z.infer<typeof codeDelivery>;
 
 const serverConfig = z.object({
   contactSalt: z
