@@ -26,6 +26,7 @@ function newPhone() {
     notifications: [] as ShownNotification[],
     /** The last notification that the member tapped, until the app clears it. */
     tapped: undefined as ShownNotification | undefined,
+    pushToken: undefined as string | undefined,
     online: true,
   };
 }

@@ -2,6 +2,7 @@ import { apiPrefix } from "@orbit/contract/route";
 import { SECOND } from "@orbit/contract/time";
 import { Hono } from "hono";
 import { authenticate } from "#features/accounts/authenticate";
+import { type RunningPush, startPush } from "#features/notifications/start-push";
 import type { Context } from "#platform/context";
 import { claimDataFolder } from "#platform/data-folder";
 import { Hub } from "#platform/events/hub";
@@ -30,6 +31,8 @@ export interface RunningServer extends AsyncDisposable {
   readonly context: Context;
   readonly jobs: JobRunner;
   readonly hub: Hub;
+  /** Undefined while push is off. */
+  readonly push: RunningPush | undefined;
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
@@ -50,6 +53,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await jobs.scheduleRecurring();
   const hub = new Hub(context, authenticate);
   await hub.pump();
+  const push = started.use(await startPush(context, hub));
 
   const inBackground = (task: () => Promise<unknown>) => (): void => {
     task().catch((err: Error) => context.log.warn({ err }, "could not reach the database"));
@@ -59,7 +63,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     for (const { connection } of hub.subscribersOf(userId)) connection.send(signal);
   });
   const poll = inBackground(() =>
-    Promise.all([hub.pump(), jobs.startDue(), context.graph.current()]),
+    Promise.all([hub.pump(), jobs.startDue(), context.graph.current(), push?.catchUp()]),
   );
   started.adopt(setInterval(poll, POLL_MS), clearInterval);
 
@@ -72,5 +76,5 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   started.use(serveSockets(server, context, hub));
 
   const running = started.move();
-  return { url, context, jobs, hub, [Symbol.asyncDispose]: () => running.disposeAsync() };
+  return { url, context, jobs, hub, push, [Symbol.asyncDispose]: () => running.disposeAsync() };
 }

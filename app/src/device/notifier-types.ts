@@ -1,3 +1,5 @@
+import type { PushAddress, PushServices } from "@orbit/contract/api/notifications";
+
 /** `unasked` can still become `granted` from inside the app; `denied` only in the system's settings. */
 export type Permission = "granted" | "unasked" | "denied" | "unsupported";
 
@@ -17,4 +19,7 @@ export interface Notifier {
   dismiss(fits: (path: string) => boolean): Promise<void>;
   /** Hears the path of each tapped notification, the one that started the app included. */
   onOpen(listener: (path: string) => void): () => void;
+  /** Where the server can reach this device while the app is closed, if it can. It needs the permission. */
+  subscribe(services: PushServices): Promise<PushAddress | undefined>;
+  unsubscribe(): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import type { PushAddress, PushServices } from "@orbit/contract/api/notifications";
 import * as Notifications from "expo-notifications";
 import { t } from "@/i18n";
 import type { LocalNotification, Notifier, Permission } from "./notifier-types";
@@ -70,4 +71,12 @@ export const notifier: Notifier = {
     const subscription = Notifications.addNotificationResponseReceivedListener(open);
     return () => subscription.remove();
   },
+
+  /** Rejects in Expo Go on Android, and in a build with no EAS project. */
+  async subscribe({ expo }: PushServices): Promise<PushAddress | undefined> {
+    if (!expo) return undefined;
+    return { service: "expo", address: (await Notifications.getExpoPushTokenAsync()).data };
+  },
+
+  unsubscribe: () => Notifications.unregisterForNotificationsAsync(),
 };

@@ -1,3 +1,4 @@
+import type { PushAddress, PushServices } from "@orbit/contract/api/notifications";
 import { toast } from "sonner";
 import { t } from "@/i18n";
 import type { LocalNotification, Notifier, Permission } from "./notifier-types";
@@ -69,5 +70,23 @@ export const notifier: Notifier = {
   onOpen(listener: (path: string) => void): () => void {
     listeners.add(listener);
     return () => listeners.delete(listener);
+  },
+
+  async subscribe({ webKey }: PushServices): Promise<PushAddress | undefined> {
+    if (!webKey) return undefined;
+    const { pushManager } = await navigator.serviceWorker.ready;
+    const options = { userVisibleOnly: true, applicationServerKey: webKey };
+    const subscription = await pushManager.subscribe(options).catch(async (error: Error) => {
+      // The operator has changed keys since the last subscription.
+      if (error.name !== "InvalidStateError") throw error;
+      await notifier.unsubscribe();
+      return pushManager.subscribe(options);
+    });
+    const { p256dh = "", auth = "" } = subscription.toJSON().keys ?? {};
+    return { service: "web", address: subscription.endpoint, p256dh, auth };
+  },
+
+  async unsubscribe(): Promise<void> {
+    await (await (await worker())?.pushManager.getSubscription())?.unsubscribe();
   },
 };

@@ -42,6 +42,13 @@ export const notifications = {
     if (phone.allowed.notifications) phone.notifications.push({ identifier, ...content });
     return identifier;
   },
+  async getExpoPushTokenAsync() {
+    phone.pushToken ??= `ExponentPushToken[${crypto.randomUUID()}]`;
+    return { type: "expo", data: phone.pushToken };
+  },
+  async unregisterForNotificationsAsync() {
+    phone.pushToken = undefined;
+  },
   getPresentedNotificationsAsync: async () => phone.notifications.map(presented),
   dismissNotificationAsync: async (identifier: string) => remove(identifier),
 };

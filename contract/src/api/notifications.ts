@@ -2,7 +2,14 @@ import { z } from "zod";
 import type { MemberEvent } from "../events.ts";
 import type { ErrorDefinition, Route } from "../route.ts";
 
-export const notificationErrors = {} as const satisfies Record<string, ErrorDefinition>;
+export const notificationLimits = { pushAddressLength: 2048 } as const;
+
+export const notificationErrors = {
+  pushUnavailable: {
+    status: 409,
+    message: "This server can't notify this device while Orbit is closed.",
+  },
+} as const satisfies Record<string, ErrorDefinition>;
 
 const notificationChoices = z.object({
   requests: z.boolean(),
@@ -56,6 +63,28 @@ export function isWanted({ topic }: Cue, choices: NotificationChoices): boolean 
   return topic === "notices" || choices[topic];
 }
 
+const address = z.string().max(notificationLimits.pushAddressLength);
+
+const pushAddress = z.discriminatedUnion("service", [
+  z.object({
+    service: z.literal("expo"),
+    address: address.regex(/^Expo(nent)?PushToken\[[\x21-\x7e]+\]$/),
+  }),
+  z.object({
+    service: z.literal("web"),
+    address: address.regex(/^https?:\/\/[\x21-\x7e]+$/).describe("The subscription's endpoint"),
+    p256dh: z.string().regex(/^[\w-]{87}=?$/),
+    auth: z.string().regex(/^[\w-]{22}(==)?$/),
+  }),
+]);
+export type PushAddress = z.infer<typeof pushAddress>;
+
+const pushServices = z.object({
+  expo: z.boolean(),
+  webKey: z.string().nullable().describe("The VAPID public key, if Web Push is on"),
+});
+export type PushServices = z.infer<typeof pushServices>;
+
 export const notificationRoutes = {
   choices: {
     method: "GET",
@@ -71,5 +100,25 @@ export const notificationRoutes = {
     summary: "Choose what you are notified of, on every device",
     body: notificationChoices.partial(),
     reply: notificationChoices,
+  },
+  pushServices: {
+    method: "GET",
+    path: "/push",
+    access: "member",
+    summary: "Read which push services this server sends through",
+    reply: pushServices,
+  },
+  savePushAddress: {
+    method: "PUT",
+    path: "/me/push-address",
+    access: "member",
+    summary: "Say where to push to this device, until its sign-in ends",
+    body: pushAddress,
+  },
+  removePushAddress: {
+    method: "DELETE",
+    path: "/me/push-address",
+    access: "signedIn",
+    summary: "Stop pushing to this device",
   },
 } as const satisfies Record<string, Route>;

@@ -66,6 +66,7 @@ const schema = z.object({
   VAPID_PUBLIC_KEY: text,
   VAPID_PRIVATE_KEY: text,
   VAPID_SUBJECT: text,
+  ORBIT_WEB_PUSH_ORIGINS: list.pipe(z.array(web.transform((url) => new URL(url).origin))),
 });
 
 export type Settings = z.output<typeof schema>;

@@ -3,10 +3,13 @@ import type { MemberEvent } from "@orbit/contract/events";
 import { focusManager } from "@tanstack/react-query";
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { onMemberEvent } from "@/data/live";
+import { connections, onMemberEvent } from "@/data/live";
+import { session } from "@/data/session";
 import { useRoute } from "@/data/use-route";
 import { notifier } from "@/device/notifier";
 import { watchForeground } from "@/device/presence";
+import { askOnFirstArrival } from "./use-permission";
+import { usePush } from "./use-push";
 import { notificationsFor } from "./wording";
 
 /** Events that arrive this close together, as they do in catching up, are weighed as one burst. */
@@ -19,15 +22,26 @@ function leadsTo(path: string, pathname: string): boolean {
   return path.split("?")[0] === pathname;
 }
 
+// The device lets go itself, since a sign-out with no network never reaches the server.
+session.subscribe(({ account }, before) => {
+  if (account || !before.account) return;
+  notifier.dismiss(() => true).catch(ignore);
+  notifier.unsubscribe().catch(ignore);
+});
+
 /** Turns events into notifications, and taps on those into navigation. */
 export function NotificationBridge(): null {
   const choices = useRoute(notificationRoutes.choices).data ?? defaultChoices;
   const pathname = usePathname();
+  const pushed = usePush();
 
   const announce = useEffectEvent((events: MemberEvent[]) => {
     const isInView = (path: string): boolean => focusManager.isFocused() && leadsTo(path, pathname);
     for (const one of notificationsFor(events, choices, isInView)) notifier.show(one).catch(ignore);
   });
+
+  // What was missed has been pushed already.
+  const caughtUp = useEffectEvent((missed: MemberEvent[]) => pushed && missed.splice(0));
 
   useEffect(() => {
     const burst: MemberEvent[] = [];
@@ -35,8 +49,10 @@ export function NotificationBridge(): null {
     const stop = onMemberEvent((event) => {
       if (burst.push(event) === 1) timer = setTimeout(() => announce(burst.splice(0)), BURST_MS);
     });
+    const stopCatchUps = connections.subscribe(() => caughtUp(burst));
     return () => {
       stop();
+      stopCatchUps();
       clearTimeout(timer);
     };
   }, []);
@@ -56,6 +72,8 @@ export function NotificationBridge(): null {
       }),
     [],
   );
+
+  useEffect(() => void askOnFirstArrival().catch(ignore), []);
 
   return null;
 }

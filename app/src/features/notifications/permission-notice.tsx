@@ -5,15 +5,17 @@ import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 import { Row } from "@/ui/stack";
 import { askPermission, usePermission } from "./use-permission";
+import { usePush } from "./use-push";
 
 /** Whether this device may notify, and the way to change that. */
 export function PermissionNotice(): ReactNode {
   const permission = usePermission();
+  const reach = usePush() ? "whileClosed" : "whileOpen";
   if (!permission) return null;
   const title = t(`notifications.device.${permission}`);
   switch (permission) {
     case "granted":
-      return <Notice icon="bell" title={title} message={t("notifications.device.whileOpen")} />;
+      return <Notice icon="bell" title={title} message={t(`notifications.device.${reach}`)} />;
     case "unasked":
       return (
         <Notice accent icon="bellOff" title={title} message={t("notifications.device.unaskedHint")}>

@@ -1,7 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
+import { Platform } from "react-native";
 import { queryClient } from "@/data/session";
 import { notifier } from "@/device/notifier";
 import type { Permission } from "@/device/notifier-types";
+import { deviceStorage } from "@/device/storage";
 
 const queryKey = ["notification permission"];
 
@@ -17,4 +19,13 @@ export function usePermission(): Permission | undefined {
 
 export async function askPermission(): Promise<void> {
   queryClient.setQueryData(queryKey, await notifier.ask());
+}
+
+const ASKED_KEY = "askedToNotify";
+
+/** A phone asks once by itself. A browser may ask only after a tap, so there the settings screen does. */
+export async function askOnFirstArrival(): Promise<void> {
+  if (Platform.OS === "web" || (await deviceStorage.get(ASKED_KEY))) return;
+  await deviceStorage.set(ASKED_KEY, "yes");
+  await askPermission();
 }

@@ -19,7 +19,7 @@ export const notifications = {
   device: {
     granted: "On for this device",
     whileOpen: "You are notified while Orbit is open.",
-    whileClosed: "While Orbit is closed, notifications show no names and no messages.",
+    whileClosed: "You are notified while Orbit is closed too, with no names or message text.",
     unasked: "Off for this device",
     unaskedHint: "Turn them on to hear when someone writes or wants to connect.",
     ask: "Turn on notifications",

@@ -1,5 +1,6 @@
 import { accountLimits, type Device } from "@orbit/contract/api/accounts";
 import type { Page, PageQuery } from "@orbit/contract/route";
+import { dropSignedOutAddresses } from "#features/notifications/addresses";
 import type { Caller } from "#platform/context";
 import type { Db } from "#platform/database/database";
 import { newestFirst } from "#platform/database/paging";
@@ -46,7 +47,9 @@ export async function endSignIns(
   if (only) ending = ending.where("id", "=", only);
   if (except) ending = ending.where("id", "!=", except);
   const { numDeletedRows } = await ending.executeTakeFirst();
-  if (numDeletedRows > 0) tx.publish(accessChanged, userId, null);
+  if (!numDeletedRows) return;
+  await dropSignedOutAddresses(tx, userId);
+  tx.publish(accessChanged, userId, null);
 }
 
 export async function listDevices(db: Db, caller: Caller, query: PageQuery): Promise<Page<Device>> {

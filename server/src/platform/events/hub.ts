@@ -1,3 +1,4 @@
+import { EventEmitter } from "node:events";
 import { ApiError } from "@orbit/contract/errors";
 import { closeCodes, realtimeLimits, type ServerFrame } from "@orbit/contract/events";
 import type { Authenticate, Caller, Context } from "../context.ts";
@@ -35,7 +36,7 @@ export function closeCodeFor(error: unknown): number {
 }
 
 /** Follows the event log, and gives each socket of this process the events after its cursor. */
-export class Hub {
+export class Hub extends EventEmitter<{ joined: [Subscriber]; left: [Subscriber] }> {
   readonly #context: Context;
   readonly #authenticate: Authenticate;
   readonly #live = new Map<string, Subscriber[]>();
@@ -43,6 +44,7 @@ export class Hub {
   #head: number | undefined;
 
   constructor(context: Context, authenticate: Authenticate) {
+    super();
     this.#context = context;
     this.#authenticate = authenticate;
   }
@@ -92,6 +94,7 @@ export class Hub {
     if (others.length >= realtimeLimits.socketsPerMember)
       others[0]?.connection.close(closeCodes.tooMuch);
     this.#live.set(userId, [...others.slice(1 - realtimeLimits.socketsPerMember), subscriber]);
+    this.emit("joined", subscriber);
     connection.send({ type: "ready", cursor: subscriber.cursor });
     return subscriber;
   }
@@ -100,6 +103,7 @@ export class Hub {
     const others = this.subscribersOf(subscriber.userId).filter((other) => other !== subscriber);
     if (others.length > 0) this.#live.set(subscriber.userId, others);
     else this.#live.delete(subscriber.userId);
+    this.emit("left", subscriber);
   }
 
   async #admit(token: string): Promise<Caller> {

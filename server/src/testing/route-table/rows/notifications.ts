@@ -1,5 +1,5 @@
 import { notificationRoutes as routes } from "@orbit/contract/api/notifications";
-import { members, onlyFor, type Row } from "../row.ts";
+import { accounts, members, onlyFor, type Row } from "../row.ts";
 
 export const notifications: Row[] = [
   {
@@ -14,4 +14,12 @@ export const notifications: Row[] = [
     statuses: members(200),
     holds: () => ['"requests":false', '"messages":true'],
   },
+  { route: routes.pushServices, statuses: members(200), holds: () => ['"expo":false'] },
+  {
+    route: routes.savePushAddress,
+    input: () => ({ body: { service: "expo", address: "ExponentPushToken[device]" } }),
+    // Push is off on this server.
+    statuses: members(409),
+  },
+  { route: routes.removePushAddress, statuses: accounts(200) },
 ];
