@@ -1,4 +1,5 @@
 import type { PushAddress, PushServices } from "@orbit/contract/api/notifications";
+import { createElement } from "react";
 import { toast } from "sonner";
 import { t } from "@/i18n";
 import type { LocalNotification, Notifier, Permission } from "./notifier-types";
@@ -24,9 +25,15 @@ async function worker(): Promise<ServiceWorkerRegistration | undefined> {
 
 function showInPage({ title, body, path }: LocalNotification): void {
   toasted.add(path);
-  toast(title, {
+  // The library's own second line has a fixed colour, which is lost on a dark toast.
+  const words = createElement(
+    "div",
+    null,
+    createElement("b", null, title),
+    createElement("div", null, body),
+  );
+  toast(words, {
     id: path,
-    description: body,
     action: { label: t("notifications.open"), onClick: () => open(path) },
     actionButtonStyle: {
       pointerEvents: "auto",
@@ -35,6 +42,9 @@ function showInPage({ title, body, path }: LocalNotification): void {
       borderRadius: 22,
       justifyContent: "center",
       font: "inherit",
+      color: "inherit",
+      background: "none",
+      border: "1px solid",
     },
   });
 }

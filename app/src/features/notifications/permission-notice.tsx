@@ -4,6 +4,7 @@ import { t } from "@/i18n";
 import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 import { Row } from "@/ui/stack";
+import { space } from "@/ui/tokens";
 import { askPermission, usePermission } from "./use-permission";
 import { usePush } from "./use-push";
 
@@ -19,7 +20,7 @@ export function PermissionNotice(): ReactNode {
     case "unasked":
       return (
         <Notice accent icon="bellOff" title={title} message={t("notifications.device.unaskedHint")}>
-          <Row>
+          <Row style={{ marginTop: space.sm }}>
             <Button small label={t("notifications.device.ask")} onPress={askPermission} />
           </Row>
         </Notice>
@@ -29,7 +30,7 @@ export function PermissionNotice(): ReactNode {
         <Notice icon="bellOff" title={title} message={t("notifications.device.deniedOnWeb")} />
       ) : (
         <Notice icon="bellOff" title={title} message={t("notifications.device.deniedOnPhone")}>
-          <Row>
+          <Row style={{ marginTop: space.sm }}>
             <Button
               small
               label={t("notifications.device.openSettings")}
