@@ -22,7 +22,8 @@ export async function listOrbit(
 ): Promise<Page<OrbitEntry>> {
   const { cursor, limit, kinds = orbitKinds, name = "" } = query;
   const after = cursor ? rankIn(cursor) : undefined;
-  const ranks = closest(await sightOf(context, viewerId), {
+  const sight = await sightOf(context, viewerId);
+  const ranks = closest(sight, {
     count: limit + 1,
     after,
     kinds,
@@ -30,7 +31,7 @@ export async function listOrbit(
   });
   const last = ranks.length > limit ? ranks[limit - 1] : undefined;
   return {
-    items: await cardsFor(context, ranks.slice(0, limit)),
+    items: await cardsFor(context, sight.network, ranks.slice(0, limit)),
     nextCursor: last
       ? encodeCursor([last.kind, last.mutualCount, last.recency, last.personId])
       : null,

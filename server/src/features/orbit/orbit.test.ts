@@ -1,5 +1,7 @@
 import { orbitRoutes } from "@orbit/contract/api/orbit";
+import { profileRoutes } from "@orbit/contract/api/profiles";
 import { expect, test } from "vitest";
+import { removeProfilePhoto } from "#features/profiles/remove-photo";
 import { startTestServer } from "#testing/test-server";
 import { connect, saveContact } from "#testing/ties";
 
@@ -63,4 +65,19 @@ test.each([
 ])("names a bad %s", async (field, query) => {
   const ana = await (await startTestServer()).join("Ana");
   await expect(ana.call(orbitRoutes.list, { query })).rejects.toMatchObject({ status: 400, field });
+});
+
+test("a card that was just shown follows its profile at once", async () => {
+  const server = await startTestServer();
+  const [ana, ben] = await server.joinAll("Ana", "Ben");
+  await saveContact(ana, ben);
+  const profile = { firstName: "Ben", birthDate: "1994-05-17", photos: ben.photos, city: "Lisbon" };
+  const card = async () => (await ana.call(orbitRoutes.list)).items[0];
+
+  await ben.call(profileRoutes.save, { body: profile });
+  expect(await card()).toMatchObject({ city: "Lisbon" });
+  await ben.call(profileRoutes.save, { body: { ...profile, audiences: { city: "connections" } } });
+  expect(await card()).toMatchObject({ city: null });
+  await server.context.write([ben.id], (tx) => removeProfilePhoto(tx, ben.id, ben.photos[0]));
+  expect((await card()).avatarUrl).toContain(ben.photos[1]);
 });

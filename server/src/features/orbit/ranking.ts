@@ -1,6 +1,7 @@
 import type { OrbitKind } from "@orbit/contract/api/orbit";
 import { orbitKinds } from "@orbit/contract/api/orbit";
-import { isQuiet, type Node, nodeAt } from "#platform/graph/network";
+import { type Node, nodeAt } from "#platform/graph/network";
+import { MutualCounts } from "./mutual-counts.ts";
 import type { Sight } from "./sight.ts";
 
 /** A card's place in the grid, which also serves as the cursor. */
@@ -10,6 +11,10 @@ export interface Rank {
   /** Higher is newer. It is comparable only within a kind. */
   recency: number;
   personId: string;
+}
+
+export interface Ranked extends Rank {
+  node: Node;
 }
 
 export interface Wanted {
@@ -28,35 +33,9 @@ function compare(one: Rank, other: Rank): number {
   );
 }
 
-/** Shared by every call and left zeroed, so that a page costs what its viewer reaches, not what the community holds. */
-let scratch = { counts: new Int32Array(), reached: new Int32Array() };
-
-/** The mutual connections of everyone two steps away, by node, and a list of those people. */
-function countMutuals(sight: Sight): typeof scratch {
-  const { network } = sight;
-  if (scratch.counts.length <= network.size) {
-    const size = Math.ceil(network.size * 1.1) + 1;
-    scratch = { counts: new Int32Array(size), reached: new Int32Array(size) };
-  }
-  const { counts, reached } = scratch;
-  let total = 0;
-  for (const bridge of sight.bridges()) {
-    const edges = network.edgesOf(bridge);
-    for (let index = 0; index < edges.length; index++) {
-      const edge = edges[index] as number;
-      if (isQuiet(edge)) continue;
-      const person = nodeAt(edge);
-      // Always written and kept only the first time: a branch here is mispredicted, and doubles the loop's time.
-      reached[total] = person;
-      total += ((counts[person] as number)++ - 1) >>> 31;
-    }
-  }
-  return { counts, reached: reached.subarray(0, total) };
-}
-
 /** The best `count` of the ranks that it is offered, in order. */
 class Shortlist {
-  readonly ranks: Rank[] = [];
+  readonly ranks: Ranked[] = [];
   readonly #count: number;
 
   constructor(count: number) {
@@ -68,56 +47,68 @@ class Shortlist {
     return this.ranks[this.#count - 1];
   }
 
-  offer(rank: Rank): void {
+  offer(rank: Ranked): void {
     const { ranks, last } = this;
     if (last && compare(rank, last) > 0) return;
     let place = last ? ranks.length - 1 : ranks.length;
     for (; place > 0 && compare(rank, ranks[place - 1] as Rank) < 0; place--)
-      ranks[place] = ranks[place - 1] as Rank;
+      ranks[place] = ranks[place - 1] as Ranked;
     ranks[place] = rank;
   }
 }
 
 /** The closest `count` people after the cursor, found without sorting the whole orbit. */
-export function closest(sight: Sight, { count, after, kinds, searchName }: Wanted): Rank[] {
+export function closest(sight: Sight, { count, after, kinds, searchName }: Wanted): Ranked[] {
   const { network, viewer, ties } = sight;
-  const { counts, reached } = countMutuals(sight);
+  using mutuals = new MutualCounts(network, sight.bridges());
   const shortlist = new Shortlist(count);
 
-  /** Zeroing the count marks that the person has had their turn. */
-  function consider(person: Node, kind: OrbitKind | undefined, recency: number): void {
-    const mutualCount = counts[person] as number;
-    counts[person] = 0;
+  function consider(
+    person: Node,
+    kind: OrbitKind | undefined,
+    recency: number,
+    counted?: number,
+  ): void {
     if (!kind || !kinds.includes(kind)) return;
     if (searchName && !network.searchNameOf(person).includes(searchName)) return;
     const { last } = shortlist;
-    if (last?.kind === kind && (mutualCount - last.mutualCount || recency - last.recency) < 0)
-      return;
-    const rank = { kind, mutualCount, recency, personId: network.idOf(person) };
+    const toBeat = last?.kind === kind ? last : undefined;
+    if (toBeat && network.degreeOf(person) < toBeat.mutualCount) return;
+    const mutualCount = counted ?? mutuals.with(person);
+    if (toBeat && (mutualCount - toBeat.mutualCount || recency - toBeat.recency) < 0) return;
+    const rank = { kind, mutualCount, recency, personId: network.idOf(person), node: person };
     if (!after || compare(rank, after) > 0) shortlist.offer(rank);
   }
 
-  const unconnected = new Map(ties);
+  const placed = new Set<Node>();
   const edges = network.edgesOf(viewer);
   for (let index = 0; index < edges.length; index++) {
     const person = nodeAt(edges[index] as number);
     consider(person, sight.kindOf(person, true, 0, ties.get(person)), edges.length - index);
-    unconnected.delete(person);
+    placed.add(person);
   }
-  for (const [person, tie] of unconnected) {
-    const kind = sight.kindOf(person, false, counts[person] as number, tie);
-    consider(person, kind, tie.requestedAt ?? network.joinedAt(person));
+  for (const [person, tie] of ties) {
+    if (placed.has(person)) continue;
+    const mutualCount = mutuals.with(person);
+    consider(
+      person,
+      sight.kindOf(person, false, mutualCount, tie),
+      tie.requestedAt ?? network.joinedAt(person),
+      mutualCount,
+    );
+    placed.add(person);
   }
+  if (shortlist.last || !kinds.includes("secondDegree")) return shortlist.ranks;
 
-  let needed = shortlist.last ? Number.POSITIVE_INFINITY : 1;
-  for (let index = 0; index < reached.length; index++) {
-    const person = reached[index] as Node;
-    const mutualCount = counts[person] as number;
-    if (mutualCount >= needed) {
-      consider(person, sight.kindOf(person, false, mutualCount), network.joinedAt(person));
-      needed = shortlist.last?.mutualCount ?? 1;
-    }
-    counts[person] = 0;
-  }
+  mutuals.forEachReached((person, mutualCount) => {
+    if (!placed.has(person))
+      consider(
+        person,
+        sight.kindOf(person, false, mutualCount),
+        network.joinedAt(person),
+        mutualCount,
+      );
+    return shortlist.last?.mutualCount ?? 1;
+  });
   return shortlist.ranks;
 }

@@ -19,6 +19,7 @@ export async function removeProfilePhoto(tx: Tx, userId: string, handle: string)
     .where("userId", "=", userId)
     .execute();
   await releasePhotos(tx, { kind: "profile", usedBy: userId }, [handle]);
+  tx.graphChanged(userId);
   return true;
 }
 

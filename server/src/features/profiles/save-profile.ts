@@ -44,6 +44,6 @@ export async function saveProfile(
     .values(row)
     .onConflict((conflict) => conflict.column("userId").doUpdateSet(row))
     .execute();
-  if (before?.firstName !== input.firstName) tx.graphChanged(userId);
+  tx.graphChanged(userId);
   return profileIn(row);
 }

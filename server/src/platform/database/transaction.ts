@@ -39,7 +39,7 @@ export class Tx {
     });
   }
 
-  /** Has every process's index read these members again: their status, name and connections. */
+  /** Has every process's index read these members again: their status, card and connections. */
   graphChanged(...userIds: string[]): void {
     this.#changedMembers.push(...userIds);
   }

@@ -23,6 +23,7 @@ export class Network {
   #presence = new Uint8Array();
   #joinedAt = new Float64Array();
   #start = new Int32Array();
+  #revision = new Int32Array();
   #degree = new Int32Array();
   #room = new Int32Array();
   #edges = new Int32Array();
@@ -45,12 +46,14 @@ export class Network {
     this.#presence = grown(this.#presence, size);
     this.#joinedAt = grown(this.#joinedAt, size);
     this.#start = grown(this.#start, size);
+    this.#revision = grown(this.#revision, size);
     this.#degree = grown(this.#degree, size);
     this.#room = grown(this.#room, size);
     return size - 1;
   }
 
   describe(node: Node, member: { presence: Presence; joinedAt: number; searchName: string }): void {
+    (this.#revision[node] as number)++;
     this.#presence[node] = member.presence;
     this.#joinedAt[node] = member.joinedAt;
     this.#names[node] = member.searchName;
@@ -75,8 +78,17 @@ export class Network {
     return this.#edges.subarray(start, start + (this.#degree[node] as number));
   }
 
+  degreeOf(node: Node): number {
+    return this.#degree[node] as number;
+  }
+
   idOf(node: Node): string {
     return this.#ids.idOf(node);
+  }
+
+  /** Changes whenever the member is read again, so a cache can tell that its copy is stale. */
+  revisionOf(node: Node): number {
+    return this.#revision[node] as number;
   }
 
   presenceOf(node: Node): Presence {
