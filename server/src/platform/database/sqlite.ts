@@ -26,10 +26,11 @@ export function openSqlite(file: string | undefined, log: Log): Database {
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
   connection.pragma("secure_delete = ON");
-  connection.pragma("cache_size = -65536");
+  connection.pragma("cache_size = -131072");
   // The worker copies nearly all of the log; this only lets it restart under constant writing.
   connection.pragma("wal_autocheckpoint = 16000");
-  connection.pragma("journal_size_limit = 0");
+  // The file keeps that size, since a commit that must grow it costs a second flush.
+  connection.pragma("journal_size_limit = 100000000");
 
   const checkpoints = file
     ? new Worker(new URL("./checkpoint-worker.ts", import.meta.url), { workerData: file })
