@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentRef, ReactNode, Ref } from "react";
 import { View } from "react-native";
 import { FieldError } from "./field-error";
 import { Icon, type IconName } from "./icon";
@@ -59,6 +59,8 @@ export interface Option<Value> {
 }
 
 interface RadioGroupProps<Value> {
+  /** Lets a form move focus here, which brings the question into view. */
+  ref?: Ref<ComponentRef<typeof View>>;
   label: string;
   hideLabel?: boolean;
   options: readonly Option<Value>[];
@@ -73,7 +75,7 @@ export function RadioGroup<Value extends string | number>(
 ): ReactNode {
   const styles = useStyles();
   return (
-    <View>
+    <View ref={props.ref} tabIndex={props.ref ? -1 : undefined}>
       {!props.hideLabel && (
         <Text variant="label" strong>
           {props.label}

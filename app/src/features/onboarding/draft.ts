@@ -33,7 +33,7 @@ export function newDraft(saved?: OwnProfile): Draft {
     basics: { firstName: saved?.firstName ?? "", birthDate: typedFrom(saved?.birthDate) },
     photos: saved?.photos ?? [],
     details: { ...details, audiences },
-    city: { city, audiences: { city: cityAudience } },
+    city: { city, audiences: cityAudience ? { city: cityAudience } : {} },
   };
 }
 

@@ -1,8 +1,9 @@
 import { type Audience, audience, type DetailField } from "@orbit/contract/api/profiles";
 import { audienceOf, sensitiveFields } from "@orbit/contract/audiences";
-import { type ReactNode, useState } from "react";
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from "react";
 import { useFormContext, useFormState, useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type View } from "react-native";
+import { toast } from "@/device/toast";
 import { t } from "@/i18n";
 import { RadioGroup } from "@/ui/choices";
 import { Icon } from "@/ui/icon";
@@ -18,9 +19,19 @@ export function AudienceField({ field }: { field: DetailField }): ReactNode {
   const { control, setValue } = useFormContext<DetailsValues>();
   const name = `audiences.${field}` as const;
   const [value, chosen] = useWatch({ control, name: [field, name] });
-  const { errors, isSubmitted } = useFormState({ control, name });
+  const { errors, isSubmitted, submitCount } = useFormState({ control, name });
   const [asksOutright] = useState(sensitiveFields.includes(field) && !chosen);
   const [open, setOpen] = useState(false);
+  const question = useRef<ComponentRef<typeof View>>(null);
+  const error = errors.audiences?.[field]?.message;
+  const unanswered =
+    error && t("profiles.audience.unanswered", { field: t(`profiles.fields.${field}`) });
+  useEffect(() => {
+    // The question may be far from the button that was pressed.
+    if (!unanswered || submitCount === 0) return;
+    question.current?.focus();
+    toast.error(unanswered);
+  }, [unanswered, submitCount]);
   if (![value ?? []].flat().some((text) => text.trim())) return null;
 
   const label = t(`profiles.fields.${field}`);
@@ -36,8 +47,7 @@ export function AudienceField({ field }: { field: DetailField }): ReactNode {
       setOpen(false);
     },
   };
-  if (asksOutright)
-    return <RadioGroup {...choices} value={chosen} error={errors.audiences?.[field]?.message} />;
+  if (asksOutright) return <RadioGroup {...choices} value={chosen} error={error} ref={question} />;
 
   const current = audienceOf(field, { [field]: chosen });
   const described = t(`profiles.audience.${current}`);

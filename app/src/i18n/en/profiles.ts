@@ -49,6 +49,7 @@ export const profiles = {
     question: "{{field}}: who sees it?",
     current: "{{field}} is shown to: {{audience}}",
     missing: "Choose who sees this.",
+    unanswered: "{{field}} needs an audience before you go on.",
   },
   location: {
     use: "Use my location",
