@@ -22,8 +22,10 @@ async function readBody(exchange: Exchange<Env>, { upload, body }: Route): Promi
     });
   };
   // The middleware turns the body into a web stream, which costs more than storing a message.
+  // Left unread, that stream also stalls the connection until it is reset.
   const declared = Number(exchange.req.header("content-length"));
-  if (!(declared <= maxSize)) await bodyLimit({ maxSize, onError })(exchange, async () => {});
+  if (declared > maxSize) onError();
+  if (Number.isNaN(declared)) await bodyLimit({ maxSize, onError })(exchange, async () => {});
   return body
     ? parseInput(body, parseJsonBody(await exchange.req.text()))
     : Buffer.from(await exchange.req.arrayBuffer());

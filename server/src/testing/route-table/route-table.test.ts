@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { type RawInput, send } from "@orbit/contract/client";
 import type { Route } from "@orbit/contract/route";
 import { unzipSync } from "fflate";
@@ -61,7 +62,13 @@ async function checkBadInput(row: Row, turn: Turn) {
 
 async function checkRole(row: Row, role: Role, turn: Turn) {
   const token = role === "signedOut" ? undefined : turn.caller.token;
-  const { status, text } = await call(turn.server, token, row.route, await row.input?.(turn));
+  const input = await row.input?.(turn);
+  const before = row.worksFor && (await dump(turn.server));
+  const { status, text } = await call(turn.server, token, row.route, input);
+  if (before) {
+    const changed = !isDeepStrictEqual(await dump(turn.server), before);
+    expect.soft(changed, `whether ${role} changed anything`).toBe(role in (row.worksFor ?? {}));
+  }
   const succeeded = status === 200;
   const lacks = [
     ...forbiddenTo(turn, row.byOwner ? "owner" : role, row.route),

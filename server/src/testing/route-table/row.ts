@@ -22,6 +22,8 @@ export interface Row<Prepared = unknown> {
   prepare?(cast: Cast): Promise<Prepared>;
   input?(turn: Turn<Prepared>): RawInput | Promise<RawInput>;
   statuses: Statuses;
+  /** For a route that answers everyone alike: the only roles whose call may change anything. */
+  worksFor?: Statuses;
   /** Text that a successful reply must hold, and must not. `leaks.ts` has what goes for every route. */
   holds?(turn: Turn<Prepared>, role: Role): (string | false)[];
   lacks?(turn: Turn<Prepared>, role: Role): (string | false)[];

@@ -71,7 +71,8 @@ export const accounts: Row[] = [
     route: routes.signOutDevice,
     prepare: ownersDevice,
     input: ({ prepared }) => ({ params: { id: prepared } }),
-    statuses: unsuspended(404, ok("owner")),
+    statuses: unsuspended(200),
+    worksFor: ok("owner"),
   }),
   { route: routes.signOutOthers, statuses: unsuspended(200) },
 ];

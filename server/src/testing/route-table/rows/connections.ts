@@ -59,6 +59,12 @@ export const connections: Row[] = [
   },
   { route: routes.setQuiet, input: quiet, statuses: members(404, connected) },
   { route: routes.setQuiet, byOwner: true, input: quiet, statuses: everyone(404, connected) },
-  { route: routes.disconnect, input: person, statuses: members(404, connected) },
-  { route: routes.disconnect, byOwner: true, input: person, statuses: everyone(404, connected) },
+  { route: routes.disconnect, input: person, statuses: members(200), worksFor: connected },
+  {
+    route: routes.disconnect,
+    byOwner: true,
+    input: person,
+    statuses: everyone(200),
+    worksFor: { ...connected, ...ok("suspended") },
+  },
 ];

@@ -31,6 +31,8 @@ export const invitations: Row[] = [
     route: routes.accept,
     prepare: invite,
     input: named,
-    statuses: unsuspended(200, { owner: 409, paused: 409, blocked: 404, blocker: 404 }),
+    // A refusal would tell a guest of the block.
+    statuses: unsuspended(200, { owner: 409 }),
+    holds: () => ["{}"],
   }),
 ];

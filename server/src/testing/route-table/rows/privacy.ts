@@ -25,7 +25,8 @@ export const privacy: Row[] = [
     route: routes.unhide,
     prepare: ({ owner, stranger }) => hide(owner, stranger.phone),
     input: ({ prepared }) => ({ params: { id: prepared.id } }),
-    statuses: unsuspended(404, ok("owner")),
+    statuses: unsuspended(200),
+    worksFor: ok("owner"),
   }),
   {
     route: routes.export,
