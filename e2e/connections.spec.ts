@@ -155,7 +155,10 @@ test("disconnecting takes the thread from both inboxes without a block", async (
   await button(anas, "More options for Cy").click();
   await screenshot(anas, "person-menu");
   await button(anas, "Disconnect").click();
-  await anas.getByRole("alertdialog").getByRole("button", { name: "Disconnect" }).click();
+  await anas
+    .getByRole("dialog", { name: /^Disconnect/ })
+    .getByRole("button", { name: "Disconnect" })
+    .click();
 
   await expect(anas.getByText("Your orbit is empty")).toBeVisible();
   await expect(cys.getByRole("button", { name: /^Ana/ })).toBeHidden();

@@ -52,9 +52,6 @@ const listedRequest = outcome.extend({
   createdAt: timestamp,
   note: z.string().nullable(),
   person: face,
-  inOrbit: z
-    .boolean()
-    .describe("False for someone you asked who is out of reach: only the name you knew is shown"),
   mutualCount: z.number(),
   mutuals: z.array(face),
 });

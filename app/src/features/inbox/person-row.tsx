@@ -16,8 +16,6 @@ interface PersonRowProps {
   person: Face;
   /** In place of the person's name. */
   title?: string;
-  /** False when there is no profile to open. */
-  opens?: boolean;
   /** Why they are here, with the faces of the people whom it names. */
   reason: string;
   faces?: Face[];
@@ -28,7 +26,7 @@ interface PersonRowProps {
 
 /** The layout that requests and introductions share. */
 export function PersonRow(props: PersonRowProps): ReactNode {
-  const { person, title = person.firstName, opens = true, reason, faces = [], item } = props;
+  const { person, title = person.firstName, reason, faces = [], item } = props;
   const summary = (
     <Row gap="md">
       <Avatar url={person.avatarUrl} size={AVATAR} />
@@ -52,13 +50,9 @@ export function PersonRow(props: PersonRowProps): ReactNode {
   );
   return (
     <View role="group" aria-label={title} style={styles.row}>
-      {opens ? (
-        <Touchable role="link" onPress={() => openPerson(person.personId)}>
-          {summary}
-        </Touchable>
-      ) : (
-        summary
-      )}
+      <Touchable role="link" onPress={() => openPerson(person.personId)}>
+        {summary}
+      </Touchable>
       <Note text={item.note} />
       {props.children}
     </View>

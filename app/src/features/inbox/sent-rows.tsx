@@ -27,7 +27,7 @@ function Status({ until, undo }: { until?: number; undo?: ButtonProps }): ReactN
 }
 
 export function SentRequestRow({ request }: { request: ListedRequest }): ReactNode {
-  const { id, person, inOrbit } = request;
+  const { id, person } = request;
   const name = person.firstName;
   const undo = {
     ...useCancelRequest(id, name),
@@ -35,7 +35,7 @@ export function SentRequestRow({ request }: { request: ListedRequest }): ReactNo
     accessibilityLabel: t("inbox.sent.cancel", { name }),
   };
   return (
-    <PersonRow person={person} opens={inOrbit} item={request} reason={t("inbox.sent.request")}>
+    <PersonRow person={person} item={request} reason={t("inbox.sent.request")}>
       <Status undo={undo} />
     </PersonRow>
   );

@@ -2,9 +2,10 @@ import { Fragment, type ReactNode } from "react";
 import { useSession } from "@/data/use-session";
 import { LiveSync } from "@/features/chat/live-sync";
 import { NotificationBridge } from "@/features/notifications/notification-bridge";
+import { NoticePrompt } from "@/features/safety/notices";
 import { useStage } from "./use-stage";
 
-/** What runs unseen for as long as a member with a finished profile is signed in. */
+/** What runs on every screen for as long as a member with a finished profile is signed in. */
 export function MemberServices(): ReactNode {
   const { account } = useSession();
   if (useStage() !== "member") return null;
@@ -12,6 +13,7 @@ export function MemberServices(): ReactNode {
     <Fragment key={account?.token}>
       <LiveSync />
       <NotificationBridge />
+      <NoticePrompt />
     </Fragment>
   );
 }

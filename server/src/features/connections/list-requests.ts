@@ -2,18 +2,12 @@ import { connectionLimits, type ListedRequest } from "@orbit/contract/api/connec
 import type { Page, PageQuery } from "@orbit/contract/route";
 import { facesOf } from "#features/orbit/cards";
 import { sightOf } from "#features/orbit/see";
-import type { Sight } from "#features/orbit/sight";
 import type { Context } from "#platform/context";
 import { newestFirst } from "#platform/database/paging";
 import type { Tables } from "#platform/database/tables/all";
 import { shownPage } from "./shown-page.ts";
 
-/** Unseen only for want of a tie, as an inviter is: one mutual connection would show them. */
-function isOutOfReach(sight: Sight, personId: string): boolean {
-  const node = sight.network.find(personId);
-  return node !== undefined && sight.kindOf(node, false, 1, sight.ties.get(node)) !== undefined;
-}
-
+/** Only people in sight are listed. Were an unseen inviter listed, a missing row would reveal a block. */
 async function describe(
   context: Context,
   viewerId: string,
@@ -24,18 +18,16 @@ async function describe(
   const shown = rows.flatMap((row) => {
     const personId = row.toId === viewerId ? row.fromId : row.toId;
     const mutualIds = sightings.get(personId)?.mutualIds;
-    if (!mutualIds && (row.toId === viewerId || !isOutOfReach(sight, personId))) return [];
-    return { row, personId, mutualIds, faceIds: mutualIds?.slice(0, connectionLimits.facesInRow) };
+    if (!mutualIds) return [];
+    return { row, personId, mutualIds, faceIds: mutualIds.slice(0, connectionLimits.facesInRow) };
   });
   const faces = await facesOf(
     context.db,
-    shown.flatMap(({ personId, faceIds }) => (faceIds ? [personId, ...faceIds] : [])),
+    shown.flatMap(({ personId, faceIds }) => [personId, ...faceIds]),
   );
-  return shown.flatMap(({ row, personId, mutualIds, faceIds = [] }) => {
-    const { id, state, fromId, toId, toName, note, createdAt } = row;
-    const person = mutualIds
-      ? faces.get(personId)
-      : { personId, firstName: toName, avatarUrl: null };
+  return shown.flatMap(({ row, personId, mutualIds, faceIds }) => {
+    const { id, state, fromId, toId, note, createdAt } = row;
+    const person = faces.get(personId);
     if (!person) return [];
     return {
       id,
@@ -45,8 +37,7 @@ async function describe(
       note,
       createdAt,
       person,
-      inOrbit: mutualIds !== undefined,
-      mutualCount: mutualIds?.length ?? 0,
+      mutualCount: mutualIds.length,
       mutuals: faceIds.flatMap((mutualId) => faces.get(mutualId) ?? []),
     };
   });

@@ -21,6 +21,7 @@ const REQUESTS: DailyLimit = {
 
 interface Extras {
   note?: string | null | undefined;
+  byInvitation?: boolean;
 }
 
 /** Nobody outside their connections sees a paused member, so whatever they asked could not be answered. */
@@ -37,7 +38,7 @@ async function storeRequest(
   tx: Tx,
   fromId: string,
   toId: string,
-  { note }: Extras,
+  { note, byInvitation }: Extras,
 ): Promise<string> {
   const { db, now } = tx;
   const recipient = await db
@@ -61,7 +62,7 @@ async function storeRequest(
       id,
       fromId,
       toId,
-      toName: recipient.firstName,
+      toName: byInvitation ? "" : recipient.firstName,
       state: "pending",
       note: note || null,
       notified: flag(!toldToday),

@@ -5,6 +5,7 @@ import { profileRoutes } from "@orbit/contract/api/profiles";
 import { DAY } from "@orbit/contract/time";
 import { describe, expect, test } from "vitest";
 import { setStatus } from "#features/accounts/users";
+import { exportConnections } from "#features/connections/member-data";
 import { block } from "#features/safety/blocks";
 import { deleteMe, gridOf } from "#testing/contacts";
 import { nextPhone, type TestMember } from "#testing/members";
@@ -102,6 +103,11 @@ describe("an invitation", () => {
     const code = await invite(ana);
     expect(await accept(blocked, code)).toEqual(await accept(welcome, code));
     expect(await requesters(server, ana)).toEqual(["Cleo"]);
+    for (const guest of [blocked, welcome]) {
+      expect((await guest.call(connectionRoutes.sent)).items).toEqual([]);
+      const exported = exportConnections(server.context, guest.id)["requests-sent"];
+      expect(await Array.fromAsync(exported!)).toEqual([]);
+    }
   });
 
   test("asks once, however often it is opened", async () => {

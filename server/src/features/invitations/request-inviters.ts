@@ -7,7 +7,7 @@ import type { Job } from "#platform/feature";
 async function request(tx: Tx, userId: string, inviterId: string): Promise<ApiError | undefined> {
   for (const id of [userId, inviterId]) if ((await statusOf(tx.db, id)) !== "active") return;
   try {
-    await sendRequest(tx, userId, inviterId);
+    await sendRequest(tx, userId, inviterId, { byInvitation: true });
   } catch (error) {
     if (error instanceof ApiError) return error;
     throw error;

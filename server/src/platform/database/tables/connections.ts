@@ -14,7 +14,7 @@ export interface ConnectionTables {
     id: string;
     fromId: string;
     toId: string;
-    /** The name that the sender knew, so that they can cancel once the person is out of reach. */
+    /** The name that the sender knew, for their export. Empty if an invitation sent the request. */
     toName: string;
     state: RequestState;
     note: string | null;
