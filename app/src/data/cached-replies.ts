@@ -1,6 +1,6 @@
 import type { CallArguments, RawInput } from "@orbit/contract/client";
 import type { Page, Reply, Route } from "@orbit/contract/route";
-import type { InfiniteData, QueryKey } from "@tanstack/react-query";
+import type { QueryKey } from "@tanstack/react-query";
 import { keyOf } from "./query-cache";
 import { queryClient, session } from "./session";
 
@@ -19,14 +19,6 @@ export async function invalidate(...routes: Route[]): Promise<void> {
   );
 }
 
-/** Drops the cached replies of these routes, so that stale ones are not shown even briefly. */
-export async function forget(...routes: Route[]): Promise<void> {
-  const { owner } = session.getState();
-  await Promise.all(
-    routes.map((route) => queryClient.resetQueries({ queryKey: keyOf(owner, route) })),
-  );
-}
-
 /** Changes what `useRoute` shows, without a fetch. */
 export function updateReply<R extends Route>(
   route: R,
@@ -35,20 +27,5 @@ export function updateReply<R extends Route>(
 ): void {
   queryClient.setQueryData<unknown>(replyKey(route, "one", input), (reply: unknown) =>
     reply === undefined ? undefined : update(reply as Reply<R>),
-  );
-}
-
-/** Changes each page that `usePages` shows for a route, whatever its input, without a fetch. */
-export function updateItems<R extends Route>(
-  route: R,
-  update: (items: ItemOf<R>[]) => ItemOf<R>[],
-): void {
-  queryClient.setQueriesData<InfiniteData<Page<ItemOf<R>>>>(
-    { queryKey: keyOf(session.getState().owner, route, "pages") },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: update(page.items) })),
-      },
   );
 }
