@@ -87,3 +87,13 @@ test("an unknown address offers a way back", async ({ people }) => {
 async function savedOn(page: Page) {
   return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
+
+test("a render error shows a screen with a way back", async ({ people }) => {
+  const page = await (await people.join("Ana")).open();
+  await page.route("**/v1/me/profile", (route) => route.fulfill({ json: { photos: 7 } }));
+  await page.goto("/me");
+  await expect(page.getByText("Something broke")).toBeVisible();
+  await page.unroute("**/v1/me/profile");
+  await page.getByRole("button", { name: "Back to Orbit" }).click();
+  await expect(page.getByText("Your orbit is empty")).toBeVisible();
+});

@@ -1,14 +1,10 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { chatLimits, type Message, type MessagePreview } from "./api/chat.ts";
+import { firstCharacters } from "./text.ts";
 
 /** The start of a text, cut between whole characters. */
 export function excerpt(text: string): string {
-  if (text.length <= chatLimits.preview) return text;
-  const kept: string[] = [];
-  for (const character of splitGraphemes(text)) {
-    if (kept.push(character) > chatLimits.preview) return `${kept.slice(0, -1).join("")}…`;
-  }
-  return text;
+  const start = firstCharacters(text, chatLimits.preview);
+  return start === text ? text : `${start}…`;
 }
 
 export function previewOf(

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { asciiDigits, characterCount, line, paragraph, required } from "./text.ts";
+import { asciiDigits, characterCount, firstCharacters, line, paragraph, required } from "./text.ts";
 
 const name = required(line(40));
 
@@ -70,4 +70,9 @@ test("the digits of every numbering system become 0 to 9", () => {
     .filter((text) => /^\p{Nd}+$/u.test(text));
   expect(written.length).toBeGreaterThan(50);
   expect(new Set(written.map(asciiDigits))).toEqual(new Set(["1234567890"]));
+});
+
+test("a cut keeps whole characters", () => {
+  expect(firstCharacters("ab👨‍👩‍👧‍👦🇧🇷c", 3)).toBe("ab👨‍👩‍👧‍👦");
+  expect(firstCharacters("🇧🇷🇵🇹", 2)).toBe("🇧🇷🇵🇹");
 });

@@ -1,4 +1,4 @@
-import { countGraphemes } from "unicode-segmenter/grapheme";
+import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 import { z } from "zod";
 import type { ErrorDefinition } from "./route.ts";
 
@@ -20,6 +20,16 @@ const DIGIT = /\p{Nd}/u;
 /** Characters as a reader counts them: a flag or a family emoji is one. */
 export function characterCount(text: string): number {
   return countGraphemes(text);
+}
+
+/** The first `max` characters, with no emoji cut in two. */
+export function firstCharacters(text: string, max: number): string {
+  if (text.length <= max) return text;
+  const kept: string[] = [];
+  for (const character of splitGraphemes(text)) {
+    if (kept.push(character) === max) break;
+  }
+  return kept.join("");
 }
 
 function fits(text: string, max: number): boolean {

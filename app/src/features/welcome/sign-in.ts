@@ -1,4 +1,5 @@
 import { accountLimits, type Credentials } from "@orbit/contract/api/accounts";
+import { firstCharacters } from "@orbit/contract/text";
 import { auth } from "@/data/session";
 import { deviceName } from "@/device/device-name";
 import { rememberOwnNumber } from "@/features/accounts/own-number";
@@ -8,7 +9,7 @@ import { heldInvitation, holdInvitation } from "@/features/invitations/held-invi
 export async function signIn(credentials: Credentials): Promise<void> {
   await auth.signIn({
     ...credentials,
-    deviceName: deviceName()?.slice(0, accountLimits.deviceName),
+    deviceName: firstCharacters(deviceName() ?? "", accountLimits.deviceName) || undefined,
     invitation: await heldInvitation(),
   });
   await holdInvitation(undefined);
