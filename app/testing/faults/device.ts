@@ -35,6 +35,8 @@ export class Device implements Disposable {
   connections = 0;
   refusals = 0;
   readonly #world: World;
+  /** An echo can take a message off the disk while its repeat over HTTP is on its way. */
+  readonly #everSaved = new Set<string>();
   readonly #echoes = new Map<string, () => void>();
   #process = { alive: false };
   #socketUrl = "";
@@ -110,7 +112,11 @@ export class Device implements Disposable {
     };
     return {
       get: (key) => later(() => this.disk.get(key) ?? null),
-      set: (key, value) => later(() => void this.disk.set(key, value)),
+      set: (key, value) =>
+        later(() => {
+          this.disk.set(key, value);
+          this.#everSaved.add(key);
+        }),
       remove: (key) => later(() => void this.disk.delete(key)),
       keys: () => later(() => [...this.disk.keys()].sort()),
     };
@@ -119,7 +125,8 @@ export class Device implements Disposable {
   async #fetch(url: string, init: RequestInit, process: { alive: boolean }): Promise<Response> {
     if (!this.link.up || !process.alive) throw new TypeError("No network");
     const sentId = init.method === "PUT" ? /messages\/([\w-]+)$/.exec(url)?.[1] : undefined;
-    if (sentId && !this.disk.has(`outbox/${sentId}`)) this.#world.count("sent before it was saved");
+    if (sentId && !this.#everSaved.has(`outbox/${sentId}`))
+      this.#world.count("sent before it was saved");
 
     const fault = init.method === "GET" ? undefined : this.#world.pickFault();
     if (fault === "request lost") return this.#fail(fault);
