@@ -35,6 +35,17 @@ for (const [locale, timezoneId, typed, reading] of [
   });
 }
 
+test("a digit typed the moment its box takes focus is kept", async ({ people }) => {
+  const page = await (await people.signIn()).open("/");
+  await field(page, "Day").evaluate(async (box) => {
+    box.focus();
+    document.execCommand("insertText", false, "2");
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+  await page.keyboard.type("9");
+  await expect(field(page, "Day")).toHaveValue("29");
+});
+
 test("an invisible name, a day that never was and a child's age are refused", async ({
   people,
 }) => {

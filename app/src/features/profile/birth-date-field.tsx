@@ -58,7 +58,6 @@ export function BirthDateField({
               inputMode="numeric"
               autoComplete={`birthdate-${part}`}
               maxLength={digits[part]}
-              selectTextOnFocus
               value={value[part]}
               onChangeText={(text) => onChange({ ...value, [part]: text })}
               onSubmitEditing={() => (index < 2 ? boxes.current[index + 1]?.focus() : onSubmit())}
