@@ -107,11 +107,16 @@ test("a mail-only community: signing up, and resetting a password", async ({ pri
   await expect(page).toHaveURL("/welcome");
 });
 
-test("adding an email and a password, and changing number", async ({ people, server }) => {
+test("changing the ways in, each after fresh proof", async ({ people, server }) => {
   const ana = await people.join("Ana");
   const email = `${ana.id}@example.com`;
   const page = await ana.open("/settings/account");
   await page.getByRole("button", { name: /^Email/ }).click();
+  await expect(page.getByText("Lost that number?")).toBeVisible();
+  await screenshot(page, "confirm-by-number");
+  await field(page, "Current number").fill(ana.phone);
+  const code = await server.codeFor(ana.phone, () => press(page, "Send code"));
+  await field(page, "Code").fill(code.replace(/\d/g, (digit) => "٠١٢٣٤٥٦٧٨٩".charAt(+digit)));
   await prove(page, server, email);
   await page.getByRole("button", { name: /^Password/ }).click();
   await field(page, "New password").fill(password);
@@ -128,6 +133,22 @@ test("adding an email and a password, and changing number", async ({ people, ser
   await field(other, "Password").fill(password);
   await press(other, "Sign in");
   await atHome(other);
+
+  await other.goto("/settings/phone");
+  await field(other, "Current password").fill("what was it again");
+  await press(other, "Continue");
+  await expect(other.getByText("That isn't your current password")).toBeVisible();
+  await screenshot(other, "confirm-by-password");
+  await field(other, "Current password").fill(password);
+  await press(other, "Continue");
+  await expect(field(other, "Phone number")).toBeVisible();
+
+  await other.goto("/settings/password");
+  await press(other, "Get a code by email");
+  await field(other, "Code").fill(await server.codeFor(email, () => press(other, "Send code")));
+  await field(other, "New password").fill("a kettle full of stars");
+  await press(other, "Save");
+  await expect(page).toHaveURL("/welcome");
 });
 
 test("signing another device out returns it to Welcome", async ({ people, server }) => {

@@ -29,6 +29,9 @@ export const accountLimits = {
   passwordFailuresPerDay: 100,
   passwordFailuresPerPairPerDay: 30,
 
+  /** How long fresh proof lets one device change the ways to sign in. */
+  confirmationLifeMs: 15 * MINUTE,
+
   devices: 50,
   deviceName: 60,
   lastSeenStepMs: HOUR,
@@ -54,6 +57,8 @@ export const accountErrors = {
   wrongCode: { status: 401, message: "That code is wrong or has expired." },
   wrongPassword: { status: 401, message: "That email and password don't match." },
   wrongCurrentPassword: { status: 403, message: "That isn't your current password." },
+  notOnAccount: { status: 403, message: "That isn't the number or email on this account." },
+  confirmationNeeded: { status: 403, message: "Confirm that it's you first." },
   passwordLimit: { status: 429, message: "Too many wrong passwords. Wait, or reset it by email." },
   passwordShort: {
     status: 400,
@@ -136,6 +141,11 @@ const credentials = z.union([
 ]);
 export type Credentials = z.input<typeof credentials>;
 
+const freshProof = z.union([byPhone.extend(proof), byEmail.extend(proof), z.object({ password })]);
+export type FreshProof = z.input<typeof freshProof>;
+
+const confirmation = z.string().max(500).optional().describe("From `POST /me/confirmation`");
+
 const session = z.object({ token: z.string(), userId: id });
 export type Session = z.infer<typeof session>;
 
@@ -165,26 +175,36 @@ export const accountRoutes = {
     summary: "Sign this device out",
   },
   me: { method: "GET", path: "/me", access: "signedIn", summary: "Read your account", reply: me },
+  confirm: {
+    method: "POST",
+    path: "/me/confirmation",
+    access: "active",
+    summary:
+      "Prove again that the account is yours, by its password or a code to its number or email",
+    body: freshProof,
+    reply: z.object({ confirmation: z.string() }),
+  },
   setPhone: {
     method: "PUT",
     path: "/me/phone",
     access: "active",
-    summary: "Add or change your number",
-    body: byPhone.extend({ ...proof, notMine }),
+    summary:
+      "Add or change your number. Only a first number during onboarding needs no confirmation",
+    body: byPhone.extend({ ...proof, notMine, confirmation }),
   },
   setEmail: {
     method: "PUT",
     path: "/me/email",
     access: "active",
     summary: "Add or change your email",
-    body: byEmail.extend(proof),
+    body: byEmail.extend({ ...proof, confirmation }),
   },
   setPassword: {
     method: "PUT",
     path: "/me/password",
     access: "active",
     summary: "Set or change your password, and sign your other devices out",
-    body: z.object({ current: password.optional(), password: newPassword }),
+    body: z.object({ password: newPassword, confirmation }),
   },
   devices: {
     method: "GET",

@@ -54,3 +54,13 @@ export async function enterByCode(
   const code = await printedCode(server, address, client);
   return enter(server, { password: PASSWORD, ...address, code, ...extras }, client);
 }
+
+/** Fresh proof by a printed code, to spread into a change of number, email or password. */
+export async function confirmed(
+  server: TestServer,
+  { call }: { call: Client },
+  address: Address,
+): Promise<{ confirmation: string }> {
+  const code = await printedCode(server, address);
+  return call(accountRoutes.confirm, { body: { ...address, code } });
+}

@@ -18,11 +18,12 @@ const schemas = {
 
 interface AddressFormProps {
   kind: AddressKind;
+  label?: string;
   initial: string;
   onSent(sent: SentCode): void;
 }
 
-export function AddressForm({ kind, initial, onSent }: AddressFormProps): ReactNode {
+export function AddressForm({ kind, label, initial, onSent }: AddressFormProps): ReactNode {
   const inDemo = Boolean(useConfig().data?.demo);
   const form = useZodForm<{ address: string }, { address: string }>(schemas[kind], {
     address: initial,
@@ -46,7 +47,7 @@ export function AddressForm({ kind, initial, onSent }: AddressFormProps): ReactN
       <FormField
         control={form.control}
         name="address"
-        label={t(`accounts.${kind}.label`)}
+        label={label ?? t(`accounts.${kind}.label`)}
         {...(kind === "phone" ? { ...phoneInput, hint: t("accounts.phone.hint") } : emailInput)}
         autoFocus
         enterKeyHint="send"

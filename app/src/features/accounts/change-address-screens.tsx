@@ -7,6 +7,7 @@ import { toast } from "@/device/toast";
 import { t } from "@/i18n";
 import { goBack } from "@/ui/navigation";
 import { Screen } from "@/ui/screen";
+import { Confirmed } from "./confirmed";
 import { ProveAddress, type Proved } from "./prove-address";
 import { VerifyPhone } from "./verify-phone";
 
@@ -21,10 +22,15 @@ export function ChangePhoneScreen(): ReactNode {
   const hasOne = useMe().data?.phoneCountry;
   return (
     <Screen title={t(`accounts.settings.${hasOne ? "changePhone" : "addPhone"}`)} back={ACCOUNT}>
-      <VerifyPhone
-        intro={t("accounts.settings.phoneIntro")}
-        onVerified={() => finish(t("accounts.settings.phoneSaved"))}
-      />
+      <Confirmed>
+        {(withConfirmation) => (
+          <VerifyPhone
+            withConfirmation={withConfirmation}
+            intro={t("accounts.settings.phoneIntro")}
+            onVerified={() => finish(t("accounts.settings.phoneSaved"))}
+          />
+        )}
+      </Confirmed>
     </Screen>
   );
 }
@@ -33,15 +39,26 @@ export function ChangeEmailScreen(): ReactNode {
   const { api } = useAccount();
   const hasOne = useMe().data?.email;
 
-  async function save({ address: email, code, verifier }: Proved): Promise<void> {
-    await api(accountRoutes.setEmail, { body: { email, code, verifier } });
+  async function save(
+    { address: email, code, verifier }: Proved,
+    confirmation: string,
+  ): Promise<void> {
+    await api(accountRoutes.setEmail, { body: { email, code, verifier, confirmation } });
     await invalidate(accountRoutes.me);
     finish(t("accounts.settings.emailSaved"));
   }
 
   return (
     <Screen title={t(`accounts.settings.${hasOne ? "changeEmail" : "addEmail"}`)} back={ACCOUNT}>
-      <ProveAddress kind="email" intro={t("accounts.settings.emailIntro")} onCode={save} />
+      <Confirmed>
+        {(withConfirmation) => (
+          <ProveAddress
+            kind="email"
+            intro={t("accounts.settings.emailIntro")}
+            onCode={(proved) => withConfirmation((confirmation) => save(proved, confirmation))}
+          />
+        )}
+      </Confirmed>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { accountLimits, newPassword } from "@orbit/contract/api/accounts";
+import { asciiDigits } from "@orbit/contract/text";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
@@ -35,7 +36,7 @@ export function CodeForm({ withPassword, onSubmit }: CodeFormProps): ReactNode {
 
   /** A whole pasted message is cut down to its code. */
   function type(text: string): void {
-    const code = text.normalize("NFKC").replace(/\D/g, "").slice(0, codeDigits);
+    const code = asciiDigits(text).replace(/\D/g, "").slice(0, codeDigits);
     const changed = code !== form.getValues("code");
     form.setValue("code", code);
     form.clearErrors("code");

@@ -9,41 +9,27 @@ import { Button } from "@/ui/button";
 import { useZodForm } from "@/ui/form";
 import { goBack } from "@/ui/navigation";
 import { Screen } from "@/ui/screen";
-import { Text } from "@/ui/text";
+import { Confirmed, type WithConfirmation } from "./confirmed";
 import { PasswordField } from "./password-field";
+import { Step } from "./step";
 import { useSubmit } from "./use-submit";
 
-export function PasswordScreen(): ReactNode {
+function NewPasswordForm({ withConfirmation }: { withConfirmation: WithConfirmation }): ReactNode {
   const { api } = useAccount();
-  const hasOne = useMe().data?.hasPassword;
-  const form = useZodForm(accountRoutes.setPassword.body, { current: "", password: "" });
+  const form = useZodForm(accountRoutes.setPassword.body, { password: "" });
   const submit = useSubmit(form, {
     label: t("common.save"),
-    field: hasOne ? "current" : "password",
-    async action(body): Promise<void> {
-      await api(accountRoutes.setPassword, { body });
-      toast.done(t("accounts.password.saved"));
-      goBack("/settings/account");
-      await invalidate(accountRoutes.me, accountRoutes.devices);
-    },
+    field: "password",
+    action: ({ password }) =>
+      withConfirmation(async (confirmation) => {
+        await api(accountRoutes.setPassword, { body: { password, confirmation } });
+        toast.done(t("accounts.password.saved"));
+        goBack("/settings/account");
+        await invalidate(accountRoutes.me, accountRoutes.devices);
+      }),
   });
   return (
-    <Screen
-      title={t(hasOne ? "accounts.password.changeTitle" : "accounts.password.setTitle")}
-      back="/settings/account"
-      footer={<Button {...submit} />}
-    >
-      <Text color="textMuted">
-        {t(hasOne ? "accounts.password.changeIntro" : "accounts.password.setIntro")}
-      </Text>
-      {hasOne && (
-        <PasswordField
-          control={form.control}
-          name="current"
-          label={t("accounts.password.current")}
-          onSubmitEditing={() => form.setFocus("password")}
-        />
-      )}
+    <Step intro={t("accounts.password.intro")}>
       <PasswordField
         control={form.control}
         name="password"
@@ -51,6 +37,21 @@ export function PasswordScreen(): ReactNode {
         isNew
         onSubmitEditing={submit.onPress}
       />
+      <Button {...submit} />
+    </Step>
+  );
+}
+
+export function PasswordScreen(): ReactNode {
+  const hasOne = useMe().data?.hasPassword;
+  return (
+    <Screen
+      title={t(hasOne ? "accounts.password.changeTitle" : "accounts.password.setTitle")}
+      back="/settings/account"
+    >
+      <Confirmed>
+        {(withConfirmation) => <NewPasswordForm withConfirmation={withConfirmation} />}
+      </Confirmed>
     </Screen>
   );
 }

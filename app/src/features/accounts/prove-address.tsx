@@ -20,6 +20,8 @@ interface ProveAddressProps {
   kind: AddressKind;
   title?: string;
   intro: string;
+  /** The field's, where "Phone number" or "Email" would not say which. */
+  label?: string;
   initial?: string;
   withPassword?: boolean;
   /** A refusal that it throws is shown in the form. */
@@ -46,7 +48,7 @@ export function ProveAddress(props: ProveAddressProps): ReactNode {
   if (!sent) {
     return (
       <Step title={title} intro={intro}>
-        <AddressForm kind={kind} initial={initial} onSent={setSent} />
+        <AddressForm kind={kind} label={props.label} initial={initial} onSent={setSent} />
       </Step>
     );
   }

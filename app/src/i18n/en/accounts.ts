@@ -64,10 +64,26 @@ export const accounts = {
     hide: "Hide password",
     setTitle: "Set a password",
     changeTitle: "Change password",
-    setIntro: "It lets you sign in with your email. Your other devices will be signed out.",
-    changeIntro:
-      "Your other devices will be signed out. Forgot it? Sign out and reset it by email.",
+    intro: "It lets you sign in with your email. Your other devices will be signed out.",
     saved: "Password saved",
+  },
+  confirm: {
+    title: "First, confirm it's you",
+    intro: {
+      password:
+        "Enter your password, so that nobody who picks up this device can take your account.",
+      email: "We'll send a code to the email that's on your account now.",
+      phone: "We'll send a code to the number that's on your account now.",
+    },
+    label: { email: "Current email", phone: "Current number" },
+    use: {
+      password: "Use my password",
+      email: "Get a code by email",
+      phone: "Get a code by text",
+    },
+    lostNumber:
+      "Lost that number? Stay signed in, and ask whoever runs this community to move your account to a new one.",
+    expired: "That took a while. Please confirm it's you again.",
   },
   idle: {
     title: "Is this still you?",

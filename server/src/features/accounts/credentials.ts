@@ -2,10 +2,11 @@ import type { Proof } from "@orbit/contract/api/accounts";
 import { ApiError } from "@orbit/contract/errors";
 import { checkDomain } from "#features/invitations/admission";
 import type { Caller, Context } from "#platform/context";
+import type { Db } from "#platform/database/database";
 import { meChanged } from "#platform/events/kinds";
 import { writeAs } from "./authenticate.ts";
-import { checkPassword, storedPassword } from "./check-password.ts";
 import { checkCode } from "./codes.ts";
+import { requireConfirmation } from "./confirmation.ts";
 import {
   claimIdentity,
   holderOf,
@@ -20,16 +21,32 @@ import { freeNumber, idleAccount } from "./recycled-numbers.ts";
 import { endSignIns } from "./sign-ins.ts";
 import { setPasswordHash } from "./users.ts";
 
+interface Confirmed {
+  confirmation?: string | undefined;
+}
+
+/** Onboarding asks an email account for a number, and such an account has nothing to take yet. */
+async function isOnboardingNumber(
+  db: Db,
+  caller: Caller,
+  { identity }: Recipient,
+): Promise<boolean> {
+  if (caller.profileComplete || identity.kind !== "phone") return false;
+  return !(await identitiesOf(db, caller.id)).phone;
+}
+
 /** Gives the caller a proved number or email, in place of the one that they had. */
 export async function setIdentity(
   context: Context,
   caller: Caller,
   recipient: Recipient,
-  proof: Proof & { notMine?: boolean | undefined },
+  proof: Proof & Confirmed & { notMine?: boolean | undefined },
   network: string,
 ): Promise<void> {
   const { identity } = recipient;
   if (identity.email) checkDomain(context.settings, identity.email);
+  if (!(await isOnboardingNumber(context.db, caller, recipient)))
+    await requireConfirmation(context, caller, proof.confirmation);
   const spendCode = await checkCode(context, recipient, proof, network);
   const touched = [IDENTITIES, (await holderOf(context.db, identity.hash)) ?? caller.id];
   await writeAs(context, caller, touched, async (tx) => {
@@ -52,15 +69,12 @@ export async function setIdentity(
 export async function changePassword(
   context: Context,
   caller: Caller,
-  { current = "", password }: { current?: string | undefined; password: string },
-  network: string,
+  { password, confirmation }: Confirmed & { password: string },
 ): Promise<void> {
   const { email } = await identitiesOf(context.db, caller.id);
   if (!email?.email) throw new ApiError("emailNeeded");
+  await requireConfirmation(context, caller, confirmation);
   await checkNewPassword(password, email.email);
-  const hasOne = await storedPassword(context.db, email.hash);
-  if (hasOne && !(await checkPassword(context, email.hash, current, network)))
-    throw new ApiError("wrongCurrentPassword", { field: "current" });
   const passwordHash = await hashPassword(password);
   await writeAs(context, caller, [], async (tx) => {
     await setPasswordHash(tx, caller.id, passwordHash);

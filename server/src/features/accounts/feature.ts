@@ -4,6 +4,7 @@ import { handle } from "#platform/http/handler";
 import { writeAs } from "./authenticate.ts";
 import { browserName } from "./browser-name.ts";
 import { checkSignInSettings } from "./check-settings.ts";
+import { confirm } from "./confirmation.ts";
 import { changePassword, setIdentity } from "./credentials.ts";
 import { readMe } from "./me.ts";
 import { eraseAccount, exportAccount, pruneAccounts } from "./member-data.ts";
@@ -25,13 +26,16 @@ export const accounts: Feature = {
       write([caller.id], (tx) => endSignIns(tx, caller.id, { only: caller.signInId })),
     ),
     handle(accountRoutes.me, ({ db }, { caller }) => readMe(db, caller)),
+    handle(accountRoutes.confirm, (context, { caller, body, ...origin }) =>
+      confirm(context, caller, body, networkOf(context, origin)),
+    ),
     ...[accountRoutes.setPhone, accountRoutes.setEmail].map((route) =>
       handle(route, (context, { caller, body, ...origin }) =>
         setIdentity(context, caller, recipientIn(context, body), body, networkOf(context, origin)),
       ),
     ),
-    handle(accountRoutes.setPassword, (context, { caller, body, ...origin }) =>
-      changePassword(context, caller, body, networkOf(context, origin)),
+    handle(accountRoutes.setPassword, (context, { caller, body }) =>
+      changePassword(context, caller, body),
     ),
     handle(accountRoutes.devices, ({ db }, { caller, query }) => listDevices(db, caller, query)),
     handle(accountRoutes.signOutDevice, (context, { caller, params }) =>

@@ -2,9 +2,9 @@ import { accountLimits, accountRoutes } from "@orbit/contract/api/accounts";
 import { DAY } from "@orbit/contract/time";
 import { expect, test } from "vitest";
 import { suspend } from "#features/moderation/suspensions";
-import { gridOf } from "#testing/contacts";
+import { gridOf, verify } from "#testing/contacts";
 import { nextPhone } from "#testing/members";
-import { anotherCode, enter, enterByCode, printedCode } from "#testing/sign-in";
+import { anotherCode, confirmed, enter, enterByCode, printedCode } from "#testing/sign-in";
 import { startTestServer } from "#testing/test-server";
 import { connect } from "#testing/ties";
 import { restoreAccount } from "./operator.ts";
@@ -107,11 +107,14 @@ test("restoring an account does not lift its suspension", async () => {
 test("a member can take an idle account's number, and one with an email lives on", async () => {
   const server = await startTestServer();
   const [ana, ben] = await server.joinAll("Ana", "Ben");
-  await ana.call(accountRoutes.setEmail, {
-    body: { email, code: await printedCode(server, { email }) },
-  });
+  await verify(ana, email);
   server.clock.advance(accountLimits.idleMs);
-  const body = { phone: ana.phone, code: await printedCode(server, { phone: ana.phone }) };
+  const fresh = await confirmed(server, ben, { phone: ben.phone });
+  const body = {
+    ...fresh,
+    phone: ana.phone,
+    code: await printedCode(server, { phone: ana.phone }),
+  };
   await expect(ben.call(accountRoutes.setPhone, { body })).rejects.toMatchObject({
     code: "numberIdle",
   });

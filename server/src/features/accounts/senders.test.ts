@@ -4,7 +4,14 @@ import { MINUTE } from "@orbit/contract/time";
 import { describe, expect, test } from "vitest";
 import { readSettings } from "#platform/settings";
 import { lastCode, startSmtp, startTwilio } from "#testing/senders";
-import { type Address, enter, enterByCode, PASSWORD, printedCode } from "#testing/sign-in";
+import {
+  type Address,
+  confirmed,
+  enter,
+  enterByCode,
+  PASSWORD,
+  printedCode,
+} from "#testing/sign-in";
 import { startTestServer, type TestServer } from "#testing/test-server";
 import { checkSignInSettings } from "./check-settings.ts";
 
@@ -139,12 +146,13 @@ describe("at start", () => {
     await expect(startWith(server, twilio)).rejects.toThrow("Add GB to ORBIT_SMS_COUNTRIES");
     await startWith(server, { ...twilio, ORBIT_SMS_COUNTRIES: "GB" });
 
+    const fresh = await confirmed(server, ana, { phone: "+447400123456" });
     await ana.call(accountRoutes.setEmail, {
-      body: { email, code: await printedCode(server, { email }) },
+      body: { ...fresh, email, code: await printedCode(server, { email }) },
     });
     await startWith(server, smtp);
     await expect(startWith(server, twilio)).rejects.toThrow("1 member");
-    await ana.call(accountRoutes.setPassword, { body: { password: PASSWORD } });
+    await ana.call(accountRoutes.setPassword, { body: { ...fresh, password: PASSWORD } });
     await startWith(server, twilio);
   });
 });

@@ -1,9 +1,22 @@
-import { accountLimits, accountRoutes as routes } from "@orbit/contract/api/accounts";
+import {
+  accountLimits,
+  type FreshProof,
+  accountRoutes as routes,
+} from "@orbit/contract/api/accounts";
 import { newId } from "#platform/ids";
 import { nextPhone } from "../../members.ts";
 import type { TestServer } from "../../test-server.ts";
 import { type Cast, factsOf, type Person } from "../cast.ts";
-import { accounts as anyAccount, anyone, ok, onlyFor, type Row, row, unsuspended } from "../row.ts";
+import {
+  accounts as anyAccount,
+  anyone,
+  ok,
+  onlyFor,
+  type Row,
+  row,
+  type Turn,
+  unsuspended,
+} from "../row.ts";
 
 /** Asks for a code, and gives it together with its address. */
 async function proved<Address extends { phone: string } | { email: string }>(
@@ -12,6 +25,16 @@ async function proved<Address extends { phone: string } | { email: string }>(
 ): Promise<Address & { code: string }> {
   await server.anonymous(routes.sendCode, { body: address });
   return { ...address, code: server.printed.at(-1)?.slice(-6) ?? "" };
+}
+
+async function ownCode({ server, caller }: Turn): Promise<{ body: FreshProof }> {
+  server.clock.advance(accountLimits.codeGapMs);
+  return { body: await proved(server, { phone: caller.phone }) };
+}
+
+/** The suspended are refused a confirmation too, and go on without one. */
+async function fresh(turn: Turn): Promise<object> {
+  return turn.caller.call(routes.confirm, await ownCode(turn)).catch(() => ({}));
 }
 
 async function ownersDevice({ owner }: Cast): Promise<string> {
@@ -27,10 +50,7 @@ export const accounts: Row[] = [
   },
   {
     route: routes.signIn,
-    async input({ server, caller }) {
-      server.clock.advance(accountLimits.codeGapMs);
-      return { body: await proved(server, { phone: caller.phone }) };
-    },
+    input: ownCode,
     statuses: anyone(200),
     holds: ({ caller }) => [caller.id, '"token":'],
   },
@@ -45,20 +65,33 @@ export const accounts: Row[] = [
     ],
   },
   {
+    route: routes.confirm,
+    input: ownCode,
+    statuses: unsuspended(200),
+    holds: () => ['"confirmation":'],
+  },
+  {
     route: routes.setPhone,
-    input: async ({ server }) => ({ body: await proved(server, { phone: nextPhone() }) }),
+    input: async (turn) => ({
+      body: { ...(await fresh(turn)), ...(await proved(turn.server, { phone: nextPhone() })) },
+    }),
     statuses: unsuspended(200),
   },
   {
     route: routes.setEmail,
-    input: async ({ server }) => ({
-      body: await proved(server, { email: `${newId()}@example.com` }),
+    input: async (turn) => ({
+      body: {
+        ...(await fresh(turn)),
+        ...(await proved(turn.server, { email: `${newId()}@example.com` })),
+      },
     }),
     statuses: unsuspended(200),
   },
   {
     route: routes.setPassword,
-    input: () => ({ body: { password: "walnut tramline meadow" } }),
+    input: async (turn) => ({
+      body: { ...(await fresh(turn)), password: "walnut tramline meadow" },
+    }),
     statuses: unsuspended(200),
   },
   row({
