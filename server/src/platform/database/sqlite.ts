@@ -26,7 +26,11 @@ export function openSqlite(file: string | undefined, log: Log): Database {
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
   connection.pragma("secure_delete = ON");
-  connection.pragma("cache_size = -131072");
+  // Pages are read where the system caches them. A large cache of SQLite's own is swept at every commit.
+  connection.pragma("mmap_size = 2000000000");
+  connection.pragma("cache_size = -8192");
+  // A savepoint keeps a copy of each page that it changes, which would otherwise go to a file.
+  connection.pragma("temp_store = MEMORY");
   // The worker copies nearly all of the log; this only lets it restart under constant writing.
   connection.pragma("wal_autocheckpoint = 16000");
   // The file keeps that size, since a commit that must grow it costs a second flush.
