@@ -1,4 +1,5 @@
-import { writeFile } from "node:fs/promises";
+import { fdatasyncSync } from "node:fs";
+import { open, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { databaseFile, existingDatabaseIn, photosFolder } from "../data-folder.ts";
@@ -11,7 +12,7 @@ import { copyMedia } from "./copy-media.ts";
 import { copyKeyFiles, fillEmptyFolder, type Manifest, manifestFile } from "./folder.ts";
 import type { Progress } from "./progress.ts";
 
-const PAGES_A_STEP = 4000;
+const PAGES_A_STEP = 500;
 const MAX_SNAPSHOTS = 20;
 
 /** The media keys that a database names, and those of them that are sure to have been stored. */
@@ -56,6 +57,23 @@ async function snapshotWithPhotos(
   throw new OperatorError("Photos changed faster than they could be copied. Try again.");
 }
 
+/** Flushes each step, since one flush of the whole copy would hold up the server's commits for seconds. */
+async function copyDatabase(
+  source: Sqlite.Database,
+  file: string,
+  progress: Progress,
+): Promise<void> {
+  await using copy = await open(file, "w", 0o600);
+  await source.backup(file, {
+    progress({ totalPages, remainingPages }): number {
+      fdatasyncSync(copy.fd);
+      progress("Copying the database", totalPages - remainingPages, totalPages);
+      return PAGES_A_STEP;
+    },
+  });
+  progress("Copying the database", 1, 1);
+}
+
 /** Copies an installation as it was at one moment. It takes no lock that the server waits for. */
 export async function backUp(
   settings: Settings,
@@ -78,13 +96,7 @@ export async function backUp(
     const { files, lost } = await snapshotWithPhotos(source, media, photos, namedFiles, progress);
     if (lost > 0)
       warnings.push(`${lost} photo files that the database names were already missing.`);
-    await source.backup(join(to, databaseFile), {
-      progress({ totalPages, remainingPages }): number {
-        progress("Copying the database", totalPages - remainingPages, totalPages);
-        return PAGES_A_STEP;
-      },
-    });
-    progress("Copying the database", 1, 1);
+    await copyDatabase(source, join(to, databaseFile), progress);
     for (const name of await copyKeyFiles(folder, to)) {
       warnings.push(`The data folder has no ${name}. Keep the key from your settings safe too.`);
     }

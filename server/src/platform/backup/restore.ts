@@ -1,5 +1,7 @@
-import { chmod, copyFile, rename } from "node:fs/promises";
+import { createReadStream, createWriteStream } from "node:fs";
+import { rename } from "node:fs/promises";
 import { join } from "node:path";
+import { pipeline } from "node:stream/promises";
 import Sqlite from "better-sqlite3";
 import { claimDataFolder, databaseFile, photosFolder, restoringFile } from "../data-folder.ts";
 import { migrate } from "../database/migrate.ts";
@@ -53,8 +55,11 @@ export async function restore(settings: Settings, from: string, progress: Progre
     // It gets its real name last, so no server starts on half a restore.
     const unfinished = join(folder, restoringFile);
     progress("Restoring the database", 0, 1);
-    await copyFile(join(from, databaseFile), unfinished);
-    await chmod(unfinished, 0o600);
+    // Flushed as it goes, so that it holds up nothing else on this disk.
+    await pipeline(
+      createReadStream(join(from, databaseFile), { highWaterMark: 2 ** 21 }),
+      createWriteStream(unfinished, { flags: "as", mode: 0o600 }),
+    );
     await makeReady(unfinished);
     progress("Restoring the database", 1, 1);
     await copyMedia(photos, await openMedia(settings, folder), keys, progress);

@@ -20,7 +20,9 @@ export async function fileEventsIfDue(
   const unfiled = db
     .selectFrom("events")
     .select(["userId", "seq"])
-    .where("seq", ">", await readCounter(db, "eventsFiled"));
+    .where("seq", ">", await readCounter(db, "eventsFiled"))
+    .orderBy("userId")
+    .orderBy("seq");
   await db.insertInto("memberEvents").columns(["userId", "seq"]).expression(unfiled).execute();
   await db
     .updateTable("counters")

@@ -1,6 +1,6 @@
 import { Worker } from "node:worker_threads";
 import Sqlite from "better-sqlite3";
-import { Kysely, type SqliteDatabase, SqliteDialect } from "kysely";
+import { Kysely, type SqliteDatabase, SqliteDialect, sql } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Log } from "../log.ts";
 import type { Database } from "./database.ts";
@@ -9,10 +9,10 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 1000,
     // A deferred transaction would fail at its first write if a command had written meanwhile.
-    memoMethod: (sql) => connection.prepare(sql === "begin" ? "begin immediate" : sql),
+    memoMethod: (text) => connection.prepare(text === "begin" ? "begin immediate" : text),
   });
   return {
-    prepare: (sql) => statements.memo(sql),
+    prepare: (text) => statements.memo(text),
     close: () => connection.close(),
     get inTransaction(): boolean {
       return connection.inTransaction;
@@ -31,9 +31,9 @@ export function openSqlite(file: string | undefined, log: Log): Database {
   connection.pragma("cache_size = -8192");
   // A savepoint keeps a copy of each page that it changes, which would otherwise go to a file.
   connection.pragma("temp_store = MEMORY");
-  // The worker copies nearly all of the log; this only lets it restart under constant writing.
-  connection.pragma("wal_autocheckpoint = 16000");
-  // The file keeps that size, since a commit that must grow it costs a second flush.
+  // The worker keeps the log short; this bounds it at a gigabyte if the worker stops.
+  connection.pragma("wal_autocheckpoint = 250000");
+  // The file keeps its usual size, since a commit that must grow it costs a second flush.
   connection.pragma("journal_size_limit = 100000000");
 
   const checkpoints = file
@@ -46,6 +46,11 @@ export function openSqlite(file: string | undefined, log: Log): Database {
 
   const db: Database["db"] = new Kysely({
     dialect: new SqliteDialect({ database: withStatementCache(connection) }),
+  });
+  checkpoints?.on("message", () => {
+    sql`pragma wal_checkpoint(PASSIVE)`
+      .execute(db)
+      .catch((err: Error) => log.warn({ err }, "could not finish a checkpoint"));
   });
   return {
     db,

@@ -10,14 +10,15 @@ export type AnswerCall = (caller: Caller, frame: CallFrame) => Promise<AnswerFra
 export function createSocketCalls(context: Context): AnswerCall {
   const handlers = context.features
     .flatMap((feature) => feature.handlers)
-    .filter(({ route }) => route.socketName);
+    .filter(({ route }) => route.socketName)
+    .map((handler) => ({ ...handler, fields: handler.route.path.match(/(?<=:)\w+/g) ?? [] }));
   return async (caller, { id, name, params, body }) => {
     const handler = handlers.find(({ route }) => route.socketName === name);
     if (!handler) return { type: "answer", id, error: new ApiError("invalid", { field: "name" }) };
-    const { route, run } = handler;
+    const { route, run, fields } = handler;
     try {
       checkAccess(caller, route.access);
-      for (const field of route.path.match(/(?<=:)\w+/g) ?? []) params[field] ??= "";
+      for (const field of fields) params[field] ??= "";
       const call = {
         caller,
         params: checkParams(params),

@@ -7,6 +7,7 @@ import { Network } from "./network.ts";
 import { readConnections, readMembers } from "./read-network.ts";
 
 const CHUNK = 200;
+const CONNECTIONS_A_TURN = 2000;
 
 const changesAfter = prepared((db, argument: Argument<{ seq: number }>) =>
   db
@@ -65,11 +66,28 @@ export class GraphIndex {
         this.#seq = await this.#load();
         continue;
       }
-      await this.#read(this.#network, [...new Set(changes.map((change) => change.userId))]);
+      await this.#readInTurns(new Set(changes.map((change) => change.userId)));
       this.#seq += changes.length;
       if (changes.length < CHUNK) return;
       await setImmediate();
     }
+  }
+
+  /** Lets other work run in between, since a few hubs have as many connections as hundreds of members. */
+  async #readInTurns(ids: Set<string>): Promise<void> {
+    const network = this.#network;
+    let turn: string[] = [];
+    let connections = 0;
+    for (const id of ids) {
+      if (connections > CONNECTIONS_A_TURN) {
+        await this.#read(network, turn);
+        await setImmediate();
+        [turn, connections] = [[], 0];
+      }
+      turn.push(id);
+      connections += network.degreeOf(network.add(id));
+    }
+    await this.#read(network, turn);
   }
 
   async #read(network: Network, ids: string[]): Promise<void> {

@@ -37,6 +37,7 @@ export async function createChatTables(db: AnyDb): Promise<void> {
       createdAt: "bigint",
     },
     key: ["conversationId", "seq"],
+    appended: true,
     indexes: [
       // The app makes ids in the order of time, so with the id first this grows at its end.
       { on: ["id", "conversationId"], unique: true },

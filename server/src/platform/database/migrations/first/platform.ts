@@ -9,6 +9,7 @@ export async function createPlatformTables(db: AnyDb): Promise<void> {
   await createTable(db, "events", {
     columns: { seq: "bigint", userId: "text", name: "text", payload: "text", createdAt: "bigint" },
     key: ["seq"],
+    appended: true,
   });
   await createTable(db, "memberEvents", {
     columns: { userId: "text", seq: "bigint" },
@@ -17,6 +18,7 @@ export async function createPlatformTables(db: AnyDb): Promise<void> {
   await createTable(db, "graphChanges", {
     columns: { seq: "bigint", userId: "text", createdAt: "bigint" },
     key: ["seq"],
+    appended: true,
   });
   await createTable(db, "jobs", {
     columns: { id: "text", name: "text", payload: "text", runAt: "bigint", attempts: "integer" },
