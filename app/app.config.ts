@@ -11,9 +11,18 @@ export default {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: appId,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "Orbit needs this only if your community's server is on this network.",
+    },
+  },
   android: {
     package: appId,
+    // Without Firebase's settings, Android gives the app no push address.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // A backup would copy cached chats to the cloud, and to a phone that is not signed in.
     allowBackup: false,
     adaptiveIcon: {
@@ -78,5 +87,6 @@ export default {
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: accent }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportsRTL: false }],
+    "./plugins/no-icloud-backup",
   ],
 } satisfies ExpoConfig;

@@ -1,5 +1,13 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import {
+  cpSync,
+  globSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, beforeAll, expect, test } from "vitest";
@@ -15,13 +23,20 @@ function read(folder: string, pattern: string) {
 }
 
 beforeAll(() => {
-  for (const name of ["package.json", "app.config.ts", "assets"]) {
+  for (const name of ["package.json", "app.config.ts", "assets", "plugins"]) {
     cpSync(join(app, name), join(project, name), { recursive: true });
   }
   symlinkSync(packages, join(project, "node_modules"), "junction");
+  writeFileSync(join(project, "firebase.json"), '{"project_info":{"project_id":"orbit"}}');
   execFileSync(process.execPath, [join(packages, "expo/bin/cli"), "prebuild", "--no-install"], {
     cwd: project,
-    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: {
+      ...process.env,
+      CI: "1",
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      GOOGLE_SERVICES_JSON: "./firebase.json",
+    },
     stdio: "pipe",
   });
 });
@@ -54,6 +69,7 @@ test("iOS asks only for what the app uses, in the app's own words", () => {
 
   expect(plist.match(/NS\w+UsageDescription\w*/g)).toEqual([
     "NSContactsUsageDescription",
+    "NSLocalNetworkUsageDescription",
     "NSLocationWhenInUseUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ]);
@@ -62,6 +78,18 @@ test("iOS asks only for what the app uses, in the app's own words", () => {
   expect(read(project, "ios/*/*.entitlements").match(/(?<=<key>)[^<]+/g)).toEqual([
     "aps-environment",
   ]);
+});
+
+test("neither platform backs up the saved chats", () => {
+  expect(read(project, "android/app/src/main/AndroidManifest.xml")).toContain(
+    'allowBackup="false"',
+  );
+  expect(read(project, "ios/*/AppDelegate.swift")).toContain(".isExcludedFromBackupKey");
+});
+
+test("Android is given Firebase's settings, which push needs", () => {
+  expect(read(project, "android/app/google-services.json")).toContain("orbit");
+  expect(read(project, "android/app/build.gradle")).toContain("com.google.gms.google-services");
 });
 
 test("both platforms open orbit:// links", () => {
