@@ -16,6 +16,7 @@ export async function openApp(path = "/") {
 }
 
 export function openAppAs({ id, token }: { id: string; token: string }, path?: string) {
+  phone.disk.set("hasSecret/session", "yes");
   phone.keychain.set("session", JSON.stringify({ token, userId: id, serverUrl: server.url }));
   return openApp(path);
 }

@@ -27,7 +27,13 @@ function newPhone() {
     /** The last notification that the member tapped, until the app clears it. */
     tapped: undefined as ShownNotification | undefined,
     pushToken: undefined as string | undefined,
+    /** Whether expo-notifications will renew the push token by itself at each start. */
+    renewsPushToken: false,
     online: true,
+    /** False for a geocoder that never answers. */
+    findsCity: true,
+    /** The system's share sheet, while it is up. */
+    shareSheet: undefined as { message?: string; close(): void } | undefined,
   };
 }
 
@@ -43,6 +49,19 @@ export const networkListeners = new Set<(state: { isConnected: boolean }) => voi
 export function setOnline(online: boolean) {
   phone.online = online;
   for (const listener of networkListeners) listener({ isConnected: online });
+}
+
+export const appStateListeners = new Set<(state: string) => void>();
+
+export function setAppState(state: "active" | "inactive" | "background") {
+  for (const listener of [...appStateListeners]) listener(state);
+}
+
+export const backListeners: (() => unknown)[] = [];
+
+/** Android's Back goes to the latest listener first. False means that it left the app. */
+export function pressBack() {
+  return [...backListeners].reverse().some((listener) => listener());
 }
 
 export async function readPermission(name: Permission) {

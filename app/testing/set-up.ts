@@ -2,7 +2,7 @@
 import "expo-router/testing-library";
 import "@shopify/flash-list/jestSetup";
 import { configure } from "@testing-library/react-native";
-import { Alert } from "react-native";
+import "./stand-ins/system";
 import { server } from "./outside";
 import { phone, resetPhone } from "./phone";
 
@@ -14,6 +14,10 @@ jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
 jest.mock("@react-native-community/netinfo", () => require("./stand-ins/core").netInfo);
+jest.mock(
+  "react-native/Libraries/Components/ToastAndroid/ToastAndroid",
+  () => require("./stand-ins/core").toastAndroid,
+);
 jest.mock("burnt", () => require("./stand-ins/core").burnt);
 jest.mock("expo-crypto", () => require("./stand-ins/core").expoCrypto);
 jest.mock("expo-secure-store", () => require("./stand-ins/core").secureStore);
@@ -36,8 +40,6 @@ console.error = (...parts) => String(parts[0]).includes("act(") || error(...part
 const realFetch = globalThis.fetch;
 globalThis.fetch = (...request) =>
   phone.online ? realFetch(...request) : Promise.reject(new TypeError("Network request failed"));
-
-Alert.alert = (title) => void phone.toasts.push(title ?? "");
 
 beforeEach(() => {
   resetPhone();

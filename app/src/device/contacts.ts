@@ -1,6 +1,7 @@
 import type { ContactSource } from "@orbit/contract/api/contacts";
 import { Contact, ContactField, requestPermissionsAsync } from "expo-contacts";
 import { type AddressBook, AddressBookError, type SavedContact } from "./address-book/types";
+import { showSystemScreen } from "./system-screen";
 
 export const contactSource: ContactSource = "phone";
 
@@ -22,5 +23,5 @@ export async function readAddressBook(): Promise<AddressBook | undefined> {
 
 /** Under limited access, shows the system's list for letting the app see more contacts. */
 export async function widenAccess(): Promise<void> {
-  await Contact.presentAccessPicker();
+  await showSystemScreen(() => Contact.presentAccessPicker());
 }

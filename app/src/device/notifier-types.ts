@@ -21,5 +21,6 @@ export interface Notifier {
   onOpen(listener: (path: string) => void): () => void;
   /** Where the server can reach this device while the app is closed, if it can. It needs the permission. */
   subscribe(services: PushServices): Promise<PushAddress | undefined>;
+  /** Does nothing when there is no address. */
   unsubscribe(): Promise<void>;
 }

@@ -2,9 +2,13 @@ import type { PushAddress, PushServices } from "@orbit/contract/api/notification
 import * as Notifications from "expo-notifications";
 import { t } from "@/i18n";
 import type { LocalNotification, Notifier, Permission } from "./notifier-types";
+import { deviceStorage } from "./storage";
 
 /** Android's channel. A push that names none lands in the one of this id. */
 const channelId = "default";
+
+/** Stored for as long as the phone may hold a push address. */
+const SUBSCRIBED_KEY = "pushSubscribed";
 
 // Without a handler, nothing is shown while the app is in front.
 Notifications.setNotificationHandler({
@@ -75,8 +79,17 @@ export const notifier: Notifier = {
   /** Rejects in Expo Go on Android, and in a build with no EAS project. */
   async subscribe({ expo }: PushServices): Promise<PushAddress | undefined> {
     if (!expo) return undefined;
-    return { service: "expo", address: (await Notifications.getExpoPushTokenAsync()).data };
+    const { data: address } = await Notifications.getExpoPushTokenAsync();
+    await deviceStorage.set(SUBSCRIBED_KEY, "yes");
+    return { service: "expo", address };
   },
 
-  unsubscribe: () => Notifications.unregisterForNotificationsAsync(),
+  /** Rejects on Android while there is no network. */
+  async unsubscribe(): Promise<void> {
+    if (!(await deviceStorage.get(SUBSCRIBED_KEY))) return;
+    // Left on, the library would bring the same address back to life at the next start.
+    await Notifications.setAutoServerRegistrationEnabledAsync(false);
+    await Notifications.unregisterForNotificationsAsync();
+    await deviceStorage.remove(SUBSCRIBED_KEY);
+  },
 };

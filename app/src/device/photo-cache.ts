@@ -1,4 +1,5 @@
 import { Image, type ImageSource } from "expo-image";
+import { removeCachedFiles } from "./cached-files";
 
 export interface PhotoRequest {
   url: string;
@@ -15,5 +16,6 @@ export async function loadPhoto(request: PhotoRequest): Promise<ImageSource | un
 }
 
 export async function forgetPhotos(): Promise<void> {
+  removeCachedFiles();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

@@ -1,28 +1,15 @@
 import { photoLimits } from "@orbit/contract/api/photos";
 import { ApiError } from "@orbit/contract/errors";
 import { t } from "@/i18n";
+import { chooseFiles } from "./choose-files.web";
 import type { PhotoBytes, PickedPhoto } from "./photos";
 import { toast } from "./toast";
 
-export function pickPhotos(max: number): Promise<PickedPhoto[]> {
-  const input = document.createElement("input");
+export async function pickPhotos(max: number): Promise<PickedPhoto[]> {
   // Naming these two makes Safari convert HEIC as it is picked.
-  Object.assign(input, {
-    type: "file",
-    accept: "image/jpeg,image/png",
-    multiple: max > 1,
-    hidden: true,
-  });
-  document.body.append(input);
-  return new Promise((resolve) => {
-    input.onchange = input.oncancel = (): void => {
-      const files = [...(input.files ?? [])];
-      input.remove();
-      if (files.length > max) toast.error(t("profiles.photos.roomFor", { count: max }));
-      resolve(files.slice(0, max).map((file) => ({ uri: URL.createObjectURL(file), file })));
-    };
-    input.click();
-  });
+  const files = await chooseFiles({ accept: "image/jpeg,image/png", multiple: max > 1 });
+  if (files.length > max) toast.error(t("profiles.photos.roomFor", { count: max }));
+  return files.slice(0, max).map((file) => ({ uri: URL.createObjectURL(file), file }));
 }
 
 /** Reads the header only: a browser decodes an image when it is drawn. */

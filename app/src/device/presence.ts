@@ -6,10 +6,19 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Asks for a network, not the internet: the server may be on the same Wi-Fi. */
 export function watchNetwork(listener: (online: boolean) => void): () => void {
-  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  const stop = NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  // iOS reports no change that happened while the app was in the background.
+  const stopAsking = watchForeground((inFront) => inFront && void NetInfo.refresh());
+  return () => {
+    stop();
+    stopAsking();
+  };
 }
 
 export function watchForeground(listener: (inFront: boolean) => void): () => void {
-  const subscription = AppState.addEventListener("change", (state) => listener(state === "active"));
+  const subscription = AppState.addEventListener("change", (state) => {
+    // An iPhone is "inactive" under any system prompt, with the app still in view and running.
+    if (state !== "inactive") listener(state === "active");
+  });
   return () => subscription.remove();
 }

@@ -1,5 +1,6 @@
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { exportsFolder } from "./cached-files";
 
 export interface FileToSave {
   name: string;
@@ -9,8 +10,8 @@ export interface FileToSave {
 
 /** Writes the file as it arrives, then offers it to the share sheet, which can save it to Files or Drive. */
 export async function saveFile({ name, mediaType, pieces }: FileToSave): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(exportsFolder, name);
+  file.create({ overwrite: true, intermediates: true });
   try {
     for await (const piece of pieces) await file.write(piece, { append: true });
   } catch (error) {

@@ -1,21 +1,27 @@
 import { requireOptionalNativeModule } from "expo";
-import { AccessibilityInfo, Alert, Platform } from "react-native";
+import { AccessibilityInfo, Alert, Platform, ToastAndroid } from "react-native";
 
-/** An iOS toast has one short line, and cuts off the rest. */
-const IOS_TOAST_CHARACTERS = 34;
+type Preset = "done" | "error";
 
-function show(title: string, preset: "done" | "error"): void {
-  if (Platform.OS === "ios") {
-    const inExpoGo = !requireOptionalNativeModule("Burnt");
-    if (inExpoGo || title.length > IOS_TOAST_CHARACTERS) {
-      Alert.alert(title);
-      return;
-    }
-    AccessibilityInfo.announceForAccessibility(title);
+/** A toast has one short line on iOS and two on Android, and cuts off the rest. */
+const MOST_CHARACTERS = Platform.OS === "ios" ? 34 : 70;
+
+function showOnIos(title: string, preset: Preset): void {
+  // Expo Go lacks burnt's native module, without which importing it throws.
+  if (!requireOptionalNativeModule("Burnt")) {
+    Alert.alert("", title);
+    return;
   }
-  // Importing burnt throws on iOS where its native module is missing.
   const burnt: typeof import("burnt") = require("burnt");
   burnt.toast({ title, preset, duration: preset === "done" ? 3 : 5 });
+  AccessibilityInfo.announceForAccessibility(title);
+}
+
+function show(text: string, preset: Preset): void {
+  if (text.length > MOST_CHARACTERS) Alert.alert("", text);
+  else if (Platform.OS === "ios") showOnIos(text, preset);
+  // burnt gives Android milliseconds where it expects this constant, so its toasts are all short.
+  else ToastAndroid.show(text, ToastAndroid.LONG);
 }
 
 export const toast = {

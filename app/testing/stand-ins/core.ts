@@ -1,4 +1,4 @@
-import { networkListeners, phone } from "../phone";
+import { networkListeners, phone, setOnline } from "../phone";
 
 export const kvStore = {
   Storage: {
@@ -23,6 +23,7 @@ export const secureStore = {
 
 export const netInfo = {
   configure() {},
+  refresh: async () => setOnline(phone.online),
   addEventListener(listener: (state: { isConnected: boolean }) => void) {
     networkListeners.add(listener);
     listener({ isConnected: phone.online });
@@ -31,6 +32,8 @@ export const netInfo = {
 };
 
 export const burnt = { toast: ({ title }: { title: string }) => phone.toasts.push(title) };
+
+export const toastAndroid = { default: { show: (text: string) => phone.toasts.push(text) } };
 
 export const expoCrypto = {
   getRandomBytes: (count: number) => crypto.getRandomValues(new Uint8Array(count)),

@@ -6,11 +6,29 @@ function bytesAt(uri: string) {
   return bytes;
 }
 
-class File {
+class Entry {
   readonly uri: string;
   constructor(...parts: (string | { uri: string })[]) {
     this.uri = parts.map((part) => (typeof part === "string" ? part : part.uri)).join("/");
   }
+}
+
+class Directory extends Entry {
+  get #files() {
+    return [...phone.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+  }
+
+  get exists() {
+    return this.#files.length > 0;
+  }
+
+  delete() {
+    if (!this.exists) throw new Error(`No such folder: ${this.uri}`);
+    for (const uri of this.#files) phone.files.delete(uri);
+  }
+}
+
+class File extends Entry {
   get exists() {
     return phone.files.has(this.uri);
   }
@@ -31,7 +49,7 @@ class File {
   }
 }
 
-export const fileSystem = { File, Paths: { cache: { uri: "file:///cache" } } };
+export const fileSystem = { Directory, File, Paths: { cache: { uri: "file:///cache" } } };
 
 export const sharing = {
   shareAsync: async (uri: string) => void phone.sharedFiles.push(bytesAt(uri)),

@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { askPermission, phone, readPermission, type ShownNotification } from "../phone";
 
 const tapListeners = new Set<(response: unknown) => void>();
@@ -44,9 +45,14 @@ export const notifications = {
   },
   async getExpoPushTokenAsync() {
     phone.pushToken ??= `ExponentPushToken[${crypto.randomUUID()}]`;
+    phone.renewsPushToken = true;
     return { type: "expo", data: phone.pushToken };
   },
+  async setAutoServerRegistrationEnabledAsync(enabled: boolean) {
+    phone.renewsPushToken = enabled;
+  },
   async unregisterForNotificationsAsync() {
+    if (Platform.OS === "android" && !phone.online) throw new Error("SERVICE_NOT_AVAILABLE");
     phone.pushToken = undefined;
   },
   getPresentedNotificationsAsync: async () => phone.notifications.map(presented),

@@ -11,7 +11,8 @@ export const location = {
     need("location");
     return { coords: { latitude: 45.5, longitude: -122.7 } };
   },
-  reverseGeocodeAsync: async () => [{ city: phone.city }],
+  reverseGeocodeAsync: async () =>
+    phone.findsCity ? [{ city: phone.city }] : new Promise(() => {}),
 };
 
 export const contacts = {

@@ -1,6 +1,6 @@
 import { defaultChoices, notificationRoutes } from "@orbit/contract/api/notifications";
 import type { MemberEvent } from "@orbit/contract/events";
-import { focusManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { connections, onMemberEvent } from "@/data/live";
@@ -22,12 +22,16 @@ function leadsTo(path: string, pathname: string): boolean {
   return path.split("?")[0] === pathname;
 }
 
-// The device lets go itself, since a sign-out with no network never reaches the server.
-session.subscribe(({ account }, before) => {
-  if (account || !before.account) return;
+/** The device lets go itself, since a sign-out with no network never reaches the server. */
+function letGoIfSignedOut(): void {
+  const { ready, account } = session.getState();
+  if (!ready || account) return;
   notifier.dismiss(() => true).catch(ignore);
   notifier.unsubscribe().catch(ignore);
-});
+}
+
+session.subscribe(letGoIfSignedOut);
+onlineManager.subscribe(letGoIfSignedOut);
 
 /** Turns events into notifications, and taps on those into navigation. */
 export function NotificationBridge(): null {

@@ -37,5 +37,19 @@ test("signing out with no network still gives up the token and what was shown", 
   await setNetwork(false);
   await act(() => auth.signOut());
 
-  await waitFor(() => expect([phone.pushToken, phone.notifications]).toEqual([undefined, []]));
+  await waitFor(() => expect([phone.renewsPushToken, phone.notifications]).toEqual([false, []]));
+
+  await setNetwork(true);
+  await waitFor(() => expect(phone.pushToken).toBeUndefined());
+});
+
+test("a token that could not be given up is given up at the next start", async () => {
+  await openRegistered();
+  await setNetwork(false);
+  await act(() => auth.signOut());
+  await quitApp();
+  await setNetwork(true);
+
+  await openApp();
+  await waitFor(() => expect(phone.pushToken).toBeUndefined());
 });
