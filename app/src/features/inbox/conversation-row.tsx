@@ -58,10 +58,10 @@ export const ConversationRow = memo(function ConversationRow({
   const when = daysBetween(at, Date.now()) > 0 ? formatDay(at) : formatTime(at);
   const spoken = [
     isolate(name),
+    when,
+    summary,
     unread > 0 && t("chat.inbox.unread", { count: unread }),
     muted && t("chat.muted"),
-    summary,
-    when,
   ];
   return (
     <Touchable

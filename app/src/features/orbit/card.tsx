@@ -32,9 +32,6 @@ export const Card = memo(function Card({ entry }: { entry: OrbitEntry }): ReactN
       style={styles.card}
     >
       <Photo url={avatarUrl} placeholder={placeholder} style={styles.photo} />
-      <View style={styles.badge}>
-        <Badge of={entry} onPhoto />
-      </View>
       <LinearGradient {...captionShade} style={styles.caption}>
         <View style={styles.nameLine}>
           <Text variant="heading" color="onPhoto" numberOfLines={1} style={styles.name}>
@@ -50,6 +47,9 @@ export const Card = memo(function Card({ entry }: { entry: OrbitEntry }): ReactN
           </Text>
         ) : null}
       </LinearGradient>
+      <View style={styles.badge}>
+        <Badge of={entry} onPhoto />
+      </View>
     </Touchable>
   );
 });
@@ -69,6 +69,8 @@ export function CardSkeletons({ columns }: { columns: number }): ReactNode {
 const styles = StyleSheet.create({
   card: {
     aspectRatio: CARD_SHAPE,
+    // The words come in the label's order, name first, so that voice control can match them.
+    flexDirection: "column-reverse",
     justifyContent: "space-between",
     margin: CARD_MARGIN,
     borderRadius: radius.photo,

@@ -27,7 +27,7 @@ export function PhotoTile({ tile, position, onPress, onRetry }: PhotoTileProps):
   const drawable = tile.state === "sending" || (tile.state === "failed" && tile.canRetry);
   const url = tile.state === "ready" ? tile.photo.url : drawable ? tile.picked?.uri : undefined;
   return (
-    <View style={styles.tile}>
+    <View style={styles.frame}>
       <Touchable
         aria-label={t("profiles.photos.edit", { position })}
         onPress={onPress}
@@ -38,6 +38,7 @@ export function PhotoTile({ tile, position, onPress, onRetry }: PhotoTileProps):
         <View style={[styles.mark, styles.corner]}>
           <Icon name="pencil" size={14} color="onPhoto" />
         </View>
+      </Touchable>
         {position === 1 && tile.state === "ready" && (
           <View style={[styles.mark, styles.main]}>
             <Text variant="caption" color="onPhoto" strong>
@@ -45,7 +46,6 @@ export function PhotoTile({ tile, position, onPress, onRetry }: PhotoTileProps):
             </Text>
           </View>
         )}
-      </Touchable>
       {tile.state !== "ready" && (
         <View style={[StyleSheet.absoluteFill, styles.status]}>
           {tile.state !== "failed" ? (
@@ -75,6 +75,7 @@ export function PhotoTile({ tile, position, onPress, onRetry }: PhotoTileProps):
 }
 
 const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1 },
   tile: { flex: 1, borderRadius: radius.field, overflow: "hidden" },
   veil: { backgroundColor: colors.scrim },
   mark: { position: "absolute", borderRadius: radius.pill, backgroundColor: colors.scrim },
@@ -84,6 +85,7 @@ const useStyles = themedStyles((colors) => ({
     start: space.sm,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
+    pointerEvents: "none",
   },
   status: {
     alignItems: "center",

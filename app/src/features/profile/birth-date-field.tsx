@@ -1,6 +1,6 @@
 import { ageOn } from "@orbit/contract/birth-date";
 import { type ReactNode, useRef } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { locale, t } from "@/i18n";
 import { FieldError } from "@/ui/field-error";
 import { Column, Row } from "@/ui/stack";
@@ -22,6 +22,8 @@ interface BirthDateFieldProps {
 }
 
 const order = dateOrder(locale);
+// React Native Web hands the hint to the browser as it is, and HTML has its own name for it.
+const AUTOFILL = (Platform.OS === "web" ? "bday" : "birthdate") as "birthdate";
 const digits: Record<DatePart, number> = { day: 2, month: 2, year: 4 };
 
 /** Three boxes in the member's own order. The date is read back in words, since it cannot be corrected later. */
@@ -56,7 +58,7 @@ export function BirthDateField({
               label={t(`profiles.birthDate.${part}`)}
               placeholder={t(`profiles.birthDate.pattern.${part}`)}
               inputMode="numeric"
-              autoComplete={`birthdate-${part}`}
+              autoComplete={`${AUTOFILL}-${part}` as const}
               maxLength={digits[part]}
               value={value[part]}
               onChangeText={(text) => onChange({ ...value, [part]: text })}

@@ -47,12 +47,6 @@ export function TabBar({
                 onPress={() => router.navigate(href)}
                 style={styles.tab}
               >
-                <View style={[styles.icon, selected && styles.selected]}>
-                  <Icon name={icon} size={22} color={selected ? "accent" : color} />
-                  <View style={styles.badge}>
-                    <CountBadge count={count} />
-                  </View>
-                </View>
                 <Text
                   variant="caption"
                   color={color}
@@ -62,6 +56,12 @@ export function TabBar({
                 >
                   {label}
                 </Text>
+                <View style={[styles.icon, selected && styles.selected]}>
+                  <Icon name={icon} size={22} color={selected ? "accent" : color} />
+                  <View style={styles.badge}>
+                    <CountBadge count={count} />
+                  </View>
+                </View>
               </Touchable>
             );
           })}
@@ -73,7 +73,8 @@ export function TabBar({
 const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   tabs: { width: "100%", maxWidth: layout.column, alignSelf: "center", flexDirection: "row" },
-  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: space.sm },
+  // Reversed, so that the word comes before the count, as it does in the label.
+  tab: { flex: 1, flexDirection: "column-reverse", alignItems: "center", gap: 2, paddingVertical: space.sm },
   icon: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.pill },
   selected: { backgroundColor: colors.accentSoft },
   badge: { position: "absolute", top: -2, start: 30 },

@@ -69,7 +69,7 @@ export const chat = {
   photos: {
     from: "Photo from {{name}}",
     yours: "Your photo",
-    show: "Tap to show",
+    show: "Show the photo",
     showLabel: "Show the photo from {{name}}",
     view: "View the photo",
     removed: "Photo removed",
