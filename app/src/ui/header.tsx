@@ -47,8 +47,13 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
-    paddingHorizontal: space.xs,
+    padding: space.xs,
   },
-  topLevel: { minHeight: 64, paddingStart: layout.gutter, paddingEnd: space.sm },
+  topLevel: {
+    minHeight: 64,
+    paddingVertical: space.sm,
+    paddingStart: layout.gutter,
+    paddingEnd: space.sm,
+  },
   title: { flex: 1, alignItems: "flex-start" },
 });

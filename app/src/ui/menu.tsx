@@ -17,12 +17,15 @@ export interface MenuItem {
 interface MenuProps extends Pick<SheetProps, "open" | "onClose" | "title"> {
   /** A false item is left out, so that one can be written as `condition && { … }`. */
   items: readonly (MenuItem | false | undefined)[];
+  /** Drawn above the items. */
+  children?: ReactNode;
 }
 
 /** A sheet of actions, which closes when one is chosen. */
-export function Menu({ items, ...sheet }: MenuProps): ReactNode {
+export function Menu({ items, children, ...sheet }: MenuProps): ReactNode {
   return (
     <Sheet {...sheet}>
+      {children}
       <ListSection>
         {items
           .filter((item): item is MenuItem => Boolean(item))

@@ -9,6 +9,7 @@ import { OfflineBanner } from "./offline-banner";
 import { AboveKeyboard } from "./phone-parts";
 import { themedStyles } from "./theme";
 import { layout, space } from "./tokens";
+import { useArrivalFocus } from "./use-arrival-focus";
 
 /** True above the tab bar, which clears the home indicator itself. */
 export const AboveTabBar = createContext(false);
@@ -42,6 +43,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottom = use(AboveTabBar) ? 0 : insets.bottom;
   const focused = useIsFocused();
+  const frame = useArrivalFocus(focused);
   const column = [styles.column, wide && styles.wide];
   const content = [column, padded && styles.padded];
 
@@ -52,6 +54,7 @@ export function Screen(props: ScreenProps): ReactNode {
 
   return (
     <View
+      ref={frame}
       role="main"
       // In a browser a screen behind another stays in the page, where Tab would reach it.
       style={[

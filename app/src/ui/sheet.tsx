@@ -6,6 +6,7 @@ import { Overlay } from "./overlay";
 import { SheetFrame, type SheetFrameProps } from "./sheet-frame";
 import { Text } from "./text";
 import { layout, space } from "./tokens";
+import { useArrivalFocus } from "./use-arrival-focus";
 
 export const InSheet = createContext(false);
 
@@ -16,11 +17,12 @@ export interface SheetProps extends SheetFrameProps {
 
 /** Its children mount as it opens, so a form inside starts afresh each time. */
 export function Sheet({ open, title, children, ...frame }: SheetProps): ReactNode {
+  const content = useArrivalFocus(open && title);
   if (!open) return null;
   return (
     <Overlay label={title} onClose={frame.onClose}>
       <SheetFrame {...frame}>
-        <View style={styles.content}>
+        <View ref={content} style={styles.content}>
           <View style={styles.header}>
             <Text variant="heading" heading={2} style={styles.title}>
               {title}

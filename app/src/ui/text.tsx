@@ -28,7 +28,8 @@ export function Text({
       maxFontSizeMultiplier={2}
       style={[
         typeScale[variant],
-        { color: colors[color] },
+        // Without a least width, a browser lets a long word push past the edge of its row.
+        { color: colors[color], minWidth: 0 },
         strong && { fontFamily: fonts.strong },
         centered && { textAlign: "center" },
         style,

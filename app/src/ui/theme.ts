@@ -1,4 +1,3 @@
-import { useSyncExternalStore } from "react";
 import {
   Appearance,
   type ImageStyle,
@@ -6,16 +5,17 @@ import {
   type TextStyle,
   type ViewStyle,
 } from "react-native";
+import { create } from "zustand";
 import { type Colors, palettes } from "./tokens";
 
-function watchScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
+// One reader for the whole app: in Chromium, reading the scheme in a render can swallow its change event.
+const useAppearance = create(() => ({ dark: Appearance.getColorScheme() === "dark" }));
+Appearance.addChangeListener(({ colorScheme }) =>
+  useAppearance.setState({ dark: colorScheme === "dark" }),
+);
 
-/** The web's `useColorScheme` subscribes afresh on each render, and so can miss a change. */
 export function useScheme(): "light" | "dark" {
-  return useSyncExternalStore(watchScheme, Appearance.getColorScheme) === "dark" ? "dark" : "light";
+  return useAppearance().dark ? "dark" : "light";
 }
 
 export function useColors(): Colors {

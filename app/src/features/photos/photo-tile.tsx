@@ -39,13 +39,13 @@ export function PhotoTile({ tile, position, onPress, onRetry }: PhotoTileProps):
           <Icon name="pencil" size={14} color="onPhoto" />
         </View>
       </Touchable>
-        {position === 1 && tile.state === "ready" && (
-          <View style={[styles.mark, styles.main]}>
-            <Text variant="caption" color="onPhoto" strong>
-              {t("profiles.photos.main")}
-            </Text>
-          </View>
-        )}
+      {position === 1 && tile.state === "ready" && (
+        <View style={[styles.mark, styles.main]}>
+          <Text variant="caption" color="onPhoto" strong>
+            {t("profiles.photos.main")}
+          </Text>
+        </View>
+      )}
       {tile.state !== "ready" && (
         <View style={[StyleSheet.absoluteFill, styles.status]}>
           {tile.state !== "failed" ? (

@@ -74,7 +74,13 @@ const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   tabs: { width: "100%", maxWidth: layout.column, alignSelf: "center", flexDirection: "row" },
   // Reversed, so that the word comes before the count, as it does in the label.
-  tab: { flex: 1, flexDirection: "column-reverse", alignItems: "center", gap: 2, paddingVertical: space.sm },
+  tab: {
+    flex: 1,
+    flexDirection: "column-reverse",
+    alignItems: "center",
+    gap: 2,
+    paddingVertical: space.sm,
+  },
   icon: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.pill },
   selected: { backgroundColor: colors.accentSoft },
   badge: { position: "absolute", top: -2, start: 30 },
