@@ -9,6 +9,8 @@ export const chatLimits = {
   preview: 140,
   /** How long an unsent message is held for moderators. */
   unsentKeptDays: 7,
+  /** How many of one person's are held in one chat. A report takes them all. */
+  unsentHeld: 100,
   /** How often the app says that someone is still typing. */
   typingEveryMs: 3 * SECOND,
 } as const;

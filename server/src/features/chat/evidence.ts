@@ -1,7 +1,11 @@
-import { conversationIdOf } from "@orbit/contract/api/chat";
+import { chatLimits, conversationIdOf } from "@orbit/contract/api/chat";
+import { DAY } from "@orbit/contract/time";
 import type { Db } from "#platform/database/database";
+import type { Tx } from "#platform/database/transaction";
+import type { MessageRow } from "./messages.ts";
 
 export interface EvidenceMessage {
+  seq: number;
   id: string;
   senderId: string;
   text: string;
@@ -10,6 +14,15 @@ export interface EvidenceMessage {
   /** Its text and photo are still here, unless it was unsent too long ago. */
   unsent: boolean;
   createdAt: number;
+}
+
+const COLUMNS = ["seq", "id", "senderId", "text", "photo", "unsentAt", "createdAt"] as const;
+
+function asEvidence({
+  unsentAt,
+  ...row
+}: Pick<MessageRow, (typeof COLUMNS)[number]>): EvidenceMessage {
+  return { ...row, unsent: unsentAt !== null };
 }
 
 /** For moderators: two people's last messages from every time that they were connected, oldest first. */
@@ -21,10 +34,28 @@ export async function recentMessages(
 ): Promise<EvidenceMessage[]> {
   const rows = await db
     .selectFrom("messages")
-    .select(["id", "senderId", "text", "photo", "unsentAt", "createdAt"])
+    .select(COLUMNS)
     .where("conversationId", "=", conversationIdOf(oneId, otherId))
     .orderBy("seq", "desc")
     .limit(count)
     .execute();
-  return rows.reverse().map(({ unsentAt, ...row }) => ({ ...row, unsent: unsentAt !== null }));
+  return rows.reverse().map(asEvidence);
+}
+
+/** What one person has unsent to another and is still held, however much was said after it. Oldest first. */
+export async function heldMessages(
+  { db, now }: Tx,
+  senderId: string,
+  recipientId: string,
+): Promise<EvidenceMessage[]> {
+  const rows = await db
+    .selectFrom("messages")
+    .select(COLUMNS)
+    .where("conversationId", "=", conversationIdOf(senderId, recipientId))
+    .where("senderId", "=", senderId)
+    .where("unsentAt", ">", now - chatLimits.unsentKeptDays * DAY)
+    .orderBy("unsentAt")
+    .limit(chatLimits.unsentHeld)
+    .execute();
+  return rows.map(asEvidence).sort((one, other) => one.seq - other.seq);
 }

@@ -1,4 +1,4 @@
-import { chatRoutes } from "@orbit/contract/api/chat";
+import { chatLimits, chatRoutes } from "@orbit/contract/api/chat";
 import { moderationLimits, moderationRoutes as routes } from "@orbit/contract/api/moderation";
 import { profileRoutes } from "@orbit/contract/api/profiles";
 import { DAY } from "@orbit/contract/time";
@@ -50,6 +50,32 @@ test("it holds the pair's last 50 messages, unsent ones too, and no other chat",
   expect(messages).toHaveLength(moderationLimits.evidenceMessages);
   expect(messages[0]).toMatchObject({ text: "2", fromTarget: false, unsent: false });
   expect(messages.at(-1)).toMatchObject({ text: "A threat", fromTarget: true, unsent: true });
+});
+
+async function sayAndUnsend(from: TestMember, to: TestMember, text: string, photo?: string) {
+  const { id: uuid, conversationId: id } = await say(from, to, text, { photo });
+  await from.call(chatRoutes.unsend, { params: { id, uuid } });
+}
+
+test("what the target unsent is there however it was buried, for as long as it is held", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  await sayAndUnsend(ben, ana, "Long ago");
+  server.clock.advance(chatLimits.unsentKeptDays * DAY);
+  await sayAndUnsend(ana, ben, "The reporter's own");
+  await sayAndUnsend(ben, ana, "A threat", (await uploadSample(ben)).handle);
+  for (let count = 0; count < 60; count++) await sayAndUnsend(ben, ana, "Unsent filler");
+  for (let count = 0; count < 49; count++) await say(ben, ana, "Filler");
+  const params = await report(ana, ben);
+  server.clock.advance(chatLimits.unsentKeptDays * DAY);
+  await server.jobs.drain();
+
+  const { messages } = (await mo.call(routes.report, { params })).evidence;
+  expect(messages.map(({ text }) => text)).toEqual([
+    "A threat",
+    ...Array(60).fill("Unsent filler"),
+    ...Array(49).fill("Filler"),
+  ]);
+  expect(await statusOfPhoto(mo, messages[0]?.photoUrl)).toBe(200);
 });
 
 test("it outlives the target's deletion, for moderators alone, until 90 days after closing", async () => {

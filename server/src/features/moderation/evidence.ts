@@ -2,7 +2,7 @@ import { type Evidence, moderationLimits, type ReportInFull } from "@orbit/contr
 import type { OrbitKind } from "@orbit/contract/api/orbit";
 import { photoUrl } from "@orbit/contract/api/photos";
 import { shownTo } from "@orbit/contract/audiences";
-import { recentMessages } from "#features/chat/evidence";
+import { heldMessages, recentMessages } from "#features/chat/evidence";
 import { usePhoto } from "#features/photos/uses";
 import { readProfile } from "#features/profiles/rows";
 import type { Db } from "#platform/database/database";
@@ -18,12 +18,14 @@ export async function gatherEvidence(
   seenAs: OrbitKind = "secondDegree",
 ): Promise<Evidence> {
   const profile = await readProfile(tx.db, targetId);
-  const messages = await recentMessages(
+  const recent = await recentMessages(
     tx.db,
     reporterId,
     targetId,
     moderationLimits.evidenceMessages,
   );
+  const held = await heldMessages(tx, targetId, reporterId);
+  const messages = [...held.filter(({ seq }) => seq < (recent[0]?.seq ?? 0)), ...recent];
   const request = await tx.db
     .selectFrom("requests")
     .select("note")

@@ -68,8 +68,8 @@ to, and people who have your number or email if you let them find you. You choos
 optional detail. Others see your age, never your birth date, number or email.
 
 Messages are not end-to-end encrypted, so the operator could read them. Moderators see only what a
-report holds: the profile as the reporter saw it, and the last ${moderationLimits.evidenceMessages}
-messages between the two. Nobody is told who reported them.
+report holds: the profile as the reporter saw it, the last ${moderationLimits.evidenceMessages}
+messages between the two, and any that the person reported has lately unsent. Nobody is told who reported them.
 
 Where the operator uses them, hosting, text message, mail and push notification providers handle
 what they need to do their part.
