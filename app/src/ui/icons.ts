@@ -61,7 +61,6 @@ import pencil from "lucide-react-native/icons/pencil";
 import phone from "lucide-react-native/icons/phone";
 import play from "lucide-react-native/icons/play";
 import plus from "lucide-react-native/icons/plus";
-import qrCode from "lucide-react-native/icons/qr-code";
 import refreshCw from "lucide-react-native/icons/refresh-cw";
 import reply from "lucide-react-native/icons/reply";
 import rotateCw from "lucide-react-native/icons/rotate-cw";
@@ -160,7 +159,6 @@ export const icons = {
   phone,
   play,
   plus,
-  qrCode,
   refreshCw,
   reply,
   rotateCw,

@@ -8,16 +8,17 @@ import { MessagesTab } from "./messages-tab";
 import { RequestsTab } from "./requests-tab";
 import { useReceived } from "./use-requests";
 
-type Tab = "requests" | "messages";
+const tabs = ["requests", "messages"] as const;
+type Tab = (typeof tabs)[number];
 
 export function InboxScreen(): ReactNode {
-  const { tab: asked } = useLocalSearchParams<{ tab?: Tab }>();
+  const { tab: asked } = useLocalSearchParams<{ tab?: string }>();
   const { items: waiting } = useReceived();
   const unread = useUnreadCount();
   // Chosen once, so that answering the last request does not pull the tab away.
   const [opening, setOpening] = useState<Tab>();
   if (waiting && !opening) setOpening(waiting.length > 0 ? "requests" : "messages");
-  const tab = asked ?? opening ?? "messages";
+  const tab = tabs.find((known) => known === asked) ?? opening ?? "messages";
   return (
     <Screen title={t("common.tabs.inbox")} scroll={false}>
       <SegmentedTabs<Tab>

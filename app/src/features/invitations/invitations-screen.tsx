@@ -2,6 +2,7 @@ import { type Invitation, invitationRoutes } from "@orbit/contract/api/invitatio
 import { type ReactNode, useState } from "react";
 import { useOfflineReason } from "@/data/use-online";
 import { usePages } from "@/data/use-pages";
+import { ListIntro } from "@/features/safety/list-intro";
 import { t } from "@/i18n";
 import { formatDateTime } from "@/i18n/dates";
 import { Button } from "@/ui/button";
@@ -13,9 +14,12 @@ import { Sheet } from "@/ui/sheet";
 import { SkeletonRows } from "@/ui/skeleton";
 import { InvitationDetails } from "./invitation-details";
 import { InvitationForm } from "./invitation-form";
+import { QrCode } from "./qr-code";
+import { useInvitationLink } from "./use-invite";
 
 export function InvitationsScreen(): ReactNode {
   const invitations = usePages(invitationRoutes.list);
+  const linkTo = useInvitationLink();
   const [shown, setShown] = useState<Invitation | "new">();
   const close = (): void => setShown(undefined);
   return (
@@ -34,8 +38,11 @@ export function InvitationsScreen(): ReactNode {
     >
       <PagedList
         pages={invitations}
+        header={
+          invitations.items?.length ? <ListIntro>{t("invitations.empty.message")}</ListIntro> : null
+        }
         ItemSeparatorComponent={Divider}
-        skeleton={<SkeletonRows avatar={false} />}
+        skeleton={<SkeletonRows count={3} />}
         empty={
           <EmptyState
             icon="ticket"
@@ -45,7 +52,7 @@ export function InvitationsScreen(): ReactNode {
         }
         renderItem={(invitation) => (
           <ListRow
-            icon="qrCode"
+            leading={<QrCode text={linkTo(invitation)} width={64} />}
             title={t("invitations.used", { uses: invitation.uses, maxUses: invitation.maxUses })}
             subtitle={t("invitations.until", { when: formatDateTime(invitation.expiresAt) })}
             onPress={() => setShown(invitation)}

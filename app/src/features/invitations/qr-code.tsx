@@ -4,10 +4,15 @@ import Svg, { Path } from "react-native-svg";
 import { encode } from "uqr";
 import { palettes, radius } from "@/ui/tokens";
 
-const SIZE = 232;
+interface QrCodeProps {
+  text: string;
+  /** Left out for a thumbnail, which screen readers pass over. */
+  label?: string;
+  width?: number;
+}
 
 /** Dark on light in both schemes, since some cameras read nothing else. */
-export function QrCode({ text, label }: { text: string; label: string }): ReactNode {
+export function QrCode({ text, label, width = 232 }: QrCodeProps): ReactNode {
   const { size, path } = useMemo(() => {
     const { size, data } = encode(text, { ecc: "M", border: 4 });
     const cells = data.flatMap((row, y) =>
@@ -16,8 +21,11 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactN
     return { size, path: cells.join("") };
   }, [text]);
   return (
-    <View accessible role="img" aria-label={label} style={styles.paper}>
-      <Svg width={SIZE} height={SIZE} viewBox={`0 0 ${size} ${size}`}>
+    <View
+      {...(label && { accessible: true, role: "img", "aria-label": label })}
+      style={styles.paper}
+    >
+      <Svg width={width} height={width} viewBox={`0 0 ${size} ${size}`}>
         <Path d={path} fill={palettes.light.text} />
       </Svg>
     </View>
@@ -27,7 +35,8 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactN
 const styles = StyleSheet.create({
   paper: {
     alignSelf: "center",
-    borderRadius: radius.photo,
+    borderRadius: radius.field,
+    overflow: "hidden",
     borderWidth: 1,
     borderColor: palettes.light.border,
     backgroundColor: palettes.light.background,

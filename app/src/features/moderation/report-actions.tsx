@@ -50,7 +50,7 @@ export function ReportActions({ report, onDecided, children }: ReportActionsProp
   };
 
   return (
-    <Row wrap style={{ rowGap: 0 }}>
+    <Row wrap>
       {children}
       <Button
         small

@@ -26,7 +26,7 @@ function SuspensionActions({ person, name }: { person: SuspendedPerson; name: st
   const offered =
     person.appeal?.answer === null ? (["unsuspend", "refuse"] as const) : (["unsuspend"] as const);
   return (
-    <Row wrap style={{ rowGap: 0 }}>
+    <Row wrap>
       {person.reportId && (
         <Button
           small

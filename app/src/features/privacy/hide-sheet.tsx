@@ -3,7 +3,7 @@ import { describeError } from "@/data/describe-error";
 import { useOfflineReason } from "@/data/use-online";
 import { toast } from "@/device/toast";
 import { ContactPicker } from "@/features/contacts/contact-picker";
-import { type HashedContact, hashSaved } from "@/features/contacts/hashing";
+import { type HashedContact, hashSaved, keyOf } from "@/features/contacts/hashing";
 import { LimitedAccess, ReadingStatus } from "@/features/contacts/reading-status";
 import type { AddressBookReader } from "@/features/contacts/use-address-book";
 import { useHashing } from "@/features/contacts/use-hashing";
@@ -30,7 +30,9 @@ export function HideSheet({ book, onClose }: HideSheetProps): ReactNode {
   const [error, setError] = useState<string>();
 
   function choose(contact: HashedContact, wanted: boolean): void {
-    setChosen((all) => (wanted ? [...all, contact] : all.filter((other) => other !== contact)));
+    setChosen((all) =>
+      wanted ? [...all, contact] : all.filter((other) => keyOf(other) !== keyOf(contact)),
+    );
   }
 
   async function submit(): Promise<void> {
@@ -91,7 +93,7 @@ export function HideSheet({ book, onClose }: HideSheetProps): ReactNode {
       {book.contacts ? (
         <ContactPicker
           contacts={book.contacts}
-          isChosen={(contact) => chosen.includes(contact)}
+          isChosen={(contact) => chosen.some((other) => keyOf(other) === keyOf(contact))}
           onChange={choose}
           disabled={busy}
         />

@@ -74,14 +74,16 @@ export function NoticesScreen(): ReactNode {
   );
 }
 
-/** Interrupts only for a warning or a removed photo. Other notices wait in Settings. */
+/** Only a warning or a removed photo interrupts. Other notices wait in Settings. */
+export function useUnreadWarnings(): Notice[] {
+  const { items = [] } = usePages(notices);
+  return items.filter(({ kind, read }) => !read && (kind === "warned" || kind === "photoRemoved"));
+}
+
 export function NoticePrompt(): ReactNode {
   const [seen, setSeen] = useState<string[]>([]);
   const markRead = useMarkRead();
-  const notice = usePages(notices).items?.find(
-    ({ id, kind, read }) =>
-      !read && !seen.includes(id) && (kind === "warned" || kind === "photoRemoved"),
-  );
+  const notice = useUnreadWarnings().find(({ id }) => !seen.includes(id));
   if (!notice) return null;
   const acknowledge = (): void => {
     setSeen([...seen, notice.id]);
