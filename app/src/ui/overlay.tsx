@@ -1,8 +1,12 @@
-import { type ReactNode, useEffect } from "react";
+import { createContext, type ReactNode, use, useEffect } from "react";
 import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
+import { useSystemScreen } from "@/device/system-screen";
 import { GestureRoot } from "./phone-parts";
 import { useColors } from "./theme";
+
+/** False on a screen that a link or a notification has covered with another. */
+export const InFront = createContext(true);
 
 interface OverlayProps {
   label: string;
@@ -13,11 +17,18 @@ interface OverlayProps {
 /** A layer over the dimmed app that holds focus, and closes on Escape, Back or a tap outside. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const { scrim } = useColors();
+  const givesWay = useSystemScreen() && Platform.OS === "ios";
   useEffect(() => {
     if (Platform.OS !== "web") Keyboard.dismiss();
   }, []);
+  if (!use(InFront)) return null;
   const layer = (
-    <GestureRoot style={styles.layer} accessibilityViewIsModal onAccessibilityEscape={onClose}>
+    <GestureRoot
+      style={[styles.layer, givesWay && styles.aside]}
+      aria-hidden={givesWay || undefined}
+      accessibilityViewIsModal={!givesWay}
+      onAccessibilityEscape={onClose}
+    >
       <View
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
@@ -27,7 +38,12 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
     </GestureRoot>
   );
   // iOS refuses to present a modal, a picker or a share sheet while another modal is leaving.
-  if (Platform.OS === "ios") return <FullWindowOverlay>{layer}</FullWindowOverlay>;
+  if (Platform.OS === "ios")
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!givesWay}>
+        {layer}
+      </FullWindowOverlay>
+    );
   return (
     <Modal
       transparent
@@ -41,4 +57,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ layer: { flex: 1, justifyContent: "center" } });
+const styles = StyleSheet.create({
+  layer: { flex: 1, justifyContent: "center" },
+  aside: { opacity: 0, pointerEvents: "none" },
+});

@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { useOnline } from "@/data/use-online";
 import { usePhoto } from "@/data/use-photo";
 import { t } from "@/i18n";
 import { Icon } from "./icon";
@@ -24,6 +25,8 @@ export function Photo({ url, label, style, placeholder }: PhotoProps): ReactNode
   const styles = useStyles();
   const source = usePhoto(url);
   const still = useReducedMotion();
+  const online = useOnline();
+  const [failed, setFailed] = useState(false);
   return (
     <View
       {...(label
@@ -34,6 +37,9 @@ export function Photo({ url, label, style, placeholder }: PhotoProps): ReactNode
       {placeholder}
       {source && (
         <Image
+          // A phone never tries a failed photo again by itself, so it starts afresh with the network.
+          key={String(online || !failed)}
+          onError={() => setFailed(true)}
           source={source}
           recyclingKey={url}
           alt=""

@@ -1,12 +1,15 @@
 import { useIsFocused } from "expo-router";
 import { createContext, type ReactNode, use, useEffect } from "react";
-import { Platform, ScrollView, View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBackButton } from "@/device/back-button";
 import { setPageTitle } from "@/device/page";
 import { t } from "@/i18n";
 import { Header, type HeaderProps } from "./header";
 import { OfflineBanner } from "./offline-banner";
+import { InFront } from "./overlay";
 import { AboveKeyboard } from "./phone-parts";
+import { ScrollWithFooter } from "./scroll-with-footer";
 import { themedStyles } from "./theme";
 import { layout, space } from "./tokens";
 import { useArrivalFocus } from "./use-arrival-focus";
@@ -46,7 +49,13 @@ export function Screen(props: ScreenProps): ReactNode {
   const frame = useArrivalFocus(focused);
   const column = [styles.column, wide && styles.wide];
   const content = [column, padded && styles.padded];
+  const pinned = footer ? (
+    <View style={styles.footerRule}>
+      <View style={[column, styles.footer]}>{footer}</View>
+    </View>
+  ) : null;
 
+  useBackButton(focused && typeof back === "function" ? back : undefined);
   useEffect(() => {
     const app = t("common.appName");
     if (focused) setPageTitle(title && title !== app ? `${title} · ${app}` : app);
@@ -67,7 +76,7 @@ export function Screen(props: ScreenProps): ReactNode {
         Platform.OS === "web" && !focused && styles.hidden,
       ]}
     >
-      <AboveKeyboard style={styles.fill}>
+      <InFront value={focused}>
         <OfflineBanner />
         {header && (title || titleContent || back || actions) ? (
           <View style={column}>
@@ -75,22 +84,22 @@ export function Screen(props: ScreenProps): ReactNode {
           </View>
         ) : null}
         {scroll ? (
-          <ScrollView
+          <ScrollWithFooter
+            footer={pinned}
+            inset={bottom}
             tabIndex={Platform.OS === "web" ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[content, styles.grow]}
           >
             {children}
-          </ScrollView>
+          </ScrollWithFooter>
         ) : (
-          <View style={[content, styles.fill]}>{children}</View>
+          <AboveKeyboard style={styles.fill}>
+            <View style={[content, styles.fill]}>{children}</View>
+            {pinned}
+          </AboveKeyboard>
         )}
-        {footer ? (
-          <View style={styles.footerRule}>
-            <View style={[column, styles.footer]}>{footer}</View>
-          </View>
-        ) : null}
-      </AboveKeyboard>
+      </InFront>
     </View>
   );
 }
@@ -103,6 +112,6 @@ const useStyles = themedStyles((colors) => ({
   column: { width: "100%", maxWidth: layout.column, alignSelf: "center" },
   wide: { maxWidth: layout.wide },
   padded: { paddingHorizontal: layout.gutter, paddingTop: space.sm, gap: space.lg },
-  footerRule: { borderTopWidth: 1, borderColor: colors.border },
+  footerRule: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   footer: { paddingHorizontal: layout.gutter, paddingVertical: space.md, gap: space.sm },
 }));

@@ -3,7 +3,8 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "./theme";
 import { motion, radius, shadow, space } from "./tokens";
@@ -18,24 +19,35 @@ export interface SheetFrameProps {
 export function SheetFrame({ onClose, guarded, children }: SheetFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <BottomSheet
-      // Left on, a screen reader would meet the whole sheet as one control.
-      accessible={false}
-      enablePanDownToClose={!guarded}
-      onClose={onClose}
-      topInset={insets.top + space.xl}
-      keyboardBlurBehavior="restore"
-      animationConfigs={{ duration: motion.normal }}
-      backgroundComponent={Background}
-      handleComponent={Handle}
+    // On Android the sheet is a window of its own, and the library watches only the app's for the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === "android"}
+      style={StyleSheet.absoluteFill}
+      pointerEvents="box-none"
     >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
-      >
-        {children}
-      </BottomSheetScrollView>
-    </BottomSheet>
+      <View style={{ flex: 1, pointerEvents: "box-none" }}>
+        <BottomSheet
+          // Left on, a screen reader would meet the whole sheet as one control.
+          accessible={false}
+          enablePanDownToClose={!guarded}
+          onClose={onClose}
+          topInset={insets.top + space.xl}
+          android_keyboardInputMode="adjustResize"
+          keyboardBlurBehavior="restore"
+          animationConfigs={{ duration: motion.normal }}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: insets.bottom }}
+          >
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,6 +1,5 @@
-import { useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { auth } from "@/data/session";
 import { t } from "@/i18n";
 import { Button } from "@/ui/button";
@@ -29,17 +28,6 @@ export function StepScreen({
   const position = steps.indexOf(draft.step) + 1;
   const first = position === 1;
   const progress = t("onboarding.progress", { position, total: steps.length });
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android" || first) return;
-      const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-        send({ type: "back" });
-        return true;
-      });
-      return () => listener.remove();
-    }, [first, send]),
-  );
 
   return (
     <Screen
