@@ -52,6 +52,21 @@ test("a sender that fails gives a toast and a retry", async ({ privateServer }) 
   await expect(page).toHaveURL("/onboarding");
 });
 
+test("past a network's share of codes, the screen says who still gets one", async ({
+  privateServer,
+}) => {
+  await using twilio = await startTwilio();
+  const { people } = await privateServer({ env: { ...twilio.env, ORBIT_CODES_PER_DAY: "2" } });
+  const page = await people.visit("/sign-in/phone");
+  await field(page, "Phone number").fill("201 555 0123");
+  await press(page, "Send code");
+  await press(page, "Change number");
+  await field(page, "Phone number").fill("201 555 0124");
+  await press(page, "Send code");
+  await expect(page.getByText("only if it already has an account")).toBeVisible();
+  expect(twilio.delivered).toHaveLength(1);
+});
+
 test("Welcome offers a retry while the server cannot be reached", async ({ people }) => {
   const page = await people.visit("/v1/config", {
     serviceWorkers: "block",

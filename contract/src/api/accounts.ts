@@ -17,6 +17,8 @@ export const accountLimits = {
   /** The parts of the server's daily cap that one network address, and all unfamiliar ones, may use. */
   codeShareOfNetwork: 0.4,
   codeShareOfStrangers: 0.8,
+  /** A day, to a member from an address that has used up its share. */
+  spareCodes: 2,
 
   /** NIST SP 800-63B-4's least length for a password that is the only factor. */
   passwordMin: 15,
@@ -25,6 +27,8 @@ export const accountLimits = {
   /** Failures in a window: for one email from one network address, and for that address in all. */
   passwordFailuresPerPair: 10,
   passwordFailuresPerNetwork: 300,
+  /** A day, for one email from an address that is past its limit. */
+  sparePasswordFailures: 3,
   /** Failures in a day for one email, and the part of them that one network address may cause. */
   passwordFailuresPerDay: 100,
   passwordFailuresPerPairPerDay: 30,
@@ -159,6 +163,14 @@ export const accountRoutes = {
     access: "public",
     summary: "Send a one-time code",
     body: z.union([byPhone.extend({ verifier }), byEmail.extend({ verifier })]),
+    reply: z.object({
+      membersOnly: z
+        .literal(true)
+        .optional()
+        .describe(
+          "Too many were asked for from here, so a code goes out only if there is an account",
+        ),
+    }),
   },
   signIn: {
     method: "POST",

@@ -17,6 +17,8 @@ export interface SentCode {
   /** The code works only with this, so nobody else can use it or use up its tries. */
   verifier: string;
   sentAt: number;
+  /** It went out only if the address has an account. */
+  membersOnly?: boolean | undefined;
 }
 
 let last: SentCode | undefined;
@@ -26,13 +28,15 @@ export async function sendCode(to: Address): Promise<SentCode> {
   const verifier = earlier?.verifier ?? randomUUID();
   const named = to.kind === "phone" ? { phone: to.value } : { email: to.value };
   try {
-    await session.getState().api(accountRoutes.sendCode, { body: { ...named, verifier } });
+    const reply = await session
+      .getState()
+      .api(accountRoutes.sendCode, { body: { ...named, verifier } });
+    last = { ...reply, to, verifier, sentAt: Date.now() };
+    return last;
   } catch (error) {
     // Someone who steps back and then forward again still has the code from a moment ago.
     const tooSoon = error instanceof ApiError && error.code === "codeTooSoon";
     if (tooSoon && earlier && Date.now() - earlier.sentAt < accountLimits.codeGapMs) return earlier;
     throw error;
   }
-  last = { to, verifier, sentAt: Date.now() };
-  return last;
 }

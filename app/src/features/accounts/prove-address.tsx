@@ -30,10 +30,11 @@ interface ProveAddressProps {
 
 function useWhereCodeWent(): (sent: SentCode) => string {
   const { data: config } = useConfig();
-  return ({ to }) => {
+  return ({ to, membersOnly }) => {
     if (config?.demo) return t("accounts.code.demo", { code: config.demo.code });
     // A number stays on one line, and reads left to right in any language.
     const address = `\u2066${to.formatted.replace(/ /g, "\u00a0")}\u2069`;
+    if (membersOnly) return t("accounts.code.membersOnly", { address });
     const printed = config?.channels[to.kind] === "printed";
     return t(printed ? "accounts.code.printed" : "accounts.code.sent", { address });
   };

@@ -47,6 +47,8 @@ export const accounts = {
     label: "Code",
     incomplete: "Enter all {{count, number}} digits.",
     sent: "We sent a code to {{address}}.",
+    membersOnly:
+      "Many codes have been asked for today, so we sent one to {{address}} only if it already has an account. New here? Try mobile data or another network, or come back tomorrow.",
     printed:
       "This server doesn't send texts or email yet. The code for {{address}} is printed in the terminal where it runs.",
     demo: "This is the demo, so nothing is sent. The code is {{code}}.",

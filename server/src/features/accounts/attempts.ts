@@ -12,6 +12,8 @@ export interface Limit {
   readonly refusal: ErrorCode;
 }
 
+export type LayeredLimits = Record<"own" | "shared" | "spare", readonly Limit[]>;
+
 /** Takes an attempt back from these limits. */
 export type Refund = (limits: readonly Limit[]) => Promise<void>;
 
@@ -56,11 +58,28 @@ export async function countAttempt(context: Context, limits: readonly Limit[]): 
     await tx.db.insertInto("attempts").values(rows).execute();
   });
   return async (refunded) => {
+    if (refunded.length === 0) return;
     const names = refunded.map((limit) => tallyOf(context, limit));
     await context.write(names, ({ db }) =>
       db.deleteFrom("attempts").where("tally", "in", names).where("id", "=", id).execute(),
     );
   };
+}
+
+/**
+ * Anyone on a network can use up what it shares. Past that, an attempt is counted toward a small
+ * spare allowance of its own, and `crowded` says so.
+ */
+export async function countSharedAttempt(
+  context: Context,
+  { own, shared, spare }: LayeredLimits,
+): Promise<{ refund: Refund; crowded: boolean }> {
+  try {
+    return { refund: await countAttempt(context, [...own, ...shared]), crowded: false };
+  } catch (error) {
+    if (!(error instanceof ApiError) || shared.length === 0) throw error;
+    return { refund: await countAttempt(context, [...own, ...spare]), crowded: true };
+  }
 }
 
 export async function clearAttempts(

@@ -1,9 +1,18 @@
 import type { Context } from "#platform/context";
 import type { Db } from "#platform/database/database";
-import { countAttempt } from "./attempts.ts";
+import { countSharedAttempt } from "./attempts.ts";
 import { passwordLimits } from "./limits.ts";
 import { isFamiliar } from "./networks.ts";
 import { matchesPassword } from "./passwords.ts";
+
+let lastInFile: Promise<unknown> = Promise.resolve();
+
+/** Hashing is costly, so networks that are past their limit share one thread of it. */
+function inSingleFile(check: () => Promise<boolean>): Promise<boolean> {
+  const turn = lastInFile.then(check);
+  lastInFile = turn.catch(() => {});
+  return turn;
+}
 
 /** The password hash of the account that holds this email. */
 export async function storedPassword(db: Db, hash: string): Promise<string | null> {
@@ -25,9 +34,10 @@ export async function checkPassword(
 ): Promise<string | null> {
   const familiar = await isFamiliar(context.db, hash, network);
   const limits = passwordLimits({ hash, network, familiar });
-  const refund = await countAttempt(context, limits);
+  const { refund, crowded } = await countSharedAttempt(context, limits);
   const stored = await storedPassword(context.db, hash);
-  if (!(await matchesPassword(password, stored))) return null;
-  await refund(limits);
+  const matches = (): Promise<boolean> => matchesPassword(password, stored);
+  if (!(await (crowded ? inSingleFile(matches) : matches()))) return null;
+  await refund(Object.values(limits).flat());
   return stored;
 }

@@ -3,7 +3,7 @@ import type { Client } from "@orbit/contract/client";
 import { DAY, MINUTE } from "@orbit/contract/time";
 import { describe, expect, test } from "vitest";
 import { nextPhone } from "#testing/members";
-import { lastCode, startTwilio } from "#testing/senders";
+import { lastCode, startSmtp, startTwilio } from "#testing/senders";
 import { enter, enterByCode, PASSWORD, visitorAt } from "#testing/sign-in";
 import { startTestServer } from "#testing/test-server";
 
@@ -57,8 +57,9 @@ describe("codes", () => {
     await enter(server, { phone, code: lastCode(twilio) }, home);
 
     async function sentFrom(address: string) {
-      const asked = Array.from({ length: 6 }, () => ask(visitorAt(server, address), nextPhone()));
-      return (await Promise.all(asked)).filter((result) => result === "ok").length;
+      const before = twilio.delivered.length;
+      for (let count = 0; count < 6; count++) await ask(visitorAt(server, address), nextPhone());
+      return twilio.delivered.length - before;
     }
     expect([await sentFrom("203.0.113.1"), await sentFrom("203.0.113.2")]).toEqual([4, 3]);
     for (const expected of ["ok", "ok", "codeLimit"]) {
@@ -66,6 +67,55 @@ describe("codes", () => {
       expect(await ask(home)).toBe(expected);
     }
     expect(twilio.delivered).toHaveLength(10);
+  });
+
+  test("a stranger who uses up a network's share locks no member there out, and learns of none", async () => {
+    await using twilio = await startTwilio();
+    const server = await startTestServer({
+      environment: { ...twilio.env, ORBIT_CODES_PER_DAY: "10" },
+    });
+    const [ana, ben] = await server.joinAll("Ana", "Ben");
+    for (let count = 0; count < 20; count++) await ask(server.anonymous, nextPhone());
+    expect(twilio.delivered).toHaveLength(4);
+
+    async function repliesFor(phone: string) {
+      const replies = [];
+      for (const wait of [MINUTE, 0, MINUTE, MINUTE]) {
+        server.clock.advance(wait);
+        const asked = server.anonymous(accountRoutes.sendCode, { body: { phone } });
+        replies.push(await asked.catch((error) => error.code));
+      }
+      return replies;
+    }
+    const expected = [{ membersOnly: true }, "codeTooSoon", { membersOnly: true }, "codeLimit"];
+    expect([await repliesFor(nextPhone()), await repliesFor(ana.phone)]).toEqual([
+      expected,
+      expected,
+    ]);
+    await expect.poll(() => twilio.delivered).toHaveLength(6);
+
+    await ask(server.anonymous, ben.phone);
+    await expect.poll(() => twilio.delivered).toHaveLength(7);
+    const proof = { phone: ben.phone, code: lastCode(twilio) };
+    await expect.poll(() => enter(server, proof)).toMatchObject({ id: ben.id });
+  });
+
+  test("a stranger's own email accounts cannot use up the server's cap", async () => {
+    await using smtp = await startSmtp();
+    const server = await startTestServer({
+      environment: { ...smtp.env, ...behindProxy, ORBIT_CODES_PER_DAY: "10" },
+    });
+    const stranger = visitorAt(server, "203.0.113.1");
+    for (const email of ["a", "b", "c", "d"].map((name) => `${name}@example.com`)) {
+      await stranger(accountRoutes.sendCode, { body: { email } });
+      await enter(server, { email, password: PASSWORD, code: lastCode(smtp) }, stranger);
+      for (let count = 0; count < 4; count++) {
+        server.clock.advance(MINUTE);
+        await outcome(stranger(accountRoutes.sendCode, { body: { email } }));
+      }
+    }
+    const elsewhere = visitorAt(server, "198.51.100.7");
+    expect(await elsewhere(accountRoutes.sendCode, { body: { email } })).toEqual({});
   });
 
   test("printed codes meet no cap, and a used one is not counted", async () => {
@@ -146,6 +196,23 @@ describe("wrong passwords", () => {
     expect(await guess(visitorAt(server, "198.51.100.7"), PASSWORD)).toBe("ok");
     server.clock.advance(accountLimits.passwordWindowMs);
     expect(await guess(stranger, "wrong", as)).toBe("wrongPassword");
+  });
+
+  test("that fill a network's limit leave each email there a few tries of its own", async () => {
+    const server = await startTestServer({ environment: behindProxy });
+    await enterByCode(server, { email });
+    const campus = visitorAt(server, "203.0.113.1");
+    await Promise.all(
+      Array.from({ length: accountLimits.passwordFailuresPerNetwork }, (_, index) =>
+        guess(campus, "wrong", `nobody${index}@example.com`),
+      ),
+    );
+    const outcomes = [];
+    for (let count = 0; count < 4; count++)
+      outcomes.push(await guess(campus, "wrong", "x@example.com"));
+    expect(outcomes).toEqual([...Array(3).fill("wrongPassword"), "passwordLimit"]);
+    expect(await guess(campus, "a slip")).toBe("wrongPassword");
+    expect(await guess(campus, PASSWORD)).toBe("ok");
   });
 
   test("from many addresses stop at a hundred, and the member still gets in", async () => {

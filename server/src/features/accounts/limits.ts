@@ -2,11 +2,12 @@ import { accountLimits } from "@orbit/contract/api/accounts";
 import type { ErrorCode } from "@orbit/contract/errors";
 import { DAY } from "@orbit/contract/time";
 import type { Settings } from "#platform/settings";
-import type { Limit } from "./attempts.ts";
+import type { LayeredLimits, Limit } from "./attempts.ts";
 
 /**
- * Who is trying, and for which identity. Each limit is the network's own, or is more than one
- * network can use up and is counted apart for familiar ones. So no stranger locks a member out.
+ * Who is trying, and for which identity. A limit for one identity is the network's own, or is more
+ * than one network can use up and is counted apart for familiar ones. A limit that a whole network
+ * shares has a spare behind it. So no stranger locks a member out.
  */
 export interface Attempter {
   readonly hash: string;
@@ -39,18 +40,31 @@ export function networkCodeLimits(settings: Settings, { network, familiar }: Att
   return familiar ? [] : [shareOfCap(settings, accountLimits.codeShareOfNetwork, network)];
 }
 
-/** Bound the operator's bill. */
-export function serverCodeLimits(settings: Settings, { familiar }: Attempter): Limit[] {
-  const strangers = shareOfCap(settings, accountLimits.codeShareOfStrangers, "strangers");
-  return [shareOfCap(settings, 1, "server"), ...(familiar ? [] : [strangers])];
+export function strangerCodeLimits(settings: Settings, { familiar }: Attempter): Limit[] {
+  return familiar ? [] : [shareOfCap(settings, accountLimits.codeShareOfStrangers, "strangers")];
 }
 
-export function passwordLimits({ hash, network, familiar }: Attempter): Limit[] {
+/** Bounds the operator's bill. */
+export function serverCodeLimit(settings: Settings): Limit {
+  return shareOfCap(settings, 1, "server");
+}
+
+export function spareCodeLimit({ hash, network }: Attempter): Limit {
+  return limit("codeLimit", accountLimits.spareCodes, DAY, "spare", hash, network);
+}
+
+export function passwordLimits({ hash, network, familiar }: Attempter): LayeredLimits {
   const { passwordWindowMs: windowMs } = accountLimits;
-  return [
-    limit("passwordLimit", accountLimits.passwordFailuresPerPair, windowMs, hash, network),
-    limit("passwordLimit", accountLimits.passwordFailuresPerPairPerDay, DAY, hash, network),
-    limit("passwordLimit", accountLimits.passwordFailuresPerDay, DAY, hash, familiar),
-    limit("passwordLimit", accountLimits.passwordFailuresPerNetwork, windowMs, network, familiar),
-  ];
+  const perNetwork = accountLimits.passwordFailuresPerNetwork;
+  return {
+    own: [
+      limit("passwordLimit", accountLimits.passwordFailuresPerPair, windowMs, hash, network),
+      limit("passwordLimit", accountLimits.passwordFailuresPerPairPerDay, DAY, hash, network),
+      limit("passwordLimit", accountLimits.passwordFailuresPerDay, DAY, hash, familiar),
+    ],
+    shared: [limit("passwordLimit", perNetwork, windowMs, network, familiar)],
+    spare: [
+      limit("passwordLimit", accountLimits.sparePasswordFailures, DAY, "spare", hash, network),
+    ],
+  };
 }
