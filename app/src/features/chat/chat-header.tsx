@@ -2,6 +2,7 @@ import type { Conversation } from "@orbit/contract/api/chat";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { showFailure } from "@/data/show-failure";
 import { useOfflineReason } from "@/data/use-online";
 import { useSync } from "@/data/use-sync";
 import { openPerson } from "@/features/orbit/open-person";
@@ -13,7 +14,6 @@ import { Text } from "@/ui/text";
 import { layout, space } from "@/ui/tokens";
 import { Touchable } from "@/ui/touchable";
 import { nameIn } from "./describe-message";
-import { showFailure } from "./thread-context";
 
 export const INBOX = "/inbox?tab=messages";
 

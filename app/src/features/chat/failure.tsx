@@ -1,6 +1,7 @@
 import type { ErrorCode } from "@orbit/contract/errors";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { showFailure } from "@/data/show-failure";
 import type { Outgoing } from "@/data/sync/outbox";
 import { useSync } from "@/data/use-sync";
 import { t } from "@/i18n";
@@ -9,7 +10,6 @@ import { Icon } from "@/ui/icon";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { space } from "@/ui/tokens";
-import { showFailure } from "./thread-context";
 
 export function Failure(props: { outgoing: Outgoing; refusal: ErrorCode }): ReactNode {
   const { outgoing, refusal } = props;

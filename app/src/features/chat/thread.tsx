@@ -1,5 +1,6 @@
 import type { Conversation } from "@orbit/contract/api/chat";
 import { type ReactNode, useMemo, useState } from "react";
+import { showFailure } from "@/data/show-failure";
 import { useAccount } from "@/data/use-session";
 import { useSync } from "@/data/use-sync";
 import { t } from "@/i18n";
@@ -9,7 +10,7 @@ import { nameIn } from "./describe-message";
 import type { Entry } from "./entries";
 import { MessageActions } from "./message-actions";
 import { MessageList } from "./message-list";
-import { showFailure, ThreadContext, type ThreadScope } from "./thread-context";
+import { ThreadContext, type ThreadScope } from "./thread-context";
 
 interface ThreadProps {
   id: string;

@@ -6,7 +6,7 @@ import {
 } from "@orbit/contract/api/invitations";
 import { DAY } from "@orbit/contract/time";
 import { invalidate } from "@/data/cached-replies";
-import { describeError } from "@/data/describe-error";
+import { showFailure } from "@/data/show-failure";
 import { useConfig } from "@/data/use-route";
 import { useSession } from "@/data/use-session";
 import { shareText } from "@/device/share";
@@ -17,10 +17,6 @@ export function useInvitationLink(): (invitation: Invitation) => string {
   const { serverUrl } = useSession();
   const publicUrl = useConfig().data?.publicUrl;
   return ({ id }) => invitationLink(publicUrl ?? serverUrl, id);
-}
-
-function showFailure(error: unknown): void {
-  toast.error(describeError(error));
 }
 
 export async function shareInvitation(link: string): Promise<void> {
