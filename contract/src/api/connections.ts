@@ -94,7 +94,7 @@ export const connectionRoutes = {
     method: "GET",
     path: "/requests/sent",
     access: "member",
-    summary: "List your pending requests to others",
+    summary: "List your unanswered requests, with only a name for anyone who has left your orbit",
     query: pageQuery,
     reply: pageOf(listedRequest),
   },

@@ -7,38 +7,43 @@ import { newestFirst } from "#platform/database/paging";
 import type { Tables } from "#platform/database/tables/all";
 import { shownPage } from "./shown-page.ts";
 
-/** Only people in sight are listed. Were an unseen inviter listed, a missing row would reveal a block. */
+/**
+ * Someone out of sight is listed only for the sender, under the name that they knew. An inviter is
+ * not, since a blocked guest's invitation makes no request and the missing row would reveal that.
+ */
 async function describe(
   context: Context,
   viewerId: string,
   rows: Tables["requests"][],
 ): Promise<ListedRequest[]> {
-  const sight = await sightOf(context, viewerId);
-  const sightings = sight.of(rows.map((row) => (row.toId === viewerId ? row.fromId : row.toId)));
-  const shown = rows.flatMap((row) => {
-    const personId = row.toId === viewerId ? row.fromId : row.toId;
-    const mutualIds = sightings.get(personId)?.mutualIds;
-    if (!mutualIds) return [];
-    return { row, personId, mutualIds, faceIds: mutualIds.slice(0, connectionLimits.facesInRow) };
-  });
+  const otherIn = (row: Tables["requests"]): string =>
+    row.toId === viewerId ? row.fromId : row.toId;
+  const sightings = (await sightOf(context, viewerId)).of(rows.map(otherIn));
+  const faceIdsOf = (personId: string): string[] =>
+    sightings.get(personId)?.mutualIds.slice(0, connectionLimits.facesInRow) ?? [];
   const faces = await facesOf(
     context.db,
-    shown.flatMap(({ personId, faceIds }) => [personId, ...faceIds]),
+    [...sightings.keys()].flatMap((personId) => [personId, ...faceIdsOf(personId)]),
   );
-  return shown.flatMap(({ row, personId, mutualIds, faceIds }) => {
-    const { id, state, fromId, toId, note, createdAt } = row;
-    const person = faces.get(personId);
+  return rows.flatMap((row) => {
+    const { id, fromId, toId, toName, note, createdAt } = row;
+    const personId = otherIn(row);
+    const sighting = sightings.get(personId);
+    const remembered = fromId === viewerId && toName !== "";
+    const person = sighting
+      ? faces.get(personId)
+      : remembered && { personId, firstName: toName, avatarUrl: null };
     if (!person) return [];
     return {
       id,
-      state,
+      state: "pending",
       fromId,
       toId,
       note,
       createdAt,
       person,
-      mutualCount: mutualIds.length,
-      mutuals: faceIds.flatMap((mutualId) => faces.get(mutualId) ?? []),
+      mutualCount: sighting?.mutualIds.length ?? 0,
+      mutuals: faceIdsOf(personId).flatMap((mutualId) => faces.get(mutualId) ?? []),
     };
   });
 }
@@ -49,11 +54,17 @@ export function listRequests(
   direction: "incoming" | "sent",
   query: PageQuery,
 ): Promise<Page<ListedRequest>> {
-  const pending = context.db.selectFrom("requests").selectAll().where("state", "=", "pending");
+  const requests = context.db.selectFrom("requests").selectAll();
   const own =
     direction === "sent"
-      ? pending.where("fromId", "=", viewerId)
-      : pending.where("toId", "=", viewerId).where("hidden", "=", 0);
+      ? requests
+          .where("fromId", "=", viewerId)
+          .where("state", "in", ["pending", "cancelled"])
+          .where("respondedAt", "is", null)
+      : requests
+          .where("toId", "=", viewerId)
+          .where("state", "=", "pending")
+          .where("hidden", "=", 0);
   return shownPage(
     query,
     (page) => newestFirst(own, ["createdAt", "id"], page),

@@ -181,7 +181,9 @@ test("a paused member's request waits unseen, without emptying the page it would
 
 test("a request to an unseen inviter is not listed, so its absence reveals no block", async () => {
   const { server, ana, dee } = await cast();
-  await server.context.write([ana.id, dee.id], (tx) => sendRequest(tx, ana.id, dee.id));
+  await server.context.write([ana.id, dee.id], (tx) =>
+    sendRequest(tx, ana.id, dee.id, { byInvitation: true }),
+  );
   expect(await listed(dee)).toMatchObject([{ fromId: ana.id }]);
   expect(await listed(ana, routes.sent)).toEqual([]);
 });

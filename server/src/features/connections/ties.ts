@@ -4,19 +4,20 @@ import { rememberTie } from "#features/safety/past-ties";
 import { flag } from "#platform/database/flag";
 import type { Tx } from "#platform/database/transaction";
 import { tiesChanged } from "#platform/events/kinds";
+import { dropUntold, leaveUntold } from "./untold.ts";
 
 async function settleRequests(
   tx: Tx,
   pair: [string, string],
   state: "accepted" | "cancelled",
-): Promise<{ fromId: string; toId: string }[]> {
+): Promise<{ id: string; fromId: string; toId: string }[]> {
   return tx.db
     .updateTable("requests")
     .set({ state, respondedAt: tx.now })
     .where("fromId", "in", pair)
     .where("toId", "in", pair)
     .where("state", "=", "pending")
-    .returning(["fromId", "toId"])
+    .returning(["id", "fromId", "toId"])
     .execute();
 }
 
@@ -45,11 +46,14 @@ export async function connect(
   return openConversation(tx, userId, otherId);
 }
 
-/** Ends whatever is between two people: their connection, their conversation, and any open request or introduction. */
+/** The first person ends whatever is between the two: their connection, their conversation, and any open request or introduction. */
 export async function sever(tx: Tx, userId: string, otherId: string): Promise<void> {
   const pair: [string, string] = [userId, otherId];
-  for (const { fromId, toId } of await settleRequests(tx, pair, "cancelled"))
+  for (const { id, fromId, toId } of await settleRequests(tx, pair, "cancelled")) {
     await rememberTie(tx, toId, fromId);
+    if (fromId === otherId) await leaveUntold(tx, id);
+  }
+  await dropUntold(tx, userId, otherId);
   const ended = await tx.db
     .deleteFrom("connections")
     .where("userId", "in", pair)

@@ -1,6 +1,7 @@
 import type { BlockedPerson } from "@orbit/contract/api/safety";
 import type { Page, PageQuery } from "@orbit/contract/route";
 import { sever } from "#features/connections/ties";
+import { dropUntold } from "#features/connections/untold";
 import type { Db } from "#platform/database/database";
 import { newestFirst } from "#platform/database/paging";
 import type { Tables } from "#platform/database/tables/all";
@@ -53,6 +54,7 @@ export async function unblock(tx: Tx, blockerId: string, personId: string): Prom
     .returning("blockedId")
     .execute();
   if (lifted.length === 0) return;
+  for (const { blockedId } of lifted) await dropUntold(tx, blockedId, blockerId);
   for (const userId of [blockerId, ...lifted.map((row) => row.blockedId)])
     tx.publish(tiesChanged, userId, null);
 }
