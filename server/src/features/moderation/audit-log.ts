@@ -1,11 +1,11 @@
 import type { ModerationAction } from "@orbit/contract/api/moderation";
 import type { Page, PageQuery } from "@orbit/contract/route";
+import { statusOf } from "#features/accounts/users";
 import type { Db } from "#platform/database/database";
 import { newestFirst } from "#platform/database/paging";
 import type { Tables } from "#platform/database/tables/all";
 import type { Tx } from "#platform/database/transaction";
 import { newId } from "#platform/ids";
-import { statusOf } from "./status.ts";
 
 export type Decision = Pick<Tables["moderationActions"], "kind" | "moderatorId"> & {
   message?: string | null;

@@ -1,12 +1,12 @@
 import type { Notice } from "@orbit/contract/api/moderation";
 import { ApiError } from "@orbit/contract/errors";
 import type { Page, PageQuery } from "@orbit/contract/route";
+import { statusOf } from "#features/accounts/users";
 import type { Db } from "#platform/database/database";
 import { newestFirst } from "#platform/database/paging";
 import type { Tx } from "#platform/database/transaction";
 import { eventKind } from "#platform/events/kinds";
 import { newId } from "#platform/ids";
-import { statusOf } from "./status.ts";
 
 /** It may be shown on a lock screen, so it says nothing of the matter. */
 export const noticeSent = eventKind<null>("notice", async () => ({

@@ -2,13 +2,13 @@ import { moderationLimits, type Report, type ReportInFull } from "@orbit/contrac
 import { ApiError } from "@orbit/contract/errors";
 import type { Page, PageQuery } from "@orbit/contract/route";
 import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
+import { statusOf } from "#features/accounts/users";
 import type { Db } from "#platform/database/database";
 import { newestFirst } from "#platform/database/paging";
 import type { Tables } from "#platform/database/tables/all";
 import type { Tx } from "#platform/database/transaction";
 import { listActions } from "./audit-log.ts";
 import { photosStillShown } from "./evidence.ts";
-import { statusOf } from "./status.ts";
 
 /** More than any time, so that a target reported as underage outranks all who have waited longer. */
 const URGENT = 1e14;

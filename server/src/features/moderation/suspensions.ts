@@ -1,4 +1,4 @@
-import { setStatus } from "#features/accounts/users";
+import { setStatus, statusOf } from "#features/accounts/users";
 import { withHeirs } from "#features/safety/lineage";
 import { rememberTiesWith } from "#features/safety/past-ties";
 import type { Db } from "#platform/database/database";
@@ -7,7 +7,6 @@ import type { Tables } from "#platform/database/tables/all";
 import type { Tx } from "#platform/database/transaction";
 import type { Job } from "#platform/feature";
 import { sendNotice } from "./notices.ts";
-import { statusOf } from "./status.ts";
 
 type Suspension = Tables["suspensions"];
 type Terms = Pick<Suspension, "reportId" | "reason" | "message" | "until">;

@@ -3,6 +3,7 @@ import { privacyRoutes } from "@orbit/contract/api/privacy";
 import { safetyRoutes } from "@orbit/contract/api/safety";
 import { DAY } from "@orbit/contract/time";
 import { expect, test } from "vitest";
+import { newId } from "#platform/ids";
 import { inboxOf, say } from "#testing/chat";
 import { deleteMe, gridOf, hide, share } from "#testing/contacts";
 import type { TestMember } from "#testing/members";
@@ -127,4 +128,24 @@ test("a deleted connection can be blocked from their thread, which then goes", a
   await block(ana, ben);
   expect(await blockedBy(ana)).toMatchObject([{ personId: ben.id, firstName: null }]);
   expect(await inboxOf(ana)).toEqual([]);
+});
+
+test("a suspended hub reaches everyone's past connections, a chunk to a write", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  const { db, write } = server.context;
+  const ties = Array.from({ length: 1200 }, () => ({
+    userId: ben.id,
+    otherId: newId(),
+    quiet: 0 as const,
+    otherQuiet: 0 as const,
+    createdAt: 1,
+  }));
+  await write([ben.id], (tx) => tx.db.insertInto("connections").values(ties).execute());
+  await suspend(mo, await report(ana, ben));
+  await server.jobs.drain();
+
+  const remembered = await db.selectFrom("pastTies").select("endedAt").execute();
+  const writes = Map.groupBy(remembered, (tie) => tie.endedAt).values();
+  expect([...writes].map((rows) => rows.length).sort()).toEqual([201, 500, 500]);
+  expect(await pastOf(ana)).toMatchObject([{ personId: ben.id }]);
 });

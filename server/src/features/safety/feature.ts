@@ -8,7 +8,7 @@ import { eraseSafety, forgetOldTies } from "./erase.ts";
 import { followIdentity } from "./follow-identity.ts";
 import { legalText } from "./legal.ts";
 import { rememberIdentity } from "./lineage.ts";
-import { listPastTies } from "./past-ties.ts";
+import { listPastTies, rememberMoreTies } from "./past-ties.ts";
 import { fileReport, listOwnReports } from "./reports.ts";
 
 export const safety: Feature = {
@@ -32,7 +32,7 @@ export const safety: Feature = {
     handle(safetyRoutes.terms, ({ settings }) => legalText(settings, "terms")),
     handle(safetyRoutes.privacyNotice, ({ settings }) => legalText(settings, "privacy")),
   ],
-  jobs: [forgetOldTies],
+  jobs: [forgetOldTies, rememberMoreTies],
   async checkAtStart({ settings }): Promise<void> {
     await legalText(settings, "terms");
     await legalText(settings, "privacy");

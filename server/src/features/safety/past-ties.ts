@@ -1,9 +1,19 @@
 import type { PastConnection } from "@orbit/contract/api/safety";
 import type { Page, PageQuery } from "@orbit/contract/route";
 import { sql } from "kysely";
+import { statusOf } from "#features/accounts/users";
 import type { Db } from "#platform/database/database";
 import { newestFirst } from "#platform/database/paging";
 import type { Tx } from "#platform/database/transaction";
+import type { Job } from "#platform/feature";
+
+const CHUNK = 500;
+
+interface Progress {
+  personId: string;
+  /** The last connection that has been dealt with. */
+  after: string;
+}
 
 export async function currentName(db: Db, personId: string): Promise<string | null> {
   const profile = await db
@@ -52,14 +62,35 @@ export function rememberRequestsFrom(tx: Tx, personId: string): Promise<void> {
   );
 }
 
+/** One chunk of the person's connections. A job takes the next, so that a hub holds nobody up. */
+async function rememberConnections(tx: Tx, { personId, after }: Progress): Promise<void> {
+  const chunk = tx.db
+    .selectFrom("connections")
+    .select("otherId as userId")
+    .where("connections.userId", "=", personId)
+    .where("otherId", ">", after)
+    .orderBy("otherId");
+  await remember(tx, personId, chunk.limit(CHUNK));
+  const last = await chunk
+    .limit(1)
+    .offset(CHUNK - 1)
+    .executeTakeFirst();
+  if (last) tx.enqueue(rememberMoreTies, { personId, after: last.userId });
+}
+
+export const rememberMoreTies: Job<Progress> = {
+  name: "rememberMoreTies",
+  run: ({ write }, progress) =>
+    write([progress.personId], async (tx) => {
+      const status = await statusOf(tx.db, progress.personId);
+      if (status === "suspended" || status === "orphaned") await rememberConnections(tx, progress);
+    }),
+};
+
 /** For when a person's threads leave too, as they do on suspension. */
 export async function rememberTiesWith(tx: Tx, personId: string): Promise<void> {
   await rememberRequestsFrom(tx, personId);
-  await remember(
-    tx,
-    personId,
-    sql`select "otherId" as "userId" from connections where "userId" = ${personId}`,
-  );
+  await rememberConnections(tx, { personId, after: "" });
 }
 
 /** Whether the two are connected, or either has a pending request to the other. */
