@@ -51,6 +51,22 @@ test("a moderator reads the evidence and warns, and each side is told its part",
   await expect(anas.getByText("We acted on your report")).toBeVisible();
 });
 
+test("a warning comes as a sheet, with no toast besides", async ({ reported }) => {
+  const { ana, ben, mo, params } = reported;
+  const page = await ben.open();
+  const toasts = page.locator("[data-sonner-toast][data-removed=false]");
+  await expect(cards(page, "Ana")).toBeVisible();
+  await mo.call(moderationRoutes.warn, { params, body: { message: "No threats." } });
+  await expect(dialog(page, "A warning")).toBeVisible();
+
+  // Toasts come in order, so one for the warning would be up by the time that this one is.
+  await expect(async () => {
+    await say(ana, ben, "Goodbye.");
+    await expect(toasts.filter({ hasText: "Goodbye." })).toBeAttached({ timeout: 3000 });
+  }).toPass();
+  expect(await toasts.filter({ hasText: "You have a new notice" }).count()).toBe(0);
+});
+
 test("a photo is removed, and the next report shows it and is dismissed", async ({ reported }) => {
   const { ana, ben, mo } = reported;
   const page = await mo.open("/moderation");

@@ -17,10 +17,17 @@ async function anaWithEveryBadge(people) {
 }
 
 test("an empty orbit offers contacts and an invitation", async ({ people }) => {
-  const page = await (await people.join("Ana")).open();
+  const ana = await people.join("Ana");
+  const page = await ana.open("/", { permissions: ["clipboard-read", "clipboard-write"] });
   await expect(page.getByText("Your orbit is empty")).toBeVisible();
-  await expect(button(page, "Invite from contacts")).toBeEnabled();
   await screenshot(page, "grid-empty");
+
+  await button(page, "Invite from contacts").click();
+  await expect(page.getByText("Invitation copied")).toBeVisible();
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  const guest = await people.visit(copied.split(" ").at(-1));
+  await expect(guest.getByRole("heading", { name: "Ana invited you" })).toBeVisible();
+
   await button(page, "Share contacts").click();
   await expect(page).toHaveURL(/settings\/contacts/);
 });

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { usePathname } from "expo-router";
+import { type ReactNode, useEffect } from "react";
 import { ScrollView } from "react-native";
 import { create } from "zustand";
 import { t } from "@/i18n";
@@ -34,6 +35,9 @@ export function confirm(question: Question): Promise<boolean> {
 export function DialogHost(): ReactNode {
   const styles = useStyles();
   const { question } = useAsked();
+  const pathname = usePathname();
+  // A question must not outlast its screen, which the browser's Back or a notification can take away.
+  useEffect(() => () => answer(false), [pathname]);
   if (!question) return null;
   return (
     <Overlay label={question.title} onClose={() => answer(false)}>

@@ -16,6 +16,8 @@ interface SegmentedTabsProps<Value> {
 
 export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Value>): ReactNode {
   const styles = useStyles();
+  // Equal shares, until large text makes a tab need more.
+  const minWidth = `${Math.floor(100 / props.tabs.length)}%` as const;
   return (
     <View role="tablist" aria-label={props.label} style={styles.list}>
       {props.tabs.map(({ value, label, count }) => {
@@ -27,7 +29,7 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
             aria-selected={selected}
             aria-label={count ? t("common.withNews", { label, count }) : label}
             onPress={() => props.onChange(value)}
-            style={[styles.tab, selected && styles.selected]}
+            style={[styles.tab, { minWidth }, selected && styles.selected]}
           >
             <Text strong centered color={selected ? "text" : "textMuted"} style={styles.label}>
               {label}
@@ -41,9 +43,15 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
 }
 
 const useStyles = themedStyles((colors) => ({
-  list: { flexDirection: "row", borderBottomWidth: 1, borderColor: colors.border },
+  list: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 48,
     flexDirection: "row",
     alignItems: "center",

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { useColors } from "./theme";
-import { type ColorRole, fonts, typeScale } from "./tokens";
+import { type ColorRole, fonts, largestText, typeScale } from "./tokens";
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -25,11 +25,14 @@ export function Text({
   return (
     <NativeText
       {...(heading && { role: "heading", "aria-level": heading })}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(
+        largestText.multiple,
+        largestText.fontSize / typeScale[variant].fontSize,
+      )}
       style={[
         typeScale[variant],
-        // Without a least width, a browser lets a long word push past the edge of its row.
-        { color: colors[color], minWidth: 0 },
+        // Without these bounds, a browser lets a long word push past the edge of its row.
+        { color: colors[color], minWidth: 0, maxWidth: "100%" },
         strong && { fontFamily: fonts.strong },
         centered && { textAlign: "center" },
         style,

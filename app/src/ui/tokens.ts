@@ -54,6 +54,9 @@ export const typeScale = {
   caption: { fontSize: 12, lineHeight: 16, fontFamily: fonts.regular },
 } as const;
 
+/** The phone's text size setting stops here, so that a word of a title still fits a line. */
+export const largestText = { multiple: 2, fontSize: 40 } as const;
+
 export const motion = { quick: 150, normal: 220 } as const;
 
 export const shadow = "0 8px 40px rgba(0, 0, 0, 0.24)";

@@ -8,9 +8,7 @@ import { haptic } from "@/device/haptics";
 import { toast } from "@/device/toast";
 import { t } from "@/i18n";
 import { confirm } from "@/ui/dialog";
-import { ListRow, ListSection } from "@/ui/list";
-import type { MenuItem } from "@/ui/menu";
-import { Sheet } from "@/ui/sheet";
+import { Menu, type MenuItem } from "@/ui/menu";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { themedStyles } from "@/ui/theme";
@@ -111,25 +109,11 @@ function useItems(entry: Entry, open: boolean): (MenuItem | false)[] {
 
 export function MessageActions({ entry, onClose }: MessageActionsProps): ReactNode {
   const open = !useThreadScope().deleted && !entry.outgoing;
-  const items = useItems(entry, open).filter((item) => item !== false);
+  const items = useItems(entry, open);
   return (
-    <Sheet open title={t("chat.actions.title")} onClose={onClose}>
+    <Menu open items={items} title={t("chat.actions.title")} onClose={onClose}>
       {open && <ReactionPicker entry={entry} onClose={onClose} />}
-      <ListSection>
-        {items.map(({ label, onPress, ...row }) => (
-          <ListRow
-            key={label}
-            {...row}
-            title={label}
-            trailing={null}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-          />
-        ))}
-      </ListSection>
-    </Sheet>
+    </Menu>
   );
 }
 

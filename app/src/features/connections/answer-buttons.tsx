@@ -30,7 +30,7 @@ export function AnswerButtons(props: AnswerButtonsProps): ReactNode {
   };
   return (
     <>
-      <Row>
+      <Row wrap>
         <Button
           {...shared}
           label={t("connections.accept")}

@@ -2,6 +2,7 @@ import type { OrbitEntry } from "@orbit/contract/api/orbit";
 import { profileRoutes } from "@orbit/contract/api/profiles";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { useRoute } from "@/data/use-route";
 import { NameSearch } from "@/features/orbit/name-search";
 import { useOrbit } from "@/features/orbit/use-orbit";
@@ -13,7 +14,15 @@ import { goBack } from "@/ui/navigation";
 import { PagedList } from "@/ui/paged-list";
 import { Avatar } from "@/ui/photo";
 import { Screen } from "@/ui/screen";
+import { SkeletonRows } from "@/ui/skeleton";
+import { layout } from "@/ui/tokens";
 import { IntroduceSheet } from "./introduce-sheet";
+
+const skeleton = (
+  <View style={{ paddingHorizontal: layout.gutter }}>
+    <SkeletonRows />
+  </View>
+);
 
 /** Chooses which other connection to introduce this one to. */
 export function IntroduceScreen(): ReactNode {
@@ -28,7 +37,11 @@ export function IntroduceScreen(): ReactNode {
   const profile = `/people/${id}` as const;
   return (
     <Screen
-      title={person.data && t("introductions.make.title", { name: person.data.firstName })}
+      title={
+        person.data
+          ? t("introductions.make.title", { name: person.data.firstName })
+          : t("introductions.make.untitled")
+      }
       back={profile}
       scroll={false}
     >
@@ -37,7 +50,7 @@ export function IntroduceScreen(): ReactNode {
         value={name}
         onChangeText={setName}
       />
-      <Loaded query={person}>
+      <Loaded query={person} skeleton={skeleton}>
         {(one) => (
           <>
             <PagedList

@@ -13,9 +13,21 @@ import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { Loaded } from "@/ui/error-state";
 import { Screen } from "@/ui/screen";
+import { Skeleton } from "@/ui/skeleton";
+import { Column } from "@/ui/stack";
+import { space } from "@/ui/tokens";
 import { type HeldInvitation, holdInvitation } from "./held-invitation";
 import { OpenInApp } from "./open-in-app";
 import { OtherServer } from "./other-server";
+
+const skeleton = (
+  <Column gap="xl" style={{ alignItems: "center", paddingTop: space.xxxl * 2 }}>
+    <Skeleton width={168} height={168} />
+    <Skeleton width={220} height={space.xxl} />
+    <Skeleton width={260} />
+    <Skeleton width={260} height={52} />
+  </Column>
+);
 
 function goHome(): void {
   router.dismissTo("/");
@@ -79,7 +91,7 @@ function Invitation({ code }: { code: string }): ReactNode {
     );
   }
   return (
-    <Loaded query={preview}>
+    <Loaded query={preview} skeleton={skeleton}>
       {({ firstName }) =>
         account ? <Offer code={code} firstName={firstName} /> : <ToWelcome code={code} />
       }

@@ -8,6 +8,7 @@ import { session } from "@/data/session";
 import { useRoute } from "@/data/use-route";
 import { notifier } from "@/device/notifier";
 import { watchForeground } from "@/device/presence";
+import { useUnreadWarnings } from "@/features/safety/notices";
 import { askOnFirstArrival } from "./use-permission";
 import { usePush } from "./use-push";
 import { notificationsFor } from "./wording";
@@ -36,7 +37,9 @@ onlineManager.subscribe(letGoIfSignedOut);
 /** Turns events into notifications, and taps on those into navigation. */
 export function NotificationBridge(): null {
   const choices = useRoute(notificationRoutes.choices).data ?? defaultChoices;
-  const pathname = usePathname();
+  const routePath = usePathname();
+  // A warning opens over whichever screen is showing, and so needs no announcement besides.
+  const pathname = useUnreadWarnings().length > 0 ? "/settings/notices" : routePath;
   const pushed = usePush();
 
   const announce = useEffectEvent((events: MemberEvent[]) => {

@@ -1,7 +1,8 @@
 import type { ComponentType, ReactNode } from "react";
 import { ContactsStep } from "@/features/contacts/contacts-step";
 import { Screen } from "@/ui/screen";
-import { Loading, SkeletonRows } from "@/ui/skeleton";
+import { Loading, Skeleton } from "@/ui/skeleton";
+import { space } from "@/ui/tokens";
 import { BasicsStep } from "./basics-step";
 import { CityStep } from "./city-step";
 import { DetailsStep } from "./details-step";
@@ -27,8 +28,12 @@ export function OnboardingScreen(): ReactNode {
   if (stored) return <CurrentStep stored={stored} />;
   return (
     <Screen>
-      <Loading>
-        <SkeletonRows count={3} avatar={false} />
+      <Loading style={{ gap: space.xl, paddingTop: space.xl }}>
+        <Skeleton height={space.xs} />
+        <Skeleton width="70%" height={space.xxl} />
+        <Skeleton width="85%" />
+        <Skeleton shape="field" height={space.xxxl} />
+        <Skeleton shape="field" height={space.xxxl} />
       </Loading>
     </Screen>
   );

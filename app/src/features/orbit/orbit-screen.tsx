@@ -18,6 +18,15 @@ import { useOrbit } from "./use-orbit";
 
 /** Past two columns, no card is narrower than this. */
 const CARD_WIDTH = 220;
+/** In less room than this, two cards would cut every name short. */
+const TWO_CARDS = 280;
+
+/** Room is counted in points of text, so that large text gets wider cards. */
+function useColumns(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, layout.wide) / fontScale;
+  return room < TWO_CARDS ? 1 : Math.max(2, Math.floor(room / CARD_WIDTH));
+}
 
 function renderCard(entry: OrbitEntry): ReactElement {
   return <Card entry={entry} />;
@@ -44,8 +53,7 @@ export function OrbitScreen(): ReactNode {
   const [filtering, setFiltering] = useState(false);
   const [name, setName] = useState<string>();
   const orbit = useOrbit(kinds, name ?? "");
-  const width = Math.min(useWindowDimensions().width, layout.wide);
-  const columns = Math.max(2, Math.floor(width / CARD_WIDTH));
+  const columns = useColumns();
   const searching = name !== undefined;
   const filtered = kinds.length > 0;
 

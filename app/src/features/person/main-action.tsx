@@ -1,17 +1,16 @@
-import { introductionRoutes, type OfferedIntroduction } from "@orbit/contract/api/introductions";
+import type { OfferedIntroduction } from "@orbit/contract/api/introductions";
 import type { Person } from "@orbit/contract/api/profiles";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { usePages } from "@/data/use-pages";
 import { AnswerButtons } from "@/features/connections/answer-buttons";
 import { useOfferAnswers, useRequestAnswers } from "@/features/connections/answers";
-import { Note } from "@/features/connections/note";
 import { useCancelRequest } from "@/features/connections/use-cancel-request";
 import { t } from "@/i18n";
 import { formatDate } from "@/i18n/dates";
 import { Button } from "@/ui/button";
 import { Text } from "@/ui/text";
 import { RequestButton } from "./request-button";
+import { useOffer } from "./use-offer";
 
 interface RequestProps {
   requestId: string;
@@ -40,19 +39,16 @@ function Offered({ offer }: { offer: OfferedIntroduction }): ReactNode {
   const [name, introducer] = [offer.person.firstName, offer.introducer.firstName];
   return (
     <>
-      <Text variant="label" strong>
+      <Text variant="label" strong centered numberOfLines={3}>
         {t("introductions.offered", { introducer, name })}
       </Text>
-      <Note text={offer.note} />
       <AnswerButtons answers={useOfferAnswers(offer)} name={name} />
     </>
   );
 }
 
 function Unconnected({ person }: { person: Person }): ReactNode {
-  const offer = usePages(introductionRoutes.offered).items?.find(
-    (each) => each.person.personId === person.personId,
-  );
+  const offer = useOffer(person);
   if (offer && !offer.accepted) return <Offered offer={offer} />;
   return (
     <>
@@ -84,12 +80,7 @@ export function MainAction({ person }: { person: Person }): ReactNode {
     case "requested":
       return <Requested requestId={standing.requestId} name={name} />;
     case "incoming":
-      return (
-        <>
-          <Note text={standing.note} />
-          <Incoming requestId={standing.requestId} name={name} />
-        </>
-      );
+      return <Incoming requestId={standing.requestId} name={name} />;
     case "connected":
       return (
         <Button

@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { isTransient } from "@/data/api";
 import { useRoute } from "@/data/use-route";
+import { Note } from "@/features/connections/note";
 import { Badge } from "@/features/orbit/badge";
 import { ProfileSkeleton, ProfileView } from "@/features/profile/profile-view";
 import { PersonMenu } from "@/features/safety/person-menu";
@@ -16,6 +17,7 @@ import { Screen } from "@/ui/screen";
 import { MainAction } from "./main-action";
 import { Mutuals } from "./mutuals";
 import { useConnectionItems } from "./use-connection-items";
+import { useOffer } from "./use-offer";
 
 /** Past any chat or profile in between, since those may be of the person who has gone. */
 function backToTabs(): void {
@@ -38,13 +40,14 @@ function Menu({ person, gone }: { person: Person; gone: boolean }): ReactNode {
 
 function Profile({ person }: { person: Person }): ReactNode {
   const { standing, mutualCount } = person;
+  const offer = useOffer(person);
   return (
     <>
-      <ProfileView
-        profile={person}
-        badge={<Badge of={person} />}
-        mutuals={mutualCount > 0 ? <Mutuals person={person} /> : undefined}
-      />
+      <ProfileView profile={person} badge={<Badge of={person} />}>
+        {standing.state === "incoming" && <Note text={standing.note} />}
+        {offer && <Note text={offer.note} by={offer.introducer} />}
+        {mutualCount > 0 && <Mutuals person={person} />}
+      </ProfileView>
       {standing.state === "connected" && standing.quiet && (
         <Notice
           icon="messageCircle"

@@ -18,21 +18,21 @@ export function RequestButton({ person }: { person: Person }): ReactNode {
     else haptic();
   });
   return (
-    <Row>
+    <Row wrap>
       <Button
         icon="userRoundPlus"
         label={t("connections.request")}
         busy={request.busy}
         disabledReason={request.disabledReason}
         onPress={() => request.run({ body: { toId } })}
-        style={styles.main}
+        style={styles.button}
       />
       {!request.disabledReason && (
         <Button
           variant="secondary"
           label={t("connections.note.open")}
           onPress={() => setWriting(true)}
-          style={styles.beside}
+          style={styles.button}
         />
       )}
       {writing && (
@@ -49,7 +49,4 @@ export function RequestButton({ person }: { person: Person }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  main: { flexGrow: 1, flexShrink: 1 },
-  beside: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

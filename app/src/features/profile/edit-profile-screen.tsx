@@ -18,7 +18,9 @@ import { Icon } from "@/ui/icon";
 import { ListRow } from "@/ui/list";
 import { goBack } from "@/ui/navigation";
 import { Screen } from "@/ui/screen";
-import { Loading, SkeletonRows } from "@/ui/skeleton";
+import { Loading, Skeleton } from "@/ui/skeleton";
+import { Column, Row } from "@/ui/stack";
+import { space } from "@/ui/tokens";
 import { CityField } from "./city-field";
 import { DetailSections } from "./detail-sections";
 import { detailsForm, detailsValues } from "./details-form";
@@ -36,13 +38,35 @@ export function EditProfileScreen(): ReactNode {
   const [saved, setSaved] = useState<OwnProfile>();
   if (!saved && fresh && profile.data) setSaved(profile.data);
   if (saved) return <ProfileEditor saved={saved} />;
-  const skeleton = <SkeletonRows avatar={false} />;
+  const skeleton = <EditorSkeleton />;
   return (
     <Screen title={t("profiles.edit.title")} back="/me">
       <Loaded query={profile} skeleton={skeleton}>
         {() => <Loading>{skeleton}</Loading>}
       </Loaded>
     </Screen>
+  );
+}
+
+function EditorSkeleton(): ReactNode {
+  const tile = <Skeleton shape="field" height="auto" style={{ flex: 1, aspectRatio: 4 / 5 }} />;
+  const tiles = (
+    <Row>
+      {tile}
+      {tile}
+      {tile}
+    </Row>
+  );
+  return (
+    <Column gap="lg">
+      <Skeleton width="30%" height={space.xl} />
+      <Column gap="sm">
+        {tiles}
+        {tiles}
+      </Column>
+      <Skeleton width="45%" height={space.xl} />
+      <Skeleton shape="field" height={112} />
+    </Column>
   );
 }
 

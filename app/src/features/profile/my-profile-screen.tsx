@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
   mosaic: { aspectRatio: 3 / 2, borderRadius: radius.photo, overflow: "hidden" },
   row: { flexDirection: "row", gap: space.xs },
   fill: { flex: 1 },
-  action: { flexGrow: 1, flexBasis: 136 },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: "45%" },
 });

@@ -14,11 +14,11 @@ interface ProfileViewProps {
   /** Beside the name. */
   badge?: ReactNode;
   /** Between the name and the fields. */
-  mutuals?: ReactNode;
+  children?: ReactNode;
 }
 
 /** A profile as someone else sees it. The screen gives the gutter. */
-export function ProfileView({ profile, badge, mutuals }: ProfileViewProps): ReactNode {
+export function ProfileView({ profile, badge, children }: ProfileViewProps): ReactNode {
   const { firstName, age, photos } = profile;
   return (
     <Column gap="lg">
@@ -29,7 +29,7 @@ export function ProfileView({ profile, badge, mutuals }: ProfileViewProps): Reac
         </Text>
         {badge ? <View>{badge}</View> : null}
       </Row>
-      {mutuals}
+      {children}
       <ProfileDetails details={profile} />
     </Column>
   );

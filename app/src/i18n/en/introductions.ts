@@ -12,6 +12,7 @@ export const introductions = {
   make: {
     open: "Introduce to someone",
     title: "Introduce {{name}} to…",
+    untitled: "Introduce",
     search: "Find a connection",
     pair: "Introduce {{one}} and {{other}}",
     explain: "Both see your note. They connect only if they both accept.",
