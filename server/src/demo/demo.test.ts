@@ -42,6 +42,10 @@ test("one tap enters as a member with all four badges, chats, requests and an in
   expect((await call(connectionRoutes.incoming)).items).toHaveLength(2);
   expect((await call(introductionRoutes.offered)).items).toHaveLength(1);
 
+  const jonah = (await call(chatRoutes.conversations)).items[2];
+  const thread = await call(chatRoutes.messages, { params: { id: jonah.id } });
+  expect(thread.items.filter((message) => message.unsent)).toMatchObject([{ text: "" }]);
+
   const portrait = await fetch(url + items[0].avatarUrl, {
     headers: { authorization: `Bearer ${token}` },
   });
