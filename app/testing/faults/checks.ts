@@ -1,4 +1,5 @@
 import { chatRoutes, type Message } from "@orbit/contract/api/chat";
+import { photoUrl } from "@orbit/contract/api/photos";
 import { expect } from "vitest";
 import { thread } from "../../../e2e/support/chat.ts";
 import type { Member } from "../../../e2e/support/members.ts";
@@ -33,11 +34,12 @@ function expectAsWritten(trial: Trial, id: string, stored: Message[]) {
     const own = new Set(ids);
     expect(stored.map((message) => message.id).filter((each) => own.has(each))).toEqual(ids);
   }
-  for (const { id, text, unsent, reactions } of stored) {
+  for (const { id, text, photo, unsent, reactions } of stored) {
     const expected = trial.expected.get(id)!;
     const chosen = Object.entries(expected.reactions).filter(([, emoji]) => emoji);
     expect({
       text,
+      photo,
       unsent,
       reactions: Object.fromEntries(reactions.map(({ personId, emoji }) => [personId, emoji])),
     }).toEqual({ ...expected, reactions: Object.fromEntries(chosen) });
@@ -52,6 +54,16 @@ async function expectUnread(trial: Trial, person: Member, id: string, stored: Me
   expect(unread).toBe(theirs.filter(({ seq }) => seq > upTo).length);
 }
 
+async function expectMuteAndPhotos(trial: Trial, person: Member, id: string, stored: Message[]) {
+  const { muted } = await person.call(chatRoutes.conversation, { params: { id } });
+  expect(muted).toBe(trial.muted.get(person.id + id) ?? false);
+  const headers = { authorization: `Bearer ${person.token}` };
+  for (const handle of stored.flatMap(({ photo }) => photo ?? [])) {
+    const response = await fetch(trial.serverUrl + photoUrl(handle, "full"), { headers });
+    expect([response.status, (await response.bytes())[0]]).toEqual([200, 0xff]);
+  }
+}
+
 /** Holds the server's whole history to the record, and each device's to the server's. */
 export async function expectWholeHistory(trial: Trial) {
   for (const person of trial.people) {
@@ -59,6 +71,7 @@ export async function expectWholeHistory(trial: Trial) {
       const stored = await thread(person, id);
       expectAsWritten(trial, id, stored);
       await expectUnread(trial, person, id, stored);
+      await expectMuteAndPhotos(trial, person, id, stored);
       for (const { sync } of trial.devices.filter(({ member }) => member.id === person.id)) {
         const held = () => sync.replica.chats.threads[id]!;
         while (nextOlder(held(), sync.replica.chats.conversations![id]!))

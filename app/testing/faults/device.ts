@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate, setTimeout as sleep } from "node:timers/promises";
+import type { NewMessage } from "@orbit/contract/api/chat";
+import type { Client } from "@orbit/contract/client";
 import type { Member } from "../../../e2e/support/members.ts";
 import { createApi } from "../../src/data/api.ts";
 import { Sync } from "../../src/data/sync/sync.ts";
@@ -31,6 +33,10 @@ export class Device implements Disposable {
   readonly written = new Map<string, string[]>();
   member: Member;
   sync!: Sync;
+  /** The app's client, on which calls meet this device's faults. */
+  api!: Client;
+  /** How many typing signals it has been sent. */
+  typings = 0;
   /** How often its socket has caught up, and how often the server has refused it. */
   connections = 0;
   refusals = 0;
@@ -62,6 +68,7 @@ export class Device implements Disposable {
       fetch: (url, init) => this.#fetch(url, init, process),
       onRefusal: ({ code }) => void (code === "unauthorized" && this.refusals++),
     });
+    this.api = api;
     const storage = this.#storage(process);
     const account = { token, userId, api, storage, serverUrl: this.#socketUrl };
     this.sync = new Sync(
@@ -70,6 +77,7 @@ export class Device implements Disposable {
         onDoubt: () => {},
         onFrame: (frame) => {
           if (frame.type === "ready") this.connections++;
+          if (frame.type === "typing") this.typings++;
           if (frame.type === "message") this.#echoes.get(frame.message.id)?.();
         },
       },
@@ -92,9 +100,9 @@ export class Device implements Disposable {
     else this.link.cut();
   }
 
-  async write(conversationId: string, text: string, replyTo?: string): Promise<string> {
+  async write(conversationId: string, body: NewMessage): Promise<string> {
     const id = randomUUID();
-    await this.sync.outbox.add({ id, conversationId, body: { text, replyTo } });
+    await this.sync.outbox.add({ id, conversationId, body });
     if (!this.written.get(conversationId)?.push(id)) this.written.set(conversationId, [id]);
     return id;
   }

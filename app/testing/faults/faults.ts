@@ -1,15 +1,34 @@
 import { accountRoutes } from "@orbit/contract/api/accounts";
+import { chatRoutes, conversationIdOf } from "@orbit/contract/api/chat";
 import { safetyRoutes } from "@orbit/contract/api/safety";
 import { HOUR } from "@orbit/contract/time";
 import { expect, onTestFinished } from "vitest";
 import { connect, join, signIn } from "../../../e2e/support/members.ts";
 import type { Device } from "./device.ts";
-import { type Trial, until } from "./trial.ts";
+import { meetThroughFaults } from "./meeting.ts";
+import { insist, type Trial, until } from "./trial.ts";
 
 const trueTime = Date.now;
 
 async function writeMany(trial: Trial, device: Device, count: number) {
   for (let written = 0; written < count; written++) await trial.write(device);
+}
+
+/** Typing is never stored, so a device that was away is not told of it when it catches up. */
+async function typeWhileAway(trial: Trial, device: Device) {
+  const typist = trial.pick(trial.devices.filter(({ member }) => member.id !== device.member.id));
+  const params = { id: conversationIdOf(typist.member.id, device.member.id) };
+  const type = () => insist(() => typist.api(chatRoutes.typing, { params }));
+  device.setOnline(false);
+  await type();
+  const { connections, typings } = device;
+  device.setOnline(true);
+  await until(() => expect(device.connections).toBeGreaterThan(connections));
+  expect(device.typings).toBe(typings);
+  await until(async () => {
+    await type();
+    expect(device.typings).toBeGreaterThan(typings);
+  });
 }
 
 /** The faults that are brought on one at a time, while the others strike calls at random. */
@@ -67,13 +86,16 @@ export const faults: Record<string, (trial: Trial, device: Device) => Promise<un
     await device.start();
   },
 
+  "typing to a device that is away": typeWhileAway,
+  "server killed during an introduction": meetThroughFaults,
+
   async "blocked with a message queued"(trial, device) {
     const blocker = await join(trial.server, "Dee");
     const id = await connect(blocker, device.member);
     const { replica, outbox } = device.sync;
     await until(() => expect(replica.chats.conversations).toHaveProperty(id));
     device.setOnline(false);
-    const queued = await device.write(id, "Too late");
+    const queued = await device.write(id, { text: "Too late" });
     await writeMany(trial, device, 2);
     await blocker.call(safetyRoutes.block, { params: { personId: device.member.id } });
     device.setOnline(true);

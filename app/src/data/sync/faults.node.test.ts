@@ -33,7 +33,8 @@ test(`${messages} messages arrive once and in order through every fault (seed ${
     [
       ...Object.keys(faults),
       "answer lost on the socket",
-      ...["request lost", "reply lost after commit", "echo before reply", "reaction", "unsend"],
+      ...["request lost", "reply lost after commit", "echo before reply"],
+      ...["reaction", "unsend", "mute", "photo"],
     ].sort(),
   );
   if (process.env.FAULT_MESSAGES) console.table({ messages: trial.expected.size, ...trial.counts });
