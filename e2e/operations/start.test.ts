@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { existsSync, rmSync, writeFileSync } from "node:fs";
 import { request } from "node:http";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import { closeCodes } from "@orbit/contract/events";
 import Sqlite from "better-sqlite3";
 import { expect, test } from "vitest";
@@ -35,6 +35,22 @@ test("a port or a data folder in use gets one line", async () => {
   await using other = new Server();
   await expectRefusal(other, ["--port", new URL(running.url).port], /Port \d+ is in use/);
   await expectRefusal(running, [], /Another server is already using/);
+});
+
+test("a path of the wrong kind gets one line that names its flag", async () => {
+  await using server = new Server();
+  writeFileSync(server.data, "");
+  for (const [args, line] of [
+    [["serve", "--data", server.data], /--data: .* is not a folder/],
+    [["serve", "--data", join(server.data, "within")], /--data: .* is not a folder/],
+    [["invite", "--data", server.data], /--data: .* is not a folder/],
+    [["demo", "--graph", `${server.data}.txt`], /--graph: there is no file at .*\.txt/],
+    [["demo", "--graph", join(server.data, "within")], /--graph: there is no file at/],
+    [["demo", "--graph", dirname(server.data)], /--graph: there is no file at/],
+  ] as const) {
+    const { code, stderr } = await orbit([...args]);
+    expect([code, stderr.trimEnd().split("\n")]).toEqual([1, [expect.stringMatching(line)]]);
+  }
 });
 
 test("a database from a newer release is refused", async () => {

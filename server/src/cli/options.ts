@@ -1,3 +1,5 @@
+import { existsSync, statSync } from "node:fs";
+import { dirname, resolve } from "node:path";
 import { Option } from "commander";
 import { OperatorError } from "#platform/operator-error";
 import { readSettings, type Settings } from "#platform/settings";
@@ -10,6 +12,14 @@ export const portOption = new Option("--port <number>", "the port; 0 picks a fre
 export const hostOption = new Option("--host <address>", "the address to listen on");
 export const dataOption = new Option("--data <folder>", "the data folder");
 
+/** The folder need not exist yet, but no file may stand in its way. */
+function checkFolder(path: string, label: string): void {
+  if (existsSync(path)) {
+    if (!statSync(path).isDirectory())
+      throw new OperatorError(`${label}: ${path} is not a folder.`);
+  } else if (dirname(path) !== path) checkFolder(dirname(path), label);
+}
+
 /** A flag wins over its environment variable, and is named as it was typed when it is wrong. */
 export function settingsFrom(flags: Flags): Settings {
   const environment = { ...process.env };
@@ -21,5 +31,7 @@ export function settingsFrom(flags: Flags): Settings {
     environment[setting] = value;
     labels[setting] = `--${flag}`;
   }
-  return readSettings(environment, labels);
+  const settings = readSettings(environment, labels);
+  checkFolder(resolve(settings.ORBIT_DATA), labels.ORBIT_DATA ?? "ORBIT_DATA");
+  return settings;
 }
