@@ -1,4 +1,4 @@
-import { type Audiences, type Details, details, profileInput } from "@orbit/contract/api/profiles";
+import { type Audiences, audience, type Details, details } from "@orbit/contract/api/profiles";
 import { detailFields, sensitiveFields } from "@orbit/contract/audiences";
 import { z } from "zod";
 import { t } from "@/i18n";
@@ -21,11 +21,18 @@ function typedTags(field: TagField): z.ZodType<Details[TagField], string[] | und
     .pipe(details.shape[field]);
 }
 
+/** The form holds an audience that has not been chosen as undefined. */
+const chosenAudiences = z
+  .partialRecord(details.keyof(), audience.optional())
+  .transform(
+    (held): Audiences => Object.fromEntries(Object.entries(held).filter(([, chosen]) => chosen)),
+  );
+
 export const detailsForm = details
   .extend({
     activities: typedTags("activities").optional(),
     interests: typedTags("interests").optional(),
-    audiences: profileInput.shape.audiences,
+    audiences: chosenAudiences.optional(),
   })
   .superRefine((values, context) => {
     for (const field of sensitiveFields) {
