@@ -18,6 +18,10 @@ export const chatLimits = {
 export const chatErrors = {
   conversationClosed: { status: 403, message: "This conversation is closed." },
   messageIdTaken: { status: 409, message: "Another message has this id." },
+  unsendLimit: {
+    status: 429,
+    message: `You can unsend ${chatLimits.unsentHeld} messages in a chat in ${chatLimits.unsentKeptDays} days.`,
+  },
   messageUnsent: { status: 409, message: "This message was unsent." },
 } as const satisfies Record<string, ErrorDefinition>;
 

@@ -5,6 +5,7 @@ import { releasePhotos } from "#features/photos/uses";
 import type { Tx } from "#platform/database/transaction";
 import type { Job } from "#platform/feature";
 import { conversationChanged, messageChanged } from "./events.ts";
+import { heldMessages } from "./evidence.ts";
 import { type MessageKey, type MessageRow, placeOf, showRows } from "./messages.ts";
 import { changeSide } from "./sides.ts";
 import { readThreads, requireThread, type Thread, type ThreadKey } from "./threads.ts";
@@ -73,6 +74,9 @@ export async function unsend(tx: Tx, target: Target): Promise<Message> {
   const { thread, row } = await find(tx, target);
   if (row.senderId !== userId) throw new ApiError("forbidden");
   if (row.unsentAt !== null) return show(tx, row);
+  // More than a report takes would let someone bury abuse under other unsent messages.
+  if ((await heldMessages(tx, userId, thread.otherId)).length >= chatLimits.unsentHeld)
+    throw new ApiError("unsendLimit");
 
   const cleared = { unsentAt: tx.now, senderReaction: null, recipientReaction: null };
   const unsent = await amend(tx, row, cleared);

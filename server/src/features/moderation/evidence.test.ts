@@ -78,6 +78,20 @@ test("what the target unsent is there however it was buried, for as long as it i
   expect(await statusOfPhoto(mo, messages[0]?.photoUrl)).toBe(200);
 });
 
+test("nobody can unsend more than a report takes", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  for (let count = 1; count < chatLimits.unsentHeld; count++)
+    await sayAndUnsend(ben, ana, "Before");
+  await sayAndUnsend(ben, ana, "A threat");
+  await expect(sayAndUnsend(ben, ana, "After")).rejects.toMatchObject({ code: "unsendLimit" });
+  await sayAndUnsend(ana, ben, "The limit is each person's own");
+  const { evidence } = await mo.call(routes.report, { params: await report(ana, ben) });
+  expect(evidence.messages).toHaveLength(chatLimits.unsentHeld + 2);
+
+  server.clock.advance(chatLimits.unsentKeptDays * DAY);
+  await sayAndUnsend(ben, ana, "A week later");
+});
+
 test("it outlives the target's deletion, for moderators alone, until 90 days after closing", async () => {
   const { server, ana, ben, mo } = await startCase();
   await makeModerator(ana);

@@ -42,6 +42,7 @@ export async function createChatTables(db: AnyDb): Promise<void> {
       // The app makes ids in the order of time, so with the id first this grows at its end.
       { on: ["id", "conversationId"], unique: true },
       { on: ["senderId"], where: "photo is not null" },
+      { on: ["conversationId", "senderId", "unsentAt"], where: '"unsentAt" is not null' },
     ],
   });
   await createTable(db, "chatSettings", {
