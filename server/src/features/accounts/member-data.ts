@@ -1,6 +1,7 @@
 import { HOUR } from "@orbit/contract/time";
 import { sql } from "kysely";
 import { deleteAccount } from "#features/privacy/deletion";
+import { sweep } from "#features/safety/sweep";
 import type { Context } from "#platform/context";
 import type { ExportedRecords, Job } from "#platform/feature";
 import { identitiesOf } from "./identities.ts";
@@ -9,24 +10,11 @@ import { newUser } from "./users.ts";
 
 const CHUNK = 500;
 
-/** The tables whose rows expire, with their keys. */
-const EXPIRING = [
-  ["codes", ["recipient"]],
-  ["attempts", ["tally", "expiresAt", "id"]],
-  ["familiarNetworks", ["userId", "network"]],
-] as const;
-
-async function deleteExpiredRows({ write }: Context): Promise<void> {
-  for (const [table, columns] of EXPIRING) {
-    const key = sql.join(columns.map((column) => sql.ref(column)));
-    for (let more = true; more; ) {
-      more = await write([], async ({ db, now }) => {
-        const expired = sql`select ${key} from ${sql.table(table)} where "expiresAt" <= ${now} limit ${CHUNK}`;
-        const deletion = db.deleteFrom(table).where(sql<boolean>`(${key}) in (${expired})`);
-        return (await deletion.executeTakeFirst()).numDeletedRows >= CHUNK;
-      });
-    }
-  }
+async function deleteExpiredRows(context: Context): Promise<void> {
+  const expired = sql`"expiresAt" <= ${context.clock.now()}`;
+  await sweep(context, "codes", ["recipient"], expired);
+  await sweep(context, "attempts", ["tally", "expiresAt", "id"], expired);
+  await sweep(context, "familiarNetworks", ["userId", "network"], expired);
 }
 
 export const pruneAccounts: Job = {

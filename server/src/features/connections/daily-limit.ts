@@ -4,8 +4,8 @@ import { sql } from "kysely";
 import type { Tx } from "#platform/database/transaction";
 
 export interface DailyLimit {
-  table: "requests" | "introductions" | "introductionAsks";
-  author: "fromId" | "introducerId" | "askerId";
+  table: "requests" | "introductions" | "introductionAsks" | "reports";
+  author: "fromId" | "introducerId" | "askerId" | "reporterId";
   perDay: number;
   refusal: ErrorCode;
 }

@@ -1,5 +1,6 @@
 import { type OwnPhoto, photoLimits, photoUrl } from "@orbit/contract/api/photos";
 import { ApiError } from "@orbit/contract/errors";
+import { statusOf } from "#features/accounts/users";
 import type { Context } from "#platform/context";
 import type { Db } from "#platform/database/database";
 import { newId } from "#platform/ids";
@@ -25,12 +26,8 @@ async function checkQuota(db: Db, ownerId: string): Promise<void> {
 }
 
 async function checkNotDeleted(db: Db, ownerId: string): Promise<void> {
-  const owner = await db
-    .selectFrom("users")
-    .select("status")
-    .where("id", "=", ownerId)
-    .executeTakeFirst();
-  if (!owner || owner.status === "deleted") throw new ApiError("unauthorized");
+  const status = await statusOf(db, ownerId);
+  if (!status || status === "deleted") throw new ApiError("unauthorized");
 }
 
 /** Keeps an upload, which is purged unless it is put to use. Its files are named by its handle. */

@@ -1,5 +1,5 @@
 import { MINUTE } from "@orbit/contract/time";
-import { IDENTITIES, releaseIdentity } from "#features/accounts/identities";
+import { IDENTITIES, identitiesOf, releaseIdentity } from "#features/accounts/identities";
 import { setStatus } from "#features/accounts/users";
 import { rememberRequestsFrom } from "#features/safety/past-ties";
 import type { Context } from "#platform/context";
@@ -18,11 +18,7 @@ export const eraseMember: Job<string> = { name: "eraseMember", run: eraseEverywh
 /** The account is gone for everyone after the first write. If erasing is then cut short, its job finishes it. */
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   await context.write([userId, IDENTITIES], async (tx) => {
-    const identities = await tx.db
-      .selectFrom("identities")
-      .select("hash")
-      .where("userId", "=", userId)
-      .execute();
+    const identities = Object.values(await identitiesOf(tx.db, userId));
     // Before the status changes, so that the hooks can still tell that it was suspended.
     for (const { hash } of identities) await releaseIdentity(tx, context.features, userId, hash);
     await rememberRequestsFrom(tx, userId);

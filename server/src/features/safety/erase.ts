@@ -41,7 +41,10 @@ export async function eraseSafety(context: Context, userId: string): Promise<voi
     sql`"otherId" = ${userId} and exists (
       select 1 from conversations
       where conversations."userId" = "pastTies"."userId" and open = 1
-        and conversations."otherId" = ${userId}
+        and conversations.id in (
+          "pastTies"."userId" || '_' || "pastTies"."otherId",
+          "pastTies"."otherId" || '_' || "pastTies"."userId"
+        )
     )`,
   );
 }

@@ -1,8 +1,7 @@
 import type { Report } from "@orbit/contract/api/moderation";
 import { type ReportInput, safetyLimits } from "@orbit/contract/api/safety";
-import { ApiError } from "@orbit/contract/errors";
 import type { Page, PageQuery } from "@orbit/contract/route";
-import { DAY } from "@orbit/contract/time";
+import { checkDailyLimit, type DailyLimit } from "#features/connections/daily-limit";
 import { alertModerators } from "#features/moderation/alerts";
 import { gatherEvidence } from "#features/moderation/evidence";
 import { placeInQueue } from "#features/moderation/queue";
@@ -12,19 +11,12 @@ import type { Tx } from "#platform/database/transaction";
 import { newId } from "#platform/ids";
 import { requireKnown } from "./known.ts";
 
-async function checkDailyLimit({ db, now }: Tx, reporterId: string): Promise<void> {
-  const oldestOfFullDay = await db
-    .selectFrom("reports")
-    .select("createdAt")
-    .where("reporterId", "=", reporterId)
-    .where("createdAt", ">", now - DAY)
-    .orderBy("createdAt", "desc")
-    .limit(1)
-    .offset(safetyLimits.reportsPerDay - 1)
-    .executeTakeFirst();
-  if (oldestOfFullDay)
-    throw new ApiError("reportLimit", { retryAt: oldestOfFullDay.createdAt + DAY });
-}
+const REPORTS: DailyLimit = {
+  table: "reports",
+  author: "reporterId",
+  perDay: safetyLimits.reportsPerDay,
+  refusal: "reportLimit",
+};
 
 /** `handled` says whether there is a moderator who may see the report. */
 export async function fileReport(
@@ -33,7 +25,7 @@ export async function fileReport(
   { targetId, reason, note }: ReportInput,
 ): Promise<{ id: string; handled: boolean }> {
   const seenAs = await requireKnown(tx, reporterId, targetId);
-  await checkDailyLimit(tx, reporterId);
+  await checkDailyLimit(tx, reporterId, REPORTS);
   const report = { id: newId(), reporterId, targetId };
   await tx.db
     .insertInto("reports")
