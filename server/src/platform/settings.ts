@@ -77,6 +77,8 @@ export const settingNames = schema.keyof().options;
 /** Settings that are of no use without each other. */
 const groups: (keyof Settings)[][] = [
   ["S3_BUCKET_URL", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"],
+  ["TWILIO_ACCOUNT_SID", "TWILIO_AUTH_TOKEN", "TWILIO_FROM"],
+  ["SMTP_URL", "SMTP_FROM"],
   ["VAPID_PUBLIC_KEY", "VAPID_PRIVATE_KEY", "VAPID_SUBJECT"],
 ];
 

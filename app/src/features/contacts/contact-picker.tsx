@@ -1,3 +1,4 @@
+import { searchName } from "@orbit/contract/search-name";
 import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 import { isolate, t } from "@/i18n";
@@ -6,7 +7,7 @@ import { Checkbox } from "@/ui/choices";
 import { Text } from "@/ui/text";
 import { TextField } from "@/ui/text-field";
 import { space } from "@/ui/tokens";
-import { type HashedContact, keyOf, searchable } from "./hashing";
+import { type HashedContact, keyOf } from "./hashing";
 
 const PAGE = 30;
 
@@ -22,8 +23,8 @@ export function ContactPicker(props: ContactPickerProps): ReactNode {
   const { contacts, isChosen, onChange, disabled } = props;
   const [typed, setTyped] = useState("");
   const [shown, setShown] = useState(PAGE);
-  const wanted = searchable(useDeferredValue(typed).trim());
-  const index = useMemo(() => contacts.map((contact) => searchable(keyOf(contact))), [contacts]);
+  const wanted = searchName(useDeferredValue(typed).trim());
+  const index = useMemo(() => contacts.map((contact) => searchName(keyOf(contact))), [contacts]);
   const found = useMemo(
     () => contacts.filter((_, at) => index[at]?.includes(wanted)),
     [contacts, index, wanted],

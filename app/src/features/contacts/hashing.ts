@@ -1,5 +1,6 @@
 import { emailAddress, hashContact, MAX_SAVED_LENGTH } from "@orbit/contract/contact-hash";
 import type { NumberContext, numbersIn } from "@orbit/contract/phone";
+import { searchName } from "@orbit/contract/search-name";
 import type { SavedContact } from "../../device/address-book/types.ts";
 import { breathe } from "../../device/breathe.ts";
 
@@ -61,15 +62,11 @@ export async function hashAddressBook(
   }
   // A collator takes seconds over a large address book on Hermes.
   return [...distinct.values()]
-    .map((contact) => ({ contact, order: searchable(contact.name) }))
+    .map((contact) => ({ contact, order: searchName(contact.name) }))
     .sort((one, other) => (one.order < other.order ? -1 : Number(one.order > other.order)))
     .map(({ contact }) => contact);
 }
 
 export function keyOf({ name, addresses }: HashedContact): string {
   return [name, ...addresses].join(" ");
-}
-
-export function searchable(text: string): string {
-  return text.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
 }

@@ -7,12 +7,6 @@ import type { Settings } from "#platform/settings";
 import { codeChannels, smsCountries } from "./channels.ts";
 
 function faultIn(settings: Settings): string | undefined {
-  const twilio = ["TWILIO_ACCOUNT_SID", "TWILIO_AUTH_TOKEN", "TWILIO_FROM"] as const;
-  for (const group of [twilio, ["SMTP_URL", "SMTP_FROM"] as const]) {
-    const given = group.find((name) => settings[name]);
-    const missing = group.filter((name) => !settings[name]);
-    if (given && missing.length > 0) return `${given} also needs ${missing.join(" and ")}.`;
-  }
   const countries = smsCountries(settings);
   const unknown = countries.find((country) => !isSupportedCountry(country));
   if (unknown) return `ORBIT_SMS_COUNTRIES: ${unknown} is not a country code such as US or GB.`;

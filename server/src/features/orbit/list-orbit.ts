@@ -1,9 +1,9 @@
 import { type OrbitEntry, type OrbitQuery, orbitKind, orbitKinds } from "@orbit/contract/api/orbit";
 import { id, type Page } from "@orbit/contract/route";
+import { searchName } from "@orbit/contract/search-name";
 import { z } from "zod";
 import type { Context } from "#platform/context";
 import { cursorNumber, decodeCursor, encodeCursor } from "#platform/database/paging";
-import { searchName } from "#platform/graph/search-name";
 import { cardsFor } from "./cards.ts";
 import { closest, type Rank } from "./ranking.ts";
 import { sightOf } from "./see.ts";

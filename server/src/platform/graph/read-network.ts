@@ -1,8 +1,8 @@
+import { searchName } from "@orbit/contract/search-name";
 import { sql } from "kysely";
 import type { Db } from "../database/database.ts";
 import { type Argument, oneOf, prepared } from "../database/sql.ts";
 import { edgeTo, type Network, Presence } from "./network.ts";
-import { searchName } from "./search-name.ts";
 
 const QUIET = "-";
 

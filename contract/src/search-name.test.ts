@@ -1,0 +1,12 @@
+import { expect, test } from "vitest";
+import { searchName } from "./search-name.ts";
+
+test.each([
+  ["Zoë", "zoe"],
+  ["Łukasz", "lukasz"],
+  ["Søren", "soren"],
+  ["D’Arcy", "darcy"],
+  ["İpek", "ipek"],
+])("%s is found as %s", (name, typed) => {
+  expect(searchName(name)).toBe(typed);
+});
