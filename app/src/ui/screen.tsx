@@ -17,6 +17,9 @@ import { useArrivalFocus } from "./use-arrival-focus";
 /** True above the tab bar, which clears the home indicator itself. */
 export const AboveTabBar = createContext(false);
 
+/** In a browser what is behind another screen stays in the page, where Tab would reach it. */
+export const covered = Platform.select<object>({ web: { visibility: "hidden" } });
+
 interface ScreenProps extends HeaderProps {
   /** False hides the header and keeps `title` for the browser tab. */
   header?: boolean;
@@ -65,7 +68,6 @@ export function Screen(props: ScreenProps): ReactNode {
     <View
       ref={frame}
       role="main"
-      // In a browser a screen behind another stays in the page, where Tab would reach it.
       style={[
         styles.screen,
         {
@@ -73,7 +75,7 @@ export function Screen(props: ScreenProps): ReactNode {
           paddingBottom: bottom,
           paddingHorizontal: Math.max(insets.left, insets.right),
         },
-        Platform.OS === "web" && !focused && styles.hidden,
+        !focused && covered,
       ]}
     >
       <InFront value={focused}>
@@ -106,7 +108,6 @@ export function Screen(props: ScreenProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  hidden: { visibility: "hidden" } as object,
   fill: { flex: 1 },
   grow: { flexGrow: 1, paddingBottom: space.xl },
   column: { width: "100%", maxWidth: layout.column, alignSelf: "center" },

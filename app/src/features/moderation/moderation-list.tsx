@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import type { Pages } from "@/data/use-pages";
 import { t } from "@/i18n";
 import { EmptyState } from "@/ui/empty-state";
+import { Divider } from "@/ui/list";
 import { PagedList } from "@/ui/paged-list";
 import { SkeletonRows } from "@/ui/skeleton";
 
@@ -22,6 +23,7 @@ export function ModerationList<Item>({ name, ...list }: ModerationListProps<Item
   return (
     <PagedList
       {...list}
+      ItemSeparatorComponent={name === "log" ? Divider : undefined}
       skeleton={<SkeletonRows avatar={false} />}
       empty={
         <EmptyState

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useOfflineReason } from "@/data/use-online";
 import { usePages } from "@/data/use-pages";
 import { useAddressBook } from "@/features/contacts/use-address-book";
+import { ListIntro } from "@/features/safety/list-intro";
 import { t } from "@/i18n";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
@@ -10,8 +11,6 @@ import { Divider } from "@/ui/list";
 import { PagedList } from "@/ui/paged-list";
 import { Screen } from "@/ui/screen";
 import { SkeletonRows } from "@/ui/skeleton";
-import { Text } from "@/ui/text";
-import { space } from "@/ui/tokens";
 import { HiddenRow } from "./hidden-rows";
 import { HideSheet } from "./hide-sheet";
 
@@ -27,11 +26,7 @@ export function HiddenScreen(): ReactNode {
       onPress={() => setHiding(true)}
     />
   );
-  const note = (
-    <Text color="textMuted" style={{ paddingVertical: space.sm }}>
-      {t("privacy.hidden.note")}
-    </Text>
-  );
+  const note = <ListIntro>{t("privacy.hidden.note")}</ListIntro>;
   return (
     <Screen title={t("privacy.hidden.title")} back="/settings" scroll={false} footer={add}>
       <PagedList

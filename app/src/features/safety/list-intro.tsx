@@ -4,7 +4,7 @@ import { space } from "@/ui/tokens";
 
 export function ListIntro({ children }: { children: string }): ReactNode {
   return (
-    <Text variant="label" color="textMuted" style={{ paddingVertical: space.sm }}>
+    <Text color="textMuted" style={{ paddingVertical: space.sm }}>
       {children}
     </Text>
   );

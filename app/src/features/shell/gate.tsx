@@ -1,5 +1,6 @@
 import { router, Stack, useFocusEffect, useUnstableGlobalHref } from "expo-router";
 import { type ReactNode, useCallback, useRef } from "react";
+import { Platform } from "react-native";
 import { auth } from "@/data/session";
 import { useMe } from "@/data/use-route";
 import { t } from "@/i18n";
@@ -15,6 +16,12 @@ const homes = {
   suspended: "/suspended",
   member: "/",
 } satisfies Record<Stage, string>;
+
+const screenOptions = {
+  headerShown: false,
+  // In a browser any other kind takes the covered screen out of the layout, and its list forgets its place.
+  presentation: Platform.OS === "web" ? "transparentModal" : "card",
+} as const;
 
 /** The member's screen that a link asked for before sign-in. */
 let awaitedLink: string | undefined;
@@ -38,7 +45,7 @@ export function Gate({ admits }: { admits: Stage }): ReactNode {
   );
 
   if (!stage) return <ReadingAccount />;
-  return stage === admits ? <Stack screenOptions={{ headerShown: false }} /> : null;
+  return stage === admits ? <Stack screenOptions={screenOptions} /> : null;
 }
 
 function ReadingAccount(): ReactNode {
