@@ -2,81 +2,104 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
-import { type BrowserContext, chromium } from "@playwright/test";
+import { chromium, type Page } from "@playwright/test";
 import configuration from "../../playwright.config.ts";
 import { People } from "../support/people.ts";
 import { Server } from "../support/server.ts";
+import { emptiesOf } from "./empties.ts";
+import { extremesOf } from "./extremes.ts";
 import { type Screen, screensOf } from "./screens.ts";
+import { STATES, watchCalls } from "./states.ts";
 
 const { values: wanted } = parseArgs({
   options: {
     out: { type: "string", default: "test-results/screens" },
     screens: { type: "string" },
-    states: { type: "string", default: "loaded,loading,empty,error,offline" },
+    states: { type: "string" },
     widths: { type: "string", default: "320,412,1280" },
+    height: { type: "string" },
   },
 });
 
-/** Every call but those that the app needs to know who is signed in. */
-const SCREEN_CALLS = /\/v1\/(?!me$|config$)/;
+function chosen(option: "screens" | "states", known: string[]): string[] {
+  const names = wanted[option]?.split(",") ?? known;
+  const unknown = names.filter((name) => !known.includes(name));
+  if (unknown.length > 0) throw new Error(`--${option} takes ${known.join(", ")}, not ${unknown}`);
+  return names;
+}
 
-await using demo = await Server.start({ command: "demo" });
+const states = chosen("states", Object.keys(STATES));
+await using servers = new AsyncDisposableStack();
 await using browser = await chromium.launch(configuration.use?.launchOptions);
 mkdirSync(wanted.out, { recursive: true });
 
-async function take(screen: Screen, state: string): Promise<string[]> {
-  if (state === "empty" && !screen.emptyAs) return [];
-  await using contexts = new AsyncDisposableStack();
-  const people = new People(demo, async (options): Promise<BrowserContext> => {
-    const context = contexts.use(
-      await browser.newContext({
-        ...options,
-        locale: "en-US",
-        reducedMotion: "reduce",
-        serviceWorkers: "block",
-      }),
-    );
-    if (state === "loading") await context.route(SCREEN_CALLS, () => {});
-    if (state === "error")
-      await context.route(SCREEN_CALLS, (route) => route.fulfill({ status: 500 }));
-    return context;
-  });
-  const member = state === "empty" ? screen.emptyAs : screen.as;
-  const page = await (member
-    ? people.withBrowser(member).open(screen.path)
-    : people.visit(screen.path));
-  // An error shows only after the app's own retries.
-  await page.waitForTimeout(state === "error" ? 8000 : 1500);
-  if (state === "offline") await page.context().setOffline(true);
+type Scene = Screen & { people: People };
 
-  const files = [];
+/** Each set of screens has its own server, so that none shows in another's moderation queue. */
+async function stage(list: typeof screensOf, command?: "demo"): Promise<Scene[]> {
+  const server = servers.use(await Server.start({ command }));
+  const people = new People(server, (options) =>
+    browser.newContext({
+      ...options,
+      viewport: { width: 412, height: 860 },
+      locale: "en-US",
+      reducedMotion: "reduce",
+      serviceWorkers: "block",
+    }),
+  );
+  return (await list(server)).map((screen) => ({ ...screen, people }));
+}
+
+const usual = await stage(screensOf, "demo");
+const special: Record<string, Scene[]> = {
+  empty: [
+    ...usual.flatMap((scene) => (scene.emptyAs ? { ...scene, as: scene.emptyAs } : [])),
+    ...(states.includes("empty") ? await stage(emptiesOf) : []),
+  ],
+  extreme: states.includes("extreme") ? await stage(extremesOf) : [],
+};
+
+/** Gives the pictures as a part of the page. */
+async function photograph(page: Page, title: string): Promise<string> {
+  let images = "";
   for (const width of wanted.widths.split(",").map(Number)) {
-    await page.setViewportSize({ width, height: width < 400 ? 640 : 860 });
+    const height = Number(wanted.height ?? (width < 400 ? 640 : 860));
+    await page.setViewportSize({ width, height });
     for (const colorScheme of ["light", "dark"] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(400);
-      const file = `${screen.name}-${state}-${width}-${colorScheme}.png`;
+      const file = `${title}-${width}-${colorScheme}.png`;
       await page.screenshot({ path: join(wanted.out, file) });
-      files.push(file);
+      images += `<a href="${file}"><img src="${file}" alt="${file}" height="400" loading="lazy"></a> `;
     }
   }
-  return files;
+  return `<h3>${title}</h3><p>${images}</p>`;
 }
 
+async function take(name: string, state: string): Promise<string> {
+  const scene = (special[state] ?? usual).find((one) => one.name === name);
+  if (!scene) return "";
+  const { people, as, path } = scene;
+  const page = await (as
+    ? people.withBrowser(as).open("about:blank")
+    : people.visit("about:blank"));
+  await using _context = page.context();
+  const answered = watchCalls(page);
+  await STATES[state]?.beforeLoad?.(page);
+  await page.goto(path);
+  await page.getByRole("main").first().waitFor();
+  await answered();
+  await STATES[state]?.afterLoad?.(page);
+  return await photograph(page, `${name}-${state}`);
+}
+
+const names = new Set([usual, ...Object.values(special)].flat().map(({ name }) => name));
 let html =
-  '<!doctype html><meta charset="utf-8"><title>Screens</title><body style="font-family: sans-serif; background: #888">';
-for (const screen of await screensOf(demo)) {
-  if (wanted.screens && !wanted.screens.split(",").includes(screen.name)) continue;
-  console.error(screen.name);
-  const rows = await Promise.all(wanted.states.split(",").map((state) => take(screen, state)));
-  const images = rows.map((files) =>
-    files
-      .map(
-        (file) => `<img src="${file}" alt="${file}" title="${file}" height="400" loading="lazy">`,
-      )
-      .join(" "),
-  );
-  html += `<h2>${screen.name}</h2>${images.map((row) => `<p>${row}</p>`).join("")}`;
+  '<!doctype html><meta charset="utf-8"><title>Screens</title><body style="font-family: sans-serif; background: #aaa">';
+for (const name of chosen("screens", [...names])) {
+  console.error(name);
+  const rows = await Promise.all(states.map((state) => take(name, state)));
+  html += `<h2>${name}</h2>${rows.join("")}`;
 }
 writeFileSync(join(wanted.out, "index.html"), html);
 console.log(join(wanted.out, "index.html"));
