@@ -5,10 +5,10 @@ import { previewOf } from "@orbit/contract/message-preview";
 import type { Page, PageQuery } from "@orbit/contract/route";
 import type { Selectable, SelectQueryBuilder } from "kysely";
 import type { Db } from "#platform/database/database";
-import { newestFirst } from "#platform/database/paging";
+import { newestOf, type Place } from "#platform/database/paging";
 import { type Argument, oneOf, prepared } from "#platform/database/sql";
 import type { Tables } from "#platform/database/tables/all";
-import { READABLE_STATUSES } from "./threads.ts";
+import { READABLE_STATUSES, sidesOf } from "./threads.ts";
 
 interface InboxRow extends Selectable<Tables["conversations"]> {
   otherStatus: Tables["users"]["status"];
@@ -79,13 +79,10 @@ export async function listConversations(
   query: PageQuery,
 ): Promise<Page<Conversation>> {
   // The page is chosen first, so that only its rows are joined.
-  const open = db
-    .selectFrom("conversations")
-    .select("id")
-    .where("userId", "=", userId)
-    .where("open", "=", 1);
-  const { items, nextCursor } = await newestFirst(open, ["lastMessageAt", "id"], query);
-  const ids = items.map(({ id }) => id);
+  const open: Place[] = [];
+  for await (const side of sidesOf(db, userId))
+    if (side.open) open.push([side.lastMessageAt, side.id]);
+  const { items: ids, nextCursor } = newestOf(open, query);
   const rows = new Map(
     (await inboxRowsOf(db, { userId, ids: JSON.stringify(ids) })).map((row) => [
       row.id,

@@ -7,33 +7,11 @@ import { updateMessage } from "./amend.ts";
 import { conversationChanged } from "./events.ts";
 import { placeOf, showRows } from "./messages.ts";
 import { readSettings } from "./settings.ts";
-import { readThreads } from "./threads.ts";
+import { readThreads, type Side, sidesOf } from "./threads.ts";
 
 const CHUNK = 200;
 
-interface Side {
-  id: string;
-  otherId: string;
-  lastSeq: number;
-  muted: number;
-}
-
-async function* sidesOf(db: Db, userId: string): AsyncGenerator<Side> {
-  for (let after: string | undefined = ""; after !== undefined; ) {
-    const sides: Side[] = await db
-      .selectFrom("conversations")
-      .select(["id", "otherId", "lastSeq", "muted"])
-      .where("userId", "=", userId)
-      .where("id", ">", after)
-      .orderBy("id")
-      .limit(CHUNK)
-      .execute();
-    yield* sides;
-    after = sides.at(-1)?.id;
-  }
-}
-
-async function erasePhotos(tx: Tx, userId: string): Promise<boolean> {
+async function dropSentPhotos(tx: Tx, userId: string): Promise<boolean> {
   const sent = await tx.db
     .selectFrom("messages")
     .select(["conversationId", "seq"])
@@ -72,7 +50,7 @@ async function leave(tx: Tx, userId: string, { id, otherId }: Side): Promise<boo
 }
 
 export async function eraseChats({ db, write }: Context, userId: string): Promise<void> {
-  while (await write([userId], (tx) => erasePhotos(tx, userId)));
+  while (await write([userId], (tx) => dropSentPhotos(tx, userId)));
   for await (const side of sidesOf(db, userId)) {
     while (!(await write([userId, side.otherId], (tx) => leave(tx, userId, side))));
   }

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { ApiError } from "@orbit/contract/errors";
 import type { Selectable } from "kysely";
 import type { Db } from "#platform/database/database";
@@ -51,4 +52,32 @@ export async function requireThread(
   const [thread] = await readThreads(db, [{ userId, conversationId }]);
   if (!thread) throw new ApiError("notFound");
   return thread;
+}
+
+export type Side = Pick<
+  Selectable<Tables["conversations"]>,
+  "id" | "otherId" | "open" | "lastSeq" | "lastMessageAt" | "muted"
+>;
+
+const SIDES_A_TURN = 200;
+
+const sidesAfter = prepared((db, argument: Argument<{ userId: string; after: string }>) =>
+  db
+    .selectFrom("conversations")
+    .select(["id", "otherId", "open", "lastSeq", "lastMessageAt", "muted"])
+    .where("userId", "=", argument("userId"))
+    .where("id", ">", argument("after"))
+    .orderBy("id")
+    .limit(SIDES_A_TURN),
+);
+
+/** A member's side of every conversation. They lie far apart on disk, so other work runs in between. */
+export async function* sidesOf(db: Db, userId: string): AsyncGenerator<Side> {
+  for (let after = ""; ; await setImmediate()) {
+    const sides = await sidesAfter(db, { userId, after });
+    yield* sides;
+    const last = sides[SIDES_A_TURN - 1];
+    if (!last) return;
+    after = last.id;
+  }
 }

@@ -63,6 +63,9 @@ export function closest(sight: Sight, { count, after, kinds, searchName }: Wante
   using mutuals = new MutualCounts(network, sight.bridges());
   const shortlist = new Shortlist(count);
 
+  const isNamed = (person: Node): boolean =>
+    !searchName || network.searchNameOf(person).includes(searchName);
+
   function consider(
     person: Node,
     kind: OrbitKind | undefined,
@@ -70,7 +73,6 @@ export function closest(sight: Sight, { count, after, kinds, searchName }: Wante
     counted?: number,
   ): void {
     if (!kind || !kinds.includes(kind)) return;
-    if (searchName && !network.searchNameOf(person).includes(searchName)) return;
     const { last } = shortlist;
     const toBeat = last?.kind === kind ? last : undefined;
     if (toBeat && network.degreeOf(person) < toBeat.mutualCount) return;
@@ -84,11 +86,12 @@ export function closest(sight: Sight, { count, after, kinds, searchName }: Wante
   const edges = network.edgesOf(viewer);
   for (let index = 0; index < edges.length; index++) {
     const person = nodeAt(edges[index] as number);
+    if (!isNamed(person)) continue;
     consider(person, sight.kindOf(person, true, 0, ties.get(person)), edges.length - index);
     placed.add(person);
   }
   for (const [person, tie] of ties) {
-    if (placed.has(person)) continue;
+    if (placed.has(person) || !isNamed(person)) continue;
     const mutualCount = mutuals.with(person);
     consider(
       person,
@@ -101,7 +104,7 @@ export function closest(sight: Sight, { count, after, kinds, searchName }: Wante
   if (shortlist.last || !kinds.includes("secondDegree")) return shortlist.ranks;
 
   mutuals.forEachReached((person, mutualCount) => {
-    if (!placed.has(person))
+    if (isNamed(person) && !placed.has(person))
       consider(
         person,
         sight.kindOf(person, false, mutualCount),

@@ -46,6 +46,23 @@ export async function newestFirst<Tables, From extends keyof Tables, Row>(
   };
 }
 
+export type Place = z.output<typeof timeAndId>;
+
+function newerFirst([time, id]: Place, [otherTime, otherId]: Place): number {
+  return otherTime - time || (otherId < id ? -1 : Number(otherId > id));
+}
+
+/** The same page of ids, for a list that no index keeps in order. */
+export function newestOf(places: Place[], { cursor, limit }: PageQuery): Page<string> {
+  const after = cursor && decodeCursor(cursor, timeAndId);
+  const rest = places.filter((place) => !after || newerFirst(after, place) < 0).sort(newerFirst);
+  const last = rest.length > limit ? rest[limit - 1] : undefined;
+  return {
+    items: rest.slice(0, limit).map(([, id]) => id),
+    nextCursor: last ? encodeCursor(last) : null,
+  };
+}
+
 /** Every item of a paged list. */
 export async function* everyRow<Row>(
   read: (query: PageQuery) => Promise<Page<Row>>,

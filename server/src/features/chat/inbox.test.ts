@@ -1,0 +1,28 @@
+import { chatRoutes, conversationIdOf } from "@orbit/contract/api/chat";
+import { expect, test } from "vitest";
+import { everyRow } from "#platform/database/paging";
+import { newId } from "#platform/ids";
+import { startTestServer } from "#testing/test-server";
+import { loadEmptyConversations, loadMembers } from "../../demo/bulk-load.ts";
+
+test("a large inbox pages whole, newest first and then by id", async () => {
+  const server = await startTestServer();
+  const ana = await server.join("Ana");
+  const sides = Array.from({ length: 400 }, (_, index) => ({
+    userId: ana.id,
+    otherId: newId(),
+    createdAt: index % 7,
+  }));
+  const profile = { firstName: "Ben", birthDate: "1990-01-01" };
+  await loadMembers(
+    server.context,
+    sides.map(({ otherId: id }) => ({ id, joinedAt: 0, profile, photoFileKeys: [] })),
+  );
+  await loadEmptyConversations(server.context, sides);
+
+  const inbox = await Array.fromAsync(
+    everyRow(({ cursor }) => ana.call(chatRoutes.conversations, { query: { cursor, limit: 150 } })),
+  );
+  const expected = sides.map((side) => side.createdAt + conversationIdOf(ana.id, side.otherId));
+  expect(inbox.map((row) => row.lastMessageAt + row.id)).toEqual(expected.sort().reverse());
+});
