@@ -27,9 +27,21 @@
       #root:empty {
         background: url("/favicon.svg") center / 72px no-repeat;
       }
-      :focus-visible:where(:not(input, textarea)) {
+      /* A frame that clips its photos wears the ring for them. */
+      :focus-visible:where(:not(input, textarea)),
+      div:has(> :is([role="group"], [data-clipped]):focus-visible) {
         outline: 2px solid light-dark(#1c1614, #f7f2ef);
         outline-offset: 2px;
+      }
+      /* A scrolling area reaches the window's edges. */
+      div:not([role]):focus-visible {
+        outline-offset: -2px;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        svg[data-burnt-icon] {
+          animation: none;
+          stroke-dashoffset: 0;
+        }
       }
     </style>
   </head>

@@ -6,6 +6,7 @@ import { itemKey, type Pages } from "@/data/use-pages";
 import { t } from "@/i18n";
 import { Button } from "./button";
 import { ErrorState } from "./error-state";
+import { ListCell } from "./list-cell";
 import { Loading, SkeletonRows } from "./skeleton";
 import { Spinner } from "./spinner";
 import { useColors } from "./theme";
@@ -72,6 +73,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
       data={items}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={itemKey}
+      CellRendererComponent={ListCell}
       refreshControl={refreshControl}
       onEndReached={() => pages.hasMore && pages.loadMore()}
       onEndReachedThreshold={1}

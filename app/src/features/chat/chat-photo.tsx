@@ -41,6 +41,7 @@ export function ChatPhoto({ entry, handle }: { entry: Entry; handle: string }): 
   return (
     <Touchable
       aria-label={mine ? t("chat.photos.yours") : theirs}
+      {...{ dataSet: { clipped: true } }}
       onPress={() => openPhoto(entry)}
       onLongPress={() => openActions(entry)}
     >

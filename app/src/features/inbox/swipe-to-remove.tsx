@@ -67,7 +67,7 @@ export function SwipeToRemove(props: SwipeToRemoveProps): ReactNode {
           </Text>
         </View>
       )}
-      <Animated.View style={[styles.row, { transform: [{ translateX: offset }] }]}>
+      <Animated.View style={[swiping && styles.row, { transform: [{ translateX: offset }] }]}>
         {props.children}
       </Animated.View>
     </View>
