@@ -91,7 +91,7 @@ export function Button(props: ButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: space.sm },
+  stack: { maxWidth: "100%", gap: space.sm },
   button: {
     minHeight: 52,
     justifyContent: "center",

@@ -23,7 +23,7 @@ export function Toaster(): ReactNode {
     <WebToaster
       position="top-center"
       dir={direction}
-      containerAriaLabel={t("common.notices")}
+      customAriaLabel={t("common.notices")}
       toastOptions={{ style }}
     />,
     document.body,

@@ -21,7 +21,13 @@ function Blurred({ handle }: { handle: string }): ReactNode {
   const source = usePhoto(photoUrl(handle, "avatar"));
   return (
     <View style={[styles.photo, styles.centered]}>
-      <Image source={source} recyclingKey={handle} blurRadius={32} alt="" style={styles.blur} />
+      <Image
+        source={source}
+        recyclingKey={handle}
+        blurRadius={32}
+        accessibilityLabel=""
+        style={styles.blur}
+      />
       <View style={styles.prompt}>
         <Icon name="eye" size={18} color="onPhoto" />
         <Text variant="label" color="onPhoto" strong>
@@ -65,7 +71,12 @@ export function PhotoViewer({ handle, onClose }: { handle: string; onClose(): vo
   return (
     <Overlay label={t("chat.photo")} onClose={onClose}>
       <View style={styles.whole}>
-        <Image source={source} contentFit="contain" alt={t("chat.photo")} style={styles.fill} />
+        <Image
+          source={source}
+          contentFit="contain"
+          accessibilityLabel={t("chat.photo")}
+          style={styles.fill}
+        />
       </View>
       <IconButton
         icon="x"
