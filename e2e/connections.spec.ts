@@ -61,6 +61,20 @@ test("a note arrives with the mutual connections, and is cancelled from Sent req
   await screenshot(bens, "requests-empty");
 });
 
+test("a request to someone who has left the orbit is still cancelled there", async ({ people }) => {
+  const { ana, ben } = await trio(people);
+  await request(ana, ben);
+  await ben.call(safetyRoutes.block, { params: { personId: ana.id } });
+  const page = await ana.open();
+  await openInbox(page, "Requests");
+  await button(page, "Sent requests").click();
+  await expect(row(page, "Ben")).toBeVisible();
+  await screenshot(page, "sent-out-of-sight");
+  await button(page, "Cancel your request to Ben").click();
+  await button(page, "Cancel request").click();
+  await expect(page.getByText("Nothing is waiting")).toBeVisible();
+});
+
 test("Requested on a profile cancels the request", async ({ people }) => {
   const { ana, ben } = await trio(people);
   await request(ana, ben);

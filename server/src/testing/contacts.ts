@@ -33,7 +33,11 @@ export async function gridOf(member: TestMember): Promise<string[]> {
 }
 
 /** Gives the member a verified number or email, in place of the one that `instead` names. */
-export async function verify(member: TestMember, address: string, instead?: string): Promise<void> {
+export async function verify(
+  member: Pick<TestMember, "id" | "server">,
+  address: string,
+  instead?: string,
+): Promise<void> {
   const { write, keys, features } = member.server.context;
   const email = address.includes("@") ? address : null;
   await write([member.id, IDENTITIES], async (tx) => {

@@ -14,7 +14,7 @@ import { openTestServer } from "#testing/test-server";
 import { makeModerator } from "#testing/ties";
 
 /** Together they reach every case. After changing a move, try others with MODEL_SEEDS. */
-const SEEDS = [1, 5];
+const SEEDS = [1, 4, 7];
 const STEPS = 300;
 const FOUNDERS = 8;
 /** These only add ties, so that the rest has a community to work on. */
@@ -44,6 +44,14 @@ async function checkInbox(world, viewer, story) {
     story,
   ).toEqual(waiting.map(({ from }) => from.id));
   for (const [place, request] of waiting.entries()) request.id = requests[place].id;
+
+  const { items: sent } = await viewer.call(connectionRoutes.sent);
+  expect(sent.map(({ toId, person }) => [toId, person.avatarUrl !== null]).sort(), story).toEqual(
+    world
+      .sentBy(viewer)
+      .map(({ to }) => [to.id, Boolean(world.kind(viewer, to))])
+      .sort(),
+  );
 
   const { items: offers } = await viewer.call(introductionRoutes.offered);
   expect(offers.map(({ id, accepted }) => ({ id, accepted })).reverse(), story).toEqual(

@@ -25,12 +25,18 @@ test("a suspended member gets their own words and photos, and nobody's secrets",
   const text = JSON.stringify(records);
 
   const own = ["keeps bees", "a faith", "hello", "Hello back", "a note", "a device", "rude"];
-  for (const words of [...own, "an appeal", "anastasia@example.com"]) expect(text).toContain(words);
+  for (const words of [...own, "an appeal", "👍", "anastasia@example.com"])
+    expect(text).toContain(words);
   for (const secret of ["Ben's own words", moderator.id, "passwordHash", ...traces.identity])
     expect(text).not.toContain(secret);
   expect(Object.fromEntries(records)).toMatchObject({
     "contacts.json": [{ source: "phone", count: 2 }],
     "hides.json": [{}],
+    "invitations.json": [{ uses: 0 }],
+    "introductions-made.json": [{ note: "private: a note" }],
+    "introductions-asked-for.json": [{ note: "private: a note" }],
+    "requests-sent.json": [{ firstName: "Eli", note: "private: a note" }],
+    "chat-settings.json": [{ typing: true }],
   });
 
   const photos = files.filter(([name]) => name.startsWith("photos/"));

@@ -7,9 +7,11 @@ import { safetyRoutes } from "@orbit/contract/api/safety";
 import { hashContact } from "@orbit/contract/contact-hash";
 import { DAY } from "@orbit/contract/time";
 import sharp from "sharp";
+import { restoreAccount } from "#features/accounts/operator";
+import { verify } from "../contacts.ts";
 import { enterByCode } from "../sign-in.ts";
 import { type Move, pairsIn, type Stage, type Step } from "./move.ts";
-import type { Person } from "./world.ts";
+import type { Person, World } from "./world.ts";
 
 const MOST_ACTIVE = 9;
 const FEWEST_ACTIVE = 6;
@@ -17,12 +19,18 @@ const FEWEST_ACTIVE = 6;
 const DAYS_A_WAIT = 8;
 /** A week open, and a month more for a guest to finish their profile. */
 const INVITATION_KEPT_DAYS = 37;
+const ORPHAN_KEPT_DAYS = 90;
 
 const phoneOf = (place: number): string => `+1212555${String(100 + place).padStart(4, "0")}`;
+/** Every other member also has an email, which must count just as their number does. */
+const emailOf = (place: number): string | undefined =>
+  place % 2 ? `p${place}@example.com` : undefined;
 
 export async function signUp({ world, server }: Stage): Promise<Person> {
   const [name, phone] = [`P${world.people.length}`, phoneOf(world.people.length)];
   const { id, call } = await enterByCode(server, { phone });
+  const email = emailOf(world.people.length);
+  if (email) await verify({ id, server }, email);
   const photos: string[] = [];
   for (let r = 0; r < profileLimits.minPhotos; r++) {
     const create = { width: 320, height: 320, channels: 3, background: { r, g: 0, b: 0 } } as const;
@@ -51,14 +59,24 @@ function byNumber(
   { world, server }: Stage,
   take: (owner: Person, phone: string, hashes: string[]) => Promise<void>,
 ): Step[] {
+  const hashOf = (owner: Person, place: number): string => {
+    const email = (owner.joined + place) % 3 ? emailOf(place) : undefined;
+    return hashContact(email ?? phoneOf(place), server.context.keys.contactSalt);
+  };
   return world.active.flatMap((owner) =>
     [...world.people, undefined].map((person, place) => ({
       case: person ? "member" : "future member",
       who: person ? [owner, person] : [owner],
-      take: () =>
-        take(owner, phoneOf(place), [hashContact(phoneOf(place), server.context.keys.contactSalt)]),
+      take: () => take(owner, phoneOf(place), [hashOf(owner, place)]),
     })),
   );
+}
+
+function saveContact(stage: Stage): Step[] {
+  return byNumber(stage, async (owner, phone, hashes) => {
+    await owner.call(contactRoutes.add, { body: { hashes } });
+    owner.saved.add(phone);
+  });
 }
 
 /** A move that anyone who fits can make alone. */
@@ -84,6 +102,11 @@ async function setPaused(person: Person, paused: boolean): Promise<void> {
   person.paused = paused;
 }
 
+function erase(world: World, person: Person): void {
+  person.status = "deleted";
+  for (const other of world.people) world.part(person, other);
+}
+
 export const accountMoves: Record<string, Move> = {
   signUp: {
     weight: 2,
@@ -101,11 +124,18 @@ export const accountMoves: Record<string, Move> = {
   saveContact: {
     weight: 8,
     cases: ["member", "future member"],
+    steps: saveContact,
+  },
+  saveInReturn: {
+    weight: 1,
+    cases: ["member"],
     steps: (stage) =>
-      byNumber(stage, async (owner, phone, hashes) => {
-        await owner.call(contactRoutes.add, { body: { hashes } });
-        owner.saved.add(phone);
-      }),
+      saveContact(stage).filter(
+        ({ who: [owner, person] }) =>
+          owner?.findability === "mutual" &&
+          person?.status === "active" &&
+          person.saved.has(owner.phone),
+      ),
   },
   removeContacts: alone(
     1,
@@ -181,13 +211,29 @@ export const accountMoves: Record<string, Move> = {
       person.status = "active";
     },
   ),
+  loseNumber: alone(
+    1,
+    (person) => isActive(person) && !emailOf(person.joined),
+    async (person, { world, server }) => {
+      await restoreAccount(server.context, person.phone, person.phone, { stillHeld: true });
+      Object.assign(person, { status: "orphaned", orphanedOn: world.day });
+    },
+  ),
+  regainNumber: alone(
+    3,
+    ({ status }) => status === "orphaned",
+    async (person, { server }) => {
+      const { call } = await enterByCode(server, { phone: person.phone });
+      Object.assign(person, { call, status: "active" });
+    },
+  ),
   delete: alone(
     1,
-    ({ status }, { world }) => status !== "deleted" && world.active.length > FEWEST_ACTIVE,
+    ({ status }, { world }) =>
+      status !== "deleted" && status !== "orphaned" && world.active.length > FEWEST_ACTIVE,
     async (person, { world }) => {
       await person.call(privacyRoutes.deleteAccount, { body: { confirm: "DELETE" } });
-      person.status = "deleted";
-      for (const other of world.people) world.part(person, other);
+      erase(world, person);
     },
   ),
   wait: {
@@ -201,6 +247,10 @@ export const accountMoves: Record<string, Move> = {
           server.clock.advance(DAYS_A_WAIT * DAY);
           world.day += DAYS_A_WAIT;
           world.introductions = world.introductions.filter(({ day }) => world.day < day + 14);
+          for (const person of world.people) {
+            const unclaimed = world.day >= (person.orphanedOn ?? 0) + ORPHAN_KEPT_DAYS;
+            if (person.status === "orphaned" && unclaimed) erase(world, person);
+          }
         },
       },
     ],

@@ -40,6 +40,9 @@ export const situations: Record<string, Situation> = {
     world.blocked(viewer, person) && world.mutuals(viewer, person).length,
   "a paused bridge": sharing((_, __, middle) => middle.paused),
   "a suspended bridge": sharing((_, __, middle) => middle.status === "suspended"),
+  "an orphaned bridge": sharing((_, __, middle) => middle.status === "orphaned"),
+  "a sent request that a block ended": (world, viewer, person) =>
+    world.blocked(viewer, person) && world.sentBy(viewer).some(({ to }) => to === person),
   "a chat-only bridge": sharing(
     (world, viewer, middle) => world.connection(viewer, middle)?.quietBy.size,
   ),

@@ -132,7 +132,9 @@ export const tieMoves: Record<string, Move> = {
     (world, one, other) => world.kind(one, other),
     async (world, one, other) => {
       await one.call(safetyRoutes.block, { params: { personId: other.id } });
+      const theirs = world.request(other, one);
       world.part(one, other);
+      if (theirs) world.untold.push(theirs);
       one.blocks.add(other);
     },
   ),
@@ -140,9 +142,10 @@ export const tieMoves: Record<string, Move> = {
     3,
     [""],
     (_, one, other) => one.blocks.has(other) && "",
-    async (_, one, other) => {
+    async (world, one, other) => {
       await one.call(safetyRoutes.unblock, { params: { personId: other.id } });
       one.blocks.delete(other);
+      world.untold = world.untold.filter(({ from, to }) => from !== other || to !== one);
     },
   ),
   invite: between(

@@ -7,7 +7,9 @@ export interface Person {
   phone: string;
   call: Client;
   joined: number;
-  status: "unfinished" | "active" | "suspended" | "deleted";
+  status: "unfinished" | "active" | "suspended" | "orphaned" | "deleted";
+  /** The day on which they last lost their only way in. */
+  orphanedOn?: number;
   paused: boolean;
   findability: Findability;
   saved: Set<string>;
@@ -22,6 +24,7 @@ export interface Request {
   from: Person;
   to: Person;
   made: number;
+  byInvitation: boolean;
 }
 
 export interface Connection {
@@ -55,6 +58,8 @@ export const isPair = (pair: Person[], one: Person, other: Person): boolean =>
 export class World {
   readonly people: Person[] = [];
   requests: Request[] = [];
+  /** Ended by the recipient's block, which their senders must not be able to tell. */
+  untold: Request[] = [];
   connections: Connection[] = [];
   introductions: Introduction[] = [];
   readonly declines: { from: Person; to: Person; day: number }[] = [];
@@ -122,6 +127,12 @@ export class World {
     );
   }
 
+  sentBy(viewer: Person): Request[] {
+    return [...this.requests, ...this.untold].filter(
+      ({ from, to, byInvitation }) => from === viewer && (!byInvitation || this.kind(from, to)),
+    );
+  }
+
   canBeIntroduced(viewer: Person, person: Person, by: Person): boolean {
     const kind = this.kind(viewer, person);
     return Boolean(kind) && kind !== "connected" && this.mutuals(viewer, person).includes(by);
@@ -139,6 +150,7 @@ export class World {
   /** Ends everything between two people. */
   part(one: Person, other: Person): void {
     this.requests = this.requests.filter(({ from, to }) => !isPair([from, to], one, other));
+    this.untold = this.untold.filter(({ from, to }) => !isPair([from, to], one, other));
     this.connections = this.connections.filter(({ pair }) => !isPair(pair, one, other));
     for (const introduction of this.introductions)
       if (isPair(introduction.pair, one, other)) introduction.closedTo = new Set([one, other]);
@@ -161,6 +173,6 @@ export class World {
     if (to.status !== "active" || this.blocked(from, to)) return;
     const fate = this.fateOfRequest(from, to);
     if (fate === "crossing") this.connect(from, to);
-    if (fate === "sent") this.requests.push({ id, from, to, made: this.step });
+    if (fate === "sent") this.requests.push({ id, from, to, made: this.step, byInvitation: !id });
   }
 }
