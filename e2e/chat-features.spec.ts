@@ -61,9 +61,9 @@ test("a draft is kept through leaving and a reload, and nobody else sees it", as
   await composerIn(anas).fill("Half a thought");
   await anas.getByRole("button", { name: "Back" }).click();
   await anas.goto("/inbox?tab=messages");
-  await anas.getByRole("button", { name: /^Ben, Draft: Half a thought/ }).click();
+  await anas.getByRole("button", { name: /^Ben, .*Draft: Half a thought/ }).click();
   await expect(composerIn(anas)).toHaveValue("Half a thought");
-  await expect(bens.getByRole("button", { name: /^Ana, You're connected/ })).toBeVisible();
+  await expect(bens.getByRole("button", { name: /^Ana, .*You're connected/ })).toBeVisible();
 });
 
 test("a muted chat still receives, and leaves the badge alone", async ({ people }) => {

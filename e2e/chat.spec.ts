@@ -37,7 +37,7 @@ test("two people chat, and reading clears the unread mark", async ({ people }) =
   await expect(composerIn(anas)).toBeFocused();
 
   await bens.getByRole("button", { name: "Back" }).click();
-  await expect(bens.getByRole("button", { name: /^Ana, You: Yes/ })).toBeVisible();
+  await expect(bens.getByRole("button", { name: /^Ana, .*You: Yes/ })).toBeVisible();
   await expect
     .poll(() => ben.call(chatRoutes.conversation, { params: { id } }))
     .toMatchObject({ unread: 0 });
