@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { type KeyValueStore, wipe, within } from "../device/key-value.ts";
 import { createApi } from "./api.ts";
 import { keyOf, persistReplies, removeReplies } from "./query-cache.ts";
+import { removeChats } from "./sync/replica.ts";
 
 export interface Account extends Session {
   serverUrl: string;
@@ -29,7 +30,7 @@ export interface SessionStore extends StoreApi<SessionState> {
   /** Stops saving, and forgets what `restore` read. The device keeps everything. */
   close(): void;
   begin(session: Session): Promise<void>;
-  /** Returns to Welcome after a refused token, keeping the account's storage and so its outbox. */
+  /** Returns to Welcome after a refused token, keeping what the member wrote and has not sent. */
   expire(): Promise<void>;
   /** Returns to Welcome and wipes all that the device holds of the account. */
   end(): Promise<void>;
@@ -84,7 +85,11 @@ export function createSessionStore(device: SessionDevice, queries: QueryClient):
     const { account, serverUrl } = store.getState();
     await device.secrets.remove("session");
     await enter(signedOut(serverUrl));
-    await Promise.all([device.forgetPhotos(), account && removeReplies(account.storage)]);
+    await Promise.all([
+      device.forgetPhotos(),
+      account && removeReplies(account.storage),
+      account && removeChats(account.storage),
+    ]);
   }
 
   return {

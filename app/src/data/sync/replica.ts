@@ -22,6 +22,10 @@ function worthSaving(chats: Chats): Chats {
   return { ...chats, threads: Object.fromEntries(threads) };
 }
 
+export function removeChats(storage: KeyValueStore): Promise<void> {
+  return storage.remove(STORAGE_KEY);
+}
+
 /**
  * Holds the chats, and saves them with their cursor as one value. Whichever crash or browser tab
  * wrote last, the events after that cursor bring them up to date.

@@ -78,7 +78,8 @@ export class Socket {
     const ws = new WebSocket(serverUrl.replace(/^http/, "ws") + apiPrefix + realtimePath);
     this.#ws = ws;
     this.#after(timing.answerWithinMs, () => this.#retry());
-    ws.onopen = () => ws.send(JSON.stringify(hello()));
+    // Android ignores closing a socket that has yet to open.
+    ws.onopen = () => (ws === this.#ws ? ws.send(JSON.stringify(hello())) : ws.close());
     ws.onmessage = ({ data }) => {
       if (ws !== this.#ws) return;
       const frame: ServerFrame | AnswerFrame = JSON.parse(data);
