@@ -1,4 +1,5 @@
 import type { Route } from "@orbit/contract/route";
+import { DAY } from "@orbit/contract/time";
 import {
   type DehydratedState,
   dehydrate,
@@ -9,14 +10,16 @@ import {
 } from "@tanstack/react-query";
 import type { KeyValueStore } from "../device/key-value.ts";
 import { isTransient } from "./api.ts";
+import { topOf } from "./held-pages.ts";
 
-const KEEP_MS = 14 * 24 * 60 * 60 * 1000;
+const KEEP_MS = 14 * DAY;
+export const SAVED_REPLIES = 200;
 const SAVE_DELAY_MS = 250;
 /** Raise its number when a reply's shape changes, so that no screen is given the old one. */
-const STORAGE_KEY = "replies/1";
+const STORAGE_KEY = "replies/2";
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         gcTime: KEEP_MS,
@@ -26,6 +29,12 @@ export function createQueryClient(): QueryClient {
       hydrate: { queries: { gcTime: KEEP_MS } },
     },
   });
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type !== "observerRemoved" || query.getObserversCount() > 0) return;
+    const data = topOf(query.state.data);
+    if (data !== query.state.data) query.setState({ data });
+  });
+  return queryClient;
 }
 
 /** Every key starts with its owner, so one account's replies can never be shown to another. */
@@ -43,9 +52,22 @@ function worthKeeping({ state, meta }: Query): boolean {
   );
 }
 
+function shownThenNewest(one: Query, other: Query): number {
+  return (
+    Number(other.isActive()) - Number(one.isActive()) ||
+    other.state.dataUpdatedAt - one.state.dataUpdatedAt
+  );
+}
+
+/** Bounded, since it is written after each change and read before the first screen. */
 function snapshot(queryClient: QueryClient, owner: string): DehydratedState {
+  const worthy = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [owner], predicate: worthKeeping });
+  const kept = new Set(worthy.sort(shownThenNewest).slice(0, SAVED_REPLIES));
   const { queries } = dehydrate(queryClient, {
-    shouldDehydrateQuery: (query) => query.queryKey[0] === owner && worthKeeping(query),
+    shouldDehydrateQuery: (query) => kept.has(query),
+    serializeData: topOf,
   });
   const settled = { status: "success", fetchStatus: "idle", error: null } as const;
   return {

@@ -1,8 +1,9 @@
 import type { RawInput } from "@orbit/contract/client";
 import type { Page, Route } from "@orbit/contract/route";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { type ItemOf, replyKey } from "./cached-replies";
+import { type HeldPage, type HeldPages, isNear, type Place } from "./held-pages";
 import { type ReadArguments, type ReadOptions, useRead } from "./use-route";
 
 export interface Pages<Item> {
@@ -13,6 +14,8 @@ export interface Pages<Item> {
   loadingMore: boolean;
   loadMore(): void;
   refetch(): Promise<unknown>;
+  /** Says where the member is in the list. Until it is called, a refresh reads every page held. */
+  reportInView?(item: Item): void;
 }
 
 /** An item's `id`, or else its `personId`. */
@@ -21,30 +24,50 @@ export function itemKey(item: unknown): string {
   return id ?? personId ?? JSON.stringify(item);
 }
 
-/** Reads a list. Ranks can change between pages, so an item that comes twice is shown once. */
+function withoutRepeats<Item>(pages: Page<Item>[] | undefined): {
+  items: Item[] | undefined;
+  pageOf: Map<string, number>;
+} {
+  const pageOf = new Map<string, number>();
+  const items = pages?.flatMap((page, index) =>
+    page.items.filter((item) => !pageOf.has(itemKey(item)) && pageOf.set(itemKey(item), index)),
+  );
+  return { items, pageOf };
+}
+
+/**
+ * Reads a list. Ranks can change between pages, so an item that comes twice is shown once. A refresh
+ * reads the first page and those around the one in view, and the others as they are scrolled to.
+ */
 export function usePages<R extends Route>(
   route: R,
   ...[input, options]: ReadArguments<R, ReadOptions>
 ): Pages<ItemOf<R>> {
   const { settings, call } = useRead(route, options);
   const { params, query } = (input ?? {}) as RawInput;
+  const [inView, setInView] = useState<number>();
   const result = useInfiniteQuery({
     ...settings,
     queryKey: replyKey(route, "pages", input),
-    queryFn: ({ signal, pageParam }) =>
-      call({ params, query: { ...query, cursor: pageParam ?? undefined }, signal }) as Promise<
-        Page<ItemOf<R>>
-      >,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    async queryFn({ client, queryKey, signal, pageParam }): Promise<HeldPage<ItemOf<R>>> {
+      const { index, cursor } = pageParam;
+      const held = client.getQueryData<HeldPages<ItemOf<R>>>(queryKey)?.pages[index];
+      if (held && index > 0 && !isNear(index, inView ?? index)) return { ...held, stale: true };
+      return (await call({ params, query: { ...query, cursor }, signal })) as Page<ItemOf<R>>;
+    },
+    initialPageParam: { index: 0 } as Place,
+    getNextPageParam: ({ nextCursor }, _pages, { index }) =>
+      nextCursor === null ? null : { index: index + 1, cursor: nextCursor },
   });
-  const { data } = result;
-  const items = useMemo(() => {
-    const seen = new Set<string>();
-    return data?.pages
-      .flatMap((page) => page.items)
-      .filter((item) => !seen.has(itemKey(item)) && seen.add(itemKey(item)));
-  }, [data]);
+  const { data, refetch } = result;
+  const { items, pageOf } = useMemo(() => withoutRepeats(data?.pages), [data]);
+
+  const staleInView = data?.pages.some(({ stale }, index) => stale && isNear(index, inView ?? 0));
+  const due = staleInView && !result.error && result.fetchStatus === "idle";
+  useEffect(() => {
+    if (due) void refetch();
+  }, [due, refetch]);
+
   return {
     items,
     error: result.error,
@@ -59,6 +82,10 @@ export function usePages<R extends Route>(
           if (onlyRefreshed && hasNextPage) void fetchNextPage({ cancelRefetch: false });
         });
     },
-    refetch: result.refetch,
+    refetch,
+    reportInView(item): void {
+      const index = pageOf.get(itemKey(item));
+      if (index !== undefined) setInView(index);
+    },
   };
 }

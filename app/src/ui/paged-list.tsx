@@ -12,6 +12,10 @@ import { Spinner } from "./spinner";
 import { useColors } from "./theme";
 import { layout, space } from "./tokens";
 
+/** How far past its edges a list is drawn: FlashList's default on a phone, which it doubles in a browser. */
+export const DRAW_DISTANCE = 250;
+const AT_ONCE = { minimumViewTime: 0 };
+
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, "data" | "renderItem"> {
   pages: Pages<Item>;
   renderItem(item: Item, index: number): ReactElement | null;
@@ -77,6 +81,11 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
       refreshControl={refreshControl}
       onEndReached={() => pages.hasMore && pages.loadMore()}
       onEndReachedThreshold={1}
+      onViewableItemsChanged={({ viewableItems }) => {
+        for (const { item } of viewableItems) if (item) pages.reportInView?.(item);
+      }}
+      viewabilityConfig={AT_ONCE}
+      drawDistance={DRAW_DISTANCE}
       // Left on, a new first item would arrive above the top of the screen.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

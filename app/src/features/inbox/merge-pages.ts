@@ -13,5 +13,8 @@ export function mergePages<Item extends { createdAt: number }>(lists: Pages<Item
       for (const list of lists) if (list.hasMore) list.loadMore();
     },
     refetch: () => Promise.all(lists.map((list) => list.refetch())),
+    reportInView(item): void {
+      for (const list of lists) list.reportInView?.(item);
+    },
   };
 }

@@ -17,9 +17,10 @@ const homes = {
   member: "/",
 } satisfies Record<Stage, string>;
 
-const screenOptions = {
+export const screenOptions = {
   headerShown: false,
-  // In a browser any other kind takes the covered screen out of the layout, and its list forgets its place.
+  // In a browser any other kind takes the covered screen out of the layout. Its list then forgets its
+  // place and, as no item has a height, draws and fetches them all.
   presentation: Platform.OS === "web" ? "transparentModal" : "card",
 } as const;
 

@@ -13,6 +13,7 @@ import { fontFiles } from "@/ui/font-files";
 import { GestureRoot, KeyboardProvider } from "@/ui/phone-parts";
 import { useColors, useScheme } from "@/ui/theme";
 import { Toaster } from "@/ui/toaster";
+import { screenOptions } from "./gate";
 import { MemberServices } from "./member-services";
 
 void SplashScreen.preventAutoHideAsync();
@@ -45,7 +46,7 @@ export function RootLayout(): ReactNode {
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={{ ...base, colors }}>
             <StatusBar style="auto" />
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={screenOptions} />
             <MemberServices />
             <DialogHost />
             <Toaster />
