@@ -69,7 +69,6 @@ test("past a network's share of codes, the screen says who still gets one", asyn
 
 test("Welcome offers a retry while the server cannot be reached", async ({ people }) => {
   const page = await people.visit("/v1/config", {
-    serviceWorkers: "block",
     viewport: { width: 320, height: 568 },
   });
   await page.route("**/v1/config", (route) => route.abort());

@@ -76,9 +76,9 @@ test("a refused message fails, and can be retried", async ({ people }) => {
 test("two tabs keep each other's outbox, through a reload with no network", async ({ people }) => {
   const { ana, ben, id, chat } = await pair(people);
   await say(ben, ana, "Saved for later");
-  const [one, two] = [await ana.open(chat), await ana.open(chat)];
+  const [one, two] = [await ana.open(chat, { serviceWorkers: "allow" }), await ana.open(chat)];
   for (const tab of [one, two]) await expect(bubble(tab, "Saved for later")).toBeVisible();
-  await one.waitForFunction("navigator.serviceWorker.ready.then(() => true)");
+  await one.evaluate("navigator.serviceWorker.ready.then(() => true)");
   await one.context().setOffline(true);
   for (const tab of [one, two]) await expect(tab.getByText(/^Offline/).last()).toBeVisible();
   await write(one, "From one");

@@ -3,7 +3,6 @@ import { existsSync, globSync, mkdirSync, readFileSync, rmSync, writeFileSync } 
 import { join } from "node:path";
 import { DatabaseSync } from "node:sqlite";
 import { setTimeout } from "node:timers/promises";
-import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { root, run } from "./run.ts";
 
 export const cache = join(root, ".cache");
@@ -71,23 +70,17 @@ export function ensurePackages(): Promise<void> {
 
 function webSourcesHash(): string {
   const hash = createHash("sha256");
-  const sources = ["package-lock.json", "app/*", "app/{src,assets,public}/**", "contract/src/**"];
+  const sources = [
+    "package-lock.json",
+    "app/*",
+    "app/{src,assets,public,scripts}/**",
+    "contract/src/**",
+  ];
   const files = globSync(sources, { cwd: root, withFileTypes: true })
     .filter((entry) => entry.isFile() && !/\.test\.tsx?$/.test(entry.name))
     .map((entry) => join(entry.parentPath, entry.name));
   for (const file of files.sort()) hash.update(file).update(readFileSync(file));
   return hash.digest("hex");
-}
-
-/** The server sends these in place of the originals, and spends no time compressing. */
-function compressWebBuild(): void {
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
-  for (const name of globSync("**/*.{js,css,html,json,svg,ttf}", { cwd: webBuild })) {
-    const file = join(webBuild, name);
-    const bytes = readFileSync(file);
-    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
-    writeFileSync(`${file}.gz`, gzipSync(bytes));
-  }
 }
 
 export function ensureWebBuild(): Promise<void> {
@@ -99,7 +92,6 @@ export function ensureWebBuild(): Promise<void> {
       const sources = webSourcesHash();
       rmSync(stamp, { force: true });
       await run("npm", ["run", "--silent", "export:web", "-w", "app"], { isSetUp: true });
-      compressWebBuild();
       writeFileSync(stamp, sources);
     },
   });
