@@ -1,9 +1,8 @@
 import type { CallArguments, CallInput } from "@orbit/contract/client";
 import type { Reply, Route } from "@orbit/contract/route";
 import { useMutation } from "@tanstack/react-query";
-import { toast } from "@/device/toast";
 import { invalidate } from "./cached-replies";
-import { describeError } from "./describe-error";
+import { showFailure } from "./show-failure";
 import { useOfflineReason } from "./use-online";
 import { useSession } from "./use-session";
 
@@ -36,7 +35,7 @@ export function useAction<R extends Route>(
     },
     onError: (error) => {
       if (onError) onError(error);
-      else toast.error(describeError(error));
+      else showFailure(error);
       void invalidate(...invalidates);
     },
   });

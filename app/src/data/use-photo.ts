@@ -21,7 +21,10 @@ export function usePhoto(url: string | null | undefined): ImageSource | undefine
 
   // Runs again when the network returns, to retry a load that failed.
   useEffect(() => {
-    if (request && missing) void loadPhoto(request).then(rerender);
+    if (!request || !missing) return;
+    // In a task of its own, so that a screenful of fetches does not hold up the frame.
+    const timer = setTimeout(() => void loadPhoto(request).then(rerender));
+    return () => clearTimeout(timer);
   }, [request, missing, online]);
 
   return request || !url ? source : { uri: url };

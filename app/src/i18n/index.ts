@@ -35,4 +35,11 @@ void i18n.init({
   interpolation: { escape: isolate },
 });
 
+// i18next's own builds a new `Intl.NumberFormat` for each different set of values, as on every card.
+let numbers: Intl.NumberFormat | undefined;
+i18n.services.formatter?.add("number", (value, lng) => {
+  numbers ??= new Intl.NumberFormat(lng);
+  return numbers.format(value);
+});
+
 export const t = i18n.t;

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { direction } from "@/i18n";
 import { icons } from "./icons";
@@ -16,7 +16,7 @@ interface IconProps {
 const POINTS_SIDEWAYS = /Left$|Right$|^send$|^logOut$|^undo/;
 
 /** Decoration: the text or the control beside it carries the meaning. */
-export function Icon({ name, size = 20, color = "text" }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = "text" }: IconProps): ReactNode {
   const Glyph = icons[name];
   const colors = useColors();
   const mirrored = direction === "rtl" && POINTS_SIDEWAYS.test(name);
@@ -25,4 +25,4 @@ export function Icon({ name, size = 20, color = "text" }: IconProps): ReactNode 
       <Glyph size={size} color={colors[color]} strokeWidth={2} />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { useColors } from "./theme";
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import { themedStyles } from "./theme";
 import { type ColorRole, fonts, largestText, typeScale } from "./tokens";
 
 export interface TextProps extends NativeTextProps {
@@ -21,7 +21,7 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       {...(heading && { role: "heading", "aria-level": heading })}
@@ -30,14 +30,26 @@ export function Text({
         largestText.fontSize / typeScale[variant].fontSize,
       )}
       style={[
-        typeScale[variant],
-        // Without these bounds, a browser lets a long word push past the edge of its row.
-        { color: colors[color], minWidth: 0, maxWidth: "100%" },
-        strong && { fontFamily: fonts.strong },
-        centered && { textAlign: "center" },
+        styles.text,
+        styles[variant],
+        inks[color],
+        strong && styles.strong,
+        centered && styles.centered,
         style,
       ]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  // Without these bounds, a browser lets a long word push past the edge of its row.
+  text: { minWidth: 0, maxWidth: "100%" },
+  strong: { fontFamily: fonts.strong },
+  centered: { textAlign: "center" },
+});
+
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);

@@ -71,8 +71,18 @@ function Chat({ id }: { id: string }): ReactNode {
     return <ThreadSkeleton />;
   }
 
+  // The same elements each time, so that a message on its way redraws only the thread.
+  const { title, menu, composer } = useMemo(
+    () => ({
+      title: conversation && <ChatTitle conversation={conversation} />,
+      menu: conversation && <ChatMenu conversation={conversation} />,
+      composer: conversation && !conversation.deleted && <Composer conversation={conversation} />,
+    }),
+    [conversation],
+  );
+
   function footer(): ReactNode {
-    if (conversation && !conversation.deleted) return <Composer conversation={conversation} />;
+    if (composer) return composer;
     if (!conversation && !(gone && entries.length > 0)) return null;
     return (
       <Text variant="label" color="textMuted" centered>
@@ -84,8 +94,8 @@ function Chat({ id }: { id: string }): ReactNode {
   return (
     <Screen
       title={conversation ? nameIn(conversation) : t("chat.title")}
-      titleContent={conversation && <ChatTitle conversation={conversation} />}
-      actions={conversation && <ChatMenu conversation={conversation} />}
+      titleContent={title}
+      actions={menu}
       back={INBOX}
       scroll={false}
       footer={footer()}

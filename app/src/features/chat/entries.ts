@@ -21,9 +21,10 @@ export function entriesOf(
   userId: string,
 ): readonly Entry[] {
   if (waiting.length === 0) return thread;
-  const arrived = new Set(thread.map(({ id }) => id));
+  const unarrived = new Set(waiting.map(({ id }) => id));
+  for (const { id } of thread) unarrived.delete(id);
   const pending = waiting
-    .filter(({ id }) => !arrived.has(id))
+    .filter(({ id }) => unarrived.has(id))
     .map(
       (outgoing): Entry => ({
         id: outgoing.id,

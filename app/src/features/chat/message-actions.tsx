@@ -2,6 +2,7 @@ import { chatLimits, type Reaction, reaction } from "@orbit/contract/api/chat";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { Linking, Platform } from "react-native";
+import { showFailure } from "@/data/show-failure";
 import { useOfflineReason } from "@/data/use-online";
 import { useSync } from "@/data/use-sync";
 import { haptic } from "@/device/haptics";
@@ -16,7 +17,7 @@ import { layout, radius } from "@/ui/tokens";
 import { Touchable } from "@/ui/touchable";
 import type { Entry } from "./entries";
 import { linksIn } from "./links";
-import { showFailure, useThreadScope } from "./thread-context";
+import { useThreadScope } from "./thread-context";
 
 interface MessageActionsProps {
   entry: Entry;

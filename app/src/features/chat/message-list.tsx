@@ -6,6 +6,8 @@ import { nextOlder } from "@/data/sync/pages";
 import { useChats, useSync } from "@/data/use-sync";
 import { t } from "@/i18n";
 import { IconButton } from "@/ui/icon-button";
+import { ListCell } from "@/ui/list-cell";
+import { DRAW_DISTANCE } from "@/ui/paged-list";
 import { themedStyles } from "@/ui/theme";
 import { layout, space } from "@/ui/tokens";
 import type { Entry } from "./entries";
@@ -78,6 +80,8 @@ export function MessageList(props: MessageListProps): ReactNode {
         ref={list}
         data={entries}
         keyExtractor={(entry) => entry.id}
+        CellRendererComponent={ListCell}
+        drawDistance={DRAW_DISTANCE}
         getItemType={(entry) => (entry.photo ? "photo" : "text")}
         renderItem={({ item, index }) => (
           <MessageRow

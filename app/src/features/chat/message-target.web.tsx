@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { IconButton } from "@/ui/icon-button";
-import { layout } from "@/ui/tokens";
+import { Icon } from "@/ui/icon";
+import { layout, radius } from "@/ui/tokens";
+import { Touchable } from "@/ui/touchable";
 import { hasMouse } from "./has-mouse";
 import type { MessageTargetProps } from "./message-target";
 
@@ -23,27 +24,33 @@ export function MessageTarget({ mine, label, onOpen, children }: MessageTargetPr
         </Pressable>
       )}
       {onOpen && (
-        <View
+        <Touchable
+          aria-label={label}
+          onPress={onOpen}
           onFocus={({ target }) =>
             setFocused((target as unknown as Element).matches(":focus-visible"))
           }
           onBlur={() => setFocused(false)}
-          style={[
-            styles.beside,
-            mine ? styles.before : styles.after,
-            !hovered && !focused && styles.unseen,
-          ]}
+          style={[styles.beside, mine ? styles.before : styles.after]}
         >
-          <IconButton icon="ellipsis" label={label} onPress={onOpen} />
-        </View>
+          {(hovered || focused) && <Icon name="ellipsis" size={22} />}
+        </Touchable>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  beside: { position: "absolute", top: 0, bottom: 0, justifyContent: "center" },
+  beside: {
+    position: "absolute",
+    top: "50%",
+    marginTop: -layout.target / 2,
+    width: layout.target,
+    height: layout.target,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+  },
   before: { start: -layout.target },
   after: { end: -layout.target },
-  unseen: { opacity: 0 },
 });

@@ -1,6 +1,4 @@
 import { createContext, use } from "react";
-import { describeError } from "@/data/describe-error";
-import { toast } from "@/device/toast";
 import type { Entry } from "./entries";
 
 /** What every bubble of a thread needs. It changes rarely, so a new message redraws no old one. */
@@ -21,8 +19,4 @@ export function useThreadScope(): ThreadScope {
   const scope = use(ThreadContext);
   if (!scope) throw new Error("A bubble needs its thread");
   return scope;
-}
-
-export function showFailure(error: unknown): void {
-  toast.error(describeError(error));
 }

@@ -4,6 +4,7 @@ import { getRandomBytes } from "expo-crypto";
 import { useRef, useState } from "react";
 import { v7 as uuid } from "uuid";
 import { useStore } from "zustand";
+import { showFailure } from "@/data/show-failure";
 import { emptyDraft } from "@/data/sync/drafts";
 import { useRoute } from "@/data/use-route";
 import { useAccount } from "@/data/use-session";
@@ -14,7 +15,6 @@ import { toast } from "@/device/toast";
 import { uploadPhoto } from "@/features/photos/upload-photo";
 import { t } from "@/i18n";
 import { quoteOf } from "./entries";
-import { showFailure } from "./thread-context";
 
 export interface Composing {
   draft: NewMessage;
