@@ -1,2 +1,2 @@
+export { AppFrame as default } from "@/features/shell/app-frame";
 export { CrashScreen as ErrorBoundary } from "@/features/shell/crash-screen";
-export { RootLayout as default } from "@/features/shell/root-layout";

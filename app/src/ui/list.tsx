@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { themedStyles } from "./theme";
@@ -107,11 +107,13 @@ const useStyles = themedStyles((colors) => ({
   row: {
     minHeight: 56,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: space.md,
     paddingVertical: space.md,
   },
-  words: { flex: 1, alignItems: "flex-start" },
+  // With large text, a button drops beneath the words before they are broken.
+  words: { flex: 1, minWidth: 80 * PixelRatio.getFontScale(), alignItems: "flex-start" },
   value: { maxWidth: "45%" },
   divider: { height: 1, backgroundColor: colors.border },
   title: { paddingTop: space.sm, paddingBottom: space.xs },

@@ -28,7 +28,12 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.raised,
     boxShadow: shadow,
   },
-  docked: { marginTop: "auto", borderBottomStartRadius: 0, borderBottomEndRadius: 0 },
+  docked: {
+    marginTop: "auto",
+    paddingBottom: "env(safe-area-inset-bottom)",
+    borderBottomStartRadius: 0,
+    borderBottomEndRadius: 0,
+  } as object,
   centred: { width: 480, alignSelf: "center", padding: space.sm },
   rising: {
     animationKeyframes: { from: { transform: "translateY(48px)" } },

@@ -22,6 +22,7 @@ export function Toaster(): ReactNode {
   return createPortal(
     <WebToaster
       position="top-center"
+      mobileOffset={{ top: "calc(env(safe-area-inset-top) + 16px)" }}
       dir={direction}
       customAriaLabel={t("common.notices")}
       toastOptions={{ style }}
