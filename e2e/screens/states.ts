@@ -1,10 +1,11 @@
 import type { Page, Request } from "@playwright/test";
+import { addNotch } from "../support/notch.ts";
 
 /** Every call but those that the app needs to know who is signed in. */
 const SCREEN_CALLS = /\/v1\/(?!me$|config$)/;
 /** An error shows only after the app's own retries. */
 const RETRIES_MS = 5000;
-const QUIET_MS = 800;
+const QUIET_MS = 600;
 const LARGEST_TEXT = 40;
 
 interface State {
@@ -40,7 +41,7 @@ function doubleText(page: Page): Promise<unknown> {
 const CAPPED_TEXT =
   ":is(nav, [aria-hidden=true]) [dir] { font-size: 15.6px !important; line-height: 1.3 !important }";
 
-/** How to bring a page into each state. Those with nothing here differ in what the server holds. */
+/** How to bring a page into each state. Some differ in what the server holds, or what is pressed. */
 export const STATES: Record<string, State> = {
   loaded: {},
   loading: { beforeLoad: neverAnswer },
@@ -55,17 +56,26 @@ export const STATES: Record<string, State> = {
     beforeLoad: doubleText,
     afterLoad: (page) => page.addStyleTag({ content: CAPPED_TEXT }),
   },
+  notch: { beforeLoad: addNotch },
   extreme: {},
+  opened: { beforeLoad: addNotch },
 };
 
 /** Gives a function that waits until the page has every answer that it is going to get. */
 export function watchCalls(page: Page): () => Promise<void> {
   const waiting = new Set<Request>();
-  page.on("request", (request) => waiting.add(request));
+  let asked = false;
+  page.on("request", (request) => {
+    waiting.add(request);
+    asked = true;
+  });
   page.on("requestfinished", (request) => waiting.delete(request));
   page.on("requestfailed", (request) => waiting.delete(request));
   return async () => {
-    do await page.waitForTimeout(QUIET_MS);
-    while ([...waiting].some((request) => !unanswered.has(request)));
+    do {
+      asked = false;
+      await page.waitForTimeout(QUIET_MS);
+      await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+    } while (asked || [...waiting].some((request) => !unanswered.has(request)));
   };
 }

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { parseArgs } from "node:util";
 import { chromium, type Page } from "@playwright/test";
 import configuration from "../../playwright.config.ts";
+import { OPENS } from "../accessibility/stops.ts";
 import { People } from "../support/people.ts";
 import { Server } from "../support/server.ts";
 import { emptiesOf } from "./empties.ts";
@@ -76,7 +77,8 @@ async function photograph(page: Page, title: string): Promise<string> {
   return `<h3>${title}</h3><p>${images}</p>`;
 }
 
-async function take(name: string, state: string): Promise<string> {
+/** Given `presses`, it takes a picture after each of them, in place of one of the screen. */
+async function take(name: string, state: string, presses?: string[]): Promise<string> {
   const scene = (special[state] ?? usual).find((one) => one.name === name);
   if (!scene) return "";
   const { people, as, path } = scene;
@@ -90,7 +92,18 @@ async function take(name: string, state: string): Promise<string> {
   await page.getByRole("main").first().waitFor();
   await answered();
   await STATES[state]?.afterLoad?.(page);
-  return await photograph(page, `${name}-${state}`);
+  if (!presses) return await photograph(page, `${name}-${state}`);
+
+  let pictures = "";
+  let title = `${name}-${state}`;
+  for (const words of presses) {
+    const named = { name: new RegExp(`^${words}`) };
+    await page.getByRole("button", named).or(page.getByRole("tab", named)).last().press("Enter");
+    await answered();
+    title += `-${words.toLowerCase().replaceAll(" ", "-")}`;
+    pictures += await photograph(page, title);
+  }
+  return pictures;
 }
 
 const names = new Set([usual, ...Object.values(special)].flat().map(({ name }) => name));
@@ -98,7 +111,13 @@ let html =
   '<!doctype html><meta charset="utf-8"><title>Screens</title><body style="font-family: sans-serif; background: #aaa">';
 for (const name of chosen("screens", [...names])) {
   console.error(name);
-  const rows = await Promise.all(states.map((state) => take(name, state)));
+  const rows = await Promise.all(
+    states.flatMap((state) =>
+      state === "opened"
+        ? (OPENS[name] ?? []).map((presses) => take(name, state, presses))
+        : take(name, state),
+    ),
+  );
   html += `<h2>${name}</h2>${rows.join("")}`;
 }
 writeFileSync(join(wanted.out, "index.html"), html);
