@@ -180,8 +180,9 @@ test("disconnecting takes the thread from both inboxes without a block", async (
   await expect(cards(cys, "Ana")).toContainText("In your contacts");
 });
 
-test("an open profile goes the moment its owner blocks the viewer", async ({ people }) => {
+test("a connection's open profile goes the moment they block the viewer", async ({ people }) => {
   const { ana, ben } = await trio(people);
+  await connect(ana, ben);
   const page = await ana.open(`/people/${ben.id}`);
   await expect(page.getByText("Nurse")).toBeVisible();
   await ben.call(safetyRoutes.block, { params: { personId: ana.id } });

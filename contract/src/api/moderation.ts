@@ -10,6 +10,10 @@ export const moderationLimits = {
   appeal: 2000,
   suspensionDays: 365,
   evidenceMessages: 50,
+  /** More than the daily limits let anyone write to one person in five days. */
+  evidenceNotes: 500,
+  /** A deleted member's notes are held for reports if they are newer than this. */
+  recentNoteMs: 30 * DAY,
   earlierActions: 20,
   /** Counted from when the report is closed. */
   reportKeptMs: 90 * DAY,
@@ -53,7 +57,9 @@ const evidence = z.object({
       }),
     )
     .describe("Between the two, oldest first"),
-  requestNote: z.string().nullable().describe("From the target's last request to the reporter"),
+  notes: z
+    .array(z.string())
+    .describe("What the target wrote to the reporter on requests and introductions, oldest first"),
 });
 export type Evidence = z.infer<typeof evidence>;
 

@@ -48,11 +48,15 @@ function Case({ report }: { report: ReportInFull }): ReactNode {
             <Text color="textMuted">{t("moderation.report.noEarlier")}</Text>
           )}
         </Part>
-        {evidence.requestNote ? (
-          <Part title={t("moderation.report.requestNote")}>
-            <Text selectable>{evidence.requestNote}</Text>
+        {evidence.notes.length > 0 && (
+          <Part title={t("moderation.report.notes")}>
+            {evidence.notes.map((note) => (
+              <Text key={note} selectable>
+                {note}
+              </Text>
+            ))}
           </Part>
-        ) : null}
+        )}
         <Part title={t("moderation.report.messages")}>
           <EvidenceThread report={report} />
         </Part>

@@ -23,7 +23,7 @@ export const moderation = {
     noProfile: "The account was deleted before it was reported.",
     messages: "Last messages",
     noMessages: "They never wrote to each other.",
-    requestNote: "Note on their request",
+    notes: "Notes on their requests and introductions",
     sentBy: "{{name}} · {{when}}",
     unsentBy: "{{name}} · {{when}} · Unsent",
     photo: "Photo from {{name}}",

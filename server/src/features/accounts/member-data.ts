@@ -1,8 +1,8 @@
 import { HOUR } from "@orbit/contract/time";
 import { sql } from "kysely";
 import { deleteAccount } from "#features/privacy/deletion";
-import { sweep } from "#features/safety/sweep";
 import type { Context } from "#platform/context";
+import { sweep } from "#platform/database/sweep";
 import type { ExportedRecords, Job } from "#platform/feature";
 import { identitiesOf } from "./identities.ts";
 import { endSignIns } from "./sign-ins.ts";

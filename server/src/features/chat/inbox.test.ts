@@ -2,7 +2,10 @@ import { chatRoutes, conversationIdOf } from "@orbit/contract/api/chat";
 import { expect, test } from "vitest";
 import { everyRow } from "#platform/database/paging";
 import { newId } from "#platform/ids";
+import { say } from "#testing/chat";
+import { block, report, startCase, suspend } from "#testing/safety";
 import { startTestServer } from "#testing/test-server";
+import { connect } from "#testing/ties";
 import { loadEmptyConversations, loadMembers } from "../../demo/bulk-load.ts";
 
 test("a large inbox pages whole, newest first and then by id", async () => {
@@ -25,4 +28,20 @@ test("a large inbox pages whole, newest first and then by id", async () => {
   );
   const expected = sides.map((side) => side.createdAt + conversationIdOf(ana.id, side.otherId));
   expect(inbox.map((row) => row.lastMessageAt + row.id)).toEqual(expected.sort().reverse());
+});
+
+test("a suspended person's thread leaves no more of a gap than a blocker's", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  const [cy, di] = await server.joinAll("Cy", "Di");
+  for (const other of [cy, di]) await connect(ana, other);
+  for (const other of [ben, di]) {
+    server.clock.advance(1);
+    await say(other, ana, "Hello");
+  }
+  await block(di, ana);
+  await suspend(mo, await report(ana, ben));
+  expect(await ana.call(chatRoutes.conversations, { query: { limit: 1 } })).toMatchObject({
+    items: [{ firstName: "Cy" }],
+    nextCursor: null,
+  });
 });

@@ -81,7 +81,8 @@ export async function listConversations(
   // The page is chosen first, so that only its rows are joined.
   const open: Place[] = [];
   for await (const side of sidesOf(db, userId))
-    if (side.open) open.push([side.lastMessageAt, side.id]);
+    if (side.open && READABLE_STATUSES.includes(side.otherStatus))
+      open.push([side.lastMessageAt, side.id]);
   const { items: ids, nextCursor } = newestOf(open, query);
   const rows = new Map(
     (await inboxRowsOf(db, { userId, ids: JSON.stringify(ids) })).map((row) => [

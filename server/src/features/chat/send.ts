@@ -1,6 +1,6 @@
 import { type Message, type NewMessage, participantsOf } from "@orbit/contract/api/chat";
 import { ApiError } from "@orbit/contract/errors";
-import { ownsPhoto, usePhoto } from "#features/photos/uses";
+import { attachPhoto, ownsPhoto } from "#features/photos/uses";
 import type { Context } from "#platform/context";
 import type { Tx } from "#platform/database/transaction";
 import { messageSent } from "./events.ts";
@@ -62,7 +62,7 @@ class Batch {
     };
     this.#lastSeqs.set(conversationId, seq);
     this.accepted.set(conversationId + id, row);
-    if (photo) await usePhoto(this.#tx, photo, { kind: "message", usedBy: placeOf(row) });
+    if (photo) await attachPhoto(this.#tx, photo, { kind: "message", usedBy: placeOf(row) });
     for (const memberId of [thread.otherId, userId])
       this.#tx.publish(messageSent, memberId, { conversationId, seq });
     return row;

@@ -18,7 +18,7 @@ export type Thread = Pick<
 > & { otherStatus: Tables["users"]["status"] };
 
 /** A suspended person's thread is hidden like the rest of them, and comes back with them. */
-export const READABLE_STATUSES = ["active", "deleted"] as const;
+export const READABLE_STATUSES: readonly Thread["otherStatus"][] = ["active", "deleted"];
 
 const threadsAt = prepared((db, argument: Argument<{ keys: string }>) =>
   db
@@ -57,17 +57,20 @@ export async function requireThread(
 export type Side = Pick<
   Selectable<Tables["conversations"]>,
   "id" | "otherId" | "open" | "lastSeq" | "lastMessageAt" | "muted"
->;
+> &
+  Pick<Thread, "otherStatus">;
 
 const SIDES_A_TURN = 200;
 
 const sidesAfter = prepared((db, argument: Argument<{ userId: string; after: string }>) =>
   db
     .selectFrom("conversations")
-    .select(["id", "otherId", "open", "lastSeq", "lastMessageAt", "muted"])
+    .innerJoin("users as other", "other.id", "otherId")
+    .select(["conversations.id", "otherId", "open", "lastSeq", "lastMessageAt", "muted"])
+    .select("other.status as otherStatus")
     .where("userId", "=", argument("userId"))
-    .where("id", ">", argument("after"))
-    .orderBy("id")
+    .where("conversations.id", ">", argument("after"))
+    .orderBy("conversations.id")
     .limit(SIDES_A_TURN),
 );
 

@@ -21,9 +21,9 @@ async function settleRequests(
     .execute();
 }
 
-function announce(tx: Tx, pair: [string, string]): void {
+function announce(tx: Tx, pair: [string, string], told: string[] = pair): void {
   tx.graphChanged(...pair);
-  for (const userId of pair) tx.publish(tiesChanged, userId, null);
+  for (const userId of told) tx.publish(tiesChanged, userId, null);
 }
 
 /** Connects two people and opens their conversation, whose id it returns. `quiet` is the first one's choice. */
@@ -49,7 +49,8 @@ export async function connect(
 /** The first person ends whatever is between the two: their connection, their conversation, and any open request or introduction. */
 export async function sever(tx: Tx, userId: string, otherId: string): Promise<void> {
   const pair: [string, string] = [userId, otherId];
-  for (const { id, fromId, toId } of await settleRequests(tx, pair, "cancelled")) {
+  const requests = await settleRequests(tx, pair, "cancelled");
+  for (const { id, fromId, toId } of requests) {
     await rememberTie(tx, toId, fromId);
     if (fromId === otherId) await leaveUntold(tx, id);
   }
@@ -63,5 +64,7 @@ export async function sever(tx: Tx, userId: string, otherId: string): Promise<vo
   for (const side of ended) await rememberTie(tx, side.userId, side.otherId);
   await closeIntroductions(tx, pair);
   await closeConversation(tx, userId, otherId);
-  announce(tx, pair);
+  // Hiding and pausing send no event, so one that changed nothing in their inbox would name a block.
+  const inboxChanged = ended.length > 0 || requests.some(({ toId }) => toId === otherId);
+  announce(tx, pair, inboxChanged ? pair : [userId]);
 }

@@ -36,12 +36,12 @@ export async function ownSuspension(db: Db, userId: string): Promise<Suspension 
   return row ? describe(row) : null;
 }
 
-/** The suspended person, and whoever made the report behind it. Neither may review it. */
+/** The suspended person, whoever made the report behind it, and their other reporters. None may review it. */
 async function partiesTo(db: Db, { userId, reportId }: Row): Promise<string[]> {
   const reports = await db
     .selectFrom("reports")
     .select("reporterId")
-    .where("id", "=", reportId)
+    .where((row) => row.or([row("id", "=", reportId), row("targetId", "=", userId)]))
     .execute();
   return [userId, ...reports.map((report) => report.reporterId)];
 }
@@ -74,7 +74,17 @@ export async function listSuspended(
     .select(["firstName", "reports.id as keptReportId"])
     .where("users.status", "!=", "deleted")
     .where(`suspensions.${by}`, "is not", null)
-    .where("reporterId", "is distinct from", moderatorId);
+    .where("reporterId", "is distinct from", moderatorId)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom("reports as own")
+            .select("own.id")
+            .whereRef("own.targetId", "=", "suspensions.userId")
+            .where("own.reporterId", "=", moderatorId),
+        ),
+      ),
+    );
   const { items, nextCursor } = await newestFirst(
     suspended,
     [`suspensions.${by}`, "suspensions.userId"],

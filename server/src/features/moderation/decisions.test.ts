@@ -8,7 +8,7 @@ import { deleteMe, gridOf } from "#testing/contacts";
 import type { TestMember } from "#testing/members";
 import { queueOf, report, startCase, suspend } from "#testing/safety";
 import { listen } from "#testing/sockets";
-import { makeModerator } from "#testing/ties";
+import { connect, makeModerator } from "#testing/ties";
 
 const noticesOf = async (member: TestMember) => (await member.call(routes.notices)).items;
 const statusOf = async (member: TestMember) => (await member.call(accountRoutes.me)).status;
@@ -130,4 +130,19 @@ test("nothing written to or by a suspended member outlives their account", async
     expect(
       JSON.stringify(await server.context.db.selectFrom(table).selectAll().execute()),
     ).not.toContain("Ben");
+});
+
+test("a moderator who reported someone has no say in their appeal, whichever report led to it", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  const mia = await server.join("Mia");
+  await makeModerator(mia);
+  await connect(mia, ben);
+  await report(mia, ben);
+  await suspend(mo, await report(ana, ben));
+  await ben.call(routes.appeal, { body: { text: "Please" } });
+
+  const answer = { params: { personId: ben.id }, body: { message: "No" } };
+  expect((await mia.call(routes.appeals)).items).toEqual([]);
+  await expect(mia.call(routes.refuseAppeal, answer)).rejects.toMatchObject({ code: "notFound" });
+  expect((await mo.call(routes.appeals)).items).toMatchObject([{ personId: ben.id }]);
 });

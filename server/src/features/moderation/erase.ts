@@ -3,14 +3,17 @@ import { safetyLimits } from "@orbit/contract/api/safety";
 import { HOUR } from "@orbit/contract/time";
 import { type RawBuilder, sql } from "kysely";
 import { releasePhotos } from "#features/photos/uses";
-import { sweep } from "#features/safety/sweep";
 import type { Context } from "#platform/context";
+import { sweep } from "#platform/database/sweep";
 import type { Tx } from "#platform/database/transaction";
 import type { Job } from "#platform/feature";
+
+const HELD_NOTE_KEY = ["readerId", "authorId", "id"] as const;
 
 /** Reports stay until their time is up. A suspension stays, without anyone's words, to follow the number. */
 export async function eraseModeration(context: Context, userId: string): Promise<void> {
   await sweep(context, "notices", ["id"], sql`"userId" = ${userId}`);
+  await sweep(context, "heldNotes", HELD_NOTE_KEY, sql`"readerId" = ${userId}`);
   await context.write([userId], async ({ db }) => {
     await db
       .updateTable("suspensions")
@@ -46,6 +49,7 @@ export const forgetOldCases: Job = {
     const olderThan = (ms: number): RawBuilder<unknown> =>
       sql`"createdAt" < ${context.clock.now() - ms}`;
     while (await context.write(["reports"], dropExpiredReports));
+    await sweep(context, "heldNotes", HELD_NOTE_KEY, sql`"heldUntil" <= ${context.clock.now()}`);
     await sweep(context, "notices", ["id"], olderThan(moderationLimits.noticeKeptMs));
     await sweep(context, "moderationActions", ["id"], olderThan(moderationLimits.actionKeptMs));
     // A deleted account's suspension goes once no number or email is left for it to follow.

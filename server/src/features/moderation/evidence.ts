@@ -3,10 +3,11 @@ import type { OrbitKind } from "@orbit/contract/api/orbit";
 import { photoUrl } from "@orbit/contract/api/photos";
 import { shownTo } from "@orbit/contract/audiences";
 import { heldMessages, recentMessages } from "#features/chat/evidence";
-import { usePhoto } from "#features/photos/uses";
+import { attachPhoto } from "#features/photos/uses";
 import { readProfile } from "#features/profiles/rows";
 import type { Db } from "#platform/database/database";
 import type { Tx } from "#platform/database/transaction";
+import { notesTo } from "./notes.ts";
 
 /**
  * Copies what a moderator will need, and keeps its photos for as long as the report. A reporter
@@ -26,20 +27,11 @@ export async function gatherEvidence(
   );
   const held = await heldMessages(tx, targetId, reporterId);
   const messages = [...held.filter(({ seq }) => seq < (recent[0]?.seq ?? 0)), ...recent];
-  const request = await tx.db
-    .selectFrom("requests")
-    .select("note")
-    .where("fromId", "=", targetId)
-    .where("toId", "=", reporterId)
-    .where("note", "is not", null)
-    .orderBy("createdAt", "desc")
-    .limit(1)
-    .executeTakeFirst();
   const handles = [
     ...(profile?.photos.map((photo) => photo.handle) ?? []),
     ...messages.flatMap((message) => message.photo ?? []),
   ];
-  for (const handle of handles) await usePhoto(tx, handle, { kind: "evidence", usedBy: id });
+  for (const handle of handles) await attachPhoto(tx, handle, { kind: "evidence", usedBy: id });
   return {
     profile: profile ? shownTo(profile, seenAs, tx.now) : null,
     messages: messages.map(({ senderId, text, photo, unsent, createdAt }) => ({
@@ -49,7 +41,7 @@ export async function gatherEvidence(
       unsent,
       createdAt,
     })),
-    requestNote: request?.note ?? null,
+    notes: await notesTo(tx, reporterId, targetId),
   };
 }
 

@@ -10,7 +10,7 @@ import { startTestServer } from "#testing/test-server";
 import { connect } from "#testing/ties";
 import { photoFilesOf } from "./own-photos.ts";
 import { profilePhotoRows } from "./shared-files.ts";
-import { releasePhotos, usePhoto } from "./uses.ts";
+import { attachPhoto, releasePhotos } from "./uses.ts";
 
 const get = (viewer, handle, headers = {}, size = "full") =>
   fetch(viewer.server.url + photoUrl(handle, size), {
@@ -112,7 +112,7 @@ test("a photo that only a report holds looks deleted to its owner, and goes with
   const { handle } = await uploadSample(ana);
   const evidence = { kind: "evidence", usedBy: "report" } as const;
   await setPhotos(ana, [...ana.photos, handle]);
-  await server.context.write([ana.id], (tx) => usePhoto(tx, handle, evidence));
+  await server.context.write([ana.id], (tx) => attachPhoto(tx, handle, evidence));
   await remove(ana, handle);
 
   expect(await statusOf(ana, handle)).toBe(404);

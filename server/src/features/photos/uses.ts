@@ -28,7 +28,7 @@ export async function ownsPhoto(db: Db, userId: string, handle: string): Promise
 }
 
 /** Keeps a photo for as long as this use lasts. The write must name the photo's owner. */
-export async function usePhoto(
+export async function attachPhoto(
   { db }: Tx,
   handle: string,
   { kind, usedBy }: PhotoUse,
@@ -47,14 +47,14 @@ export async function usePhoto(
 }
 
 /** Puts the member's own photo to use, or refuses naming `field`. */
-export async function useOwnPhoto(
+export async function attachOwnPhoto(
   tx: Tx,
   userId: string,
   { handle, field }: { handle: string; field: string },
   use: PhotoUse,
 ): Promise<void> {
   if (!(await ownsPhoto(tx.db, userId, handle))) throw new ApiError("unknownPhoto", { field });
-  await usePhoto(tx, handle, use);
+  await attachPhoto(tx, handle, use);
 }
 
 /** Deletes those of these photos that have no use. Their files follow, by a job. */

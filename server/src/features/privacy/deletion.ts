@@ -1,6 +1,7 @@
 import { MINUTE } from "@orbit/contract/time";
 import { IDENTITIES, identitiesOf, releaseIdentity } from "#features/accounts/identities";
 import { setStatus } from "#features/accounts/users";
+import { holdNotes } from "#features/moderation/notes";
 import { rememberRequestsFrom } from "#features/safety/past-ties";
 import type { Context } from "#platform/context";
 import type { Job } from "#platform/feature";
@@ -22,6 +23,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     // Before the status changes, so that the hooks can still tell that it was suspended.
     for (const { hash } of identities) await releaseIdentity(tx, context.features, userId, hash);
     await rememberRequestsFrom(tx, userId);
+    await holdNotes(tx, userId);
     await setStatus(tx, userId, "deleted");
     tx.enqueue(eraseMember, userId, tx.now + MINUTE);
   });

@@ -1,7 +1,7 @@
 import type { OwnProfile, ProfileInput } from "@orbit/contract/api/profiles";
 import { birthDateFault } from "@orbit/contract/birth-date";
 import { ApiError } from "@orbit/contract/errors";
-import { releasePhotos, useOwnPhoto } from "#features/photos/uses";
+import { attachOwnPhoto, releasePhotos } from "#features/photos/uses";
 import type { Tx } from "#platform/database/transaction";
 import { profileIn, profileRow, readProfile } from "./rows.ts";
 
@@ -29,7 +29,7 @@ export async function saveProfile(
 
   const use = { kind: "profile", usedBy: userId } as const;
   for (const [index, handle] of input.photos.entries())
-    await useOwnPhoto(tx, userId, { handle, field: `photos.${index}` }, use);
+    await attachOwnPhoto(tx, userId, { handle, field: `photos.${index}` }, use);
   const earlier = before?.photos.map(({ handle }) => handle) ?? [];
   await releasePhotos(
     tx,

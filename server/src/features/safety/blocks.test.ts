@@ -8,6 +8,7 @@ import { inboxOf, say } from "#testing/chat";
 import { deleteMe, gridOf, hide, share } from "#testing/contacts";
 import type { TestMember } from "#testing/members";
 import { block, report, startCase, suspend, unblock } from "#testing/safety";
+import { listen } from "#testing/sockets";
 import { connect } from "#testing/ties";
 
 const blockedBy = async (member: TestMember) => (await member.call(safetyRoutes.blocked)).items;
@@ -148,4 +149,16 @@ test("a suspended hub reaches everyone's past connections, a chunk to a write", 
   const writes = Map.groupBy(remembered, (tie) => tie.endedAt).values();
   expect([...writes].map((rows) => rows.length).sort()).toEqual([201, 500, 500]);
   expect(await pastOf(ana)).toMatchObject([{ personId: ben.id }]);
+});
+
+test("someone with no connection gets no event from a block, as from hiding", async () => {
+  const { server, ana } = await startCase();
+  const cy = await server.join("Cy");
+  await share(cy, ana.phone);
+  await cy.call(connectionRoutes.request, { body: { toId: ana.id } });
+  const eventsOfCy = async () =>
+    (await listen(cy, 0)).frames.filter(({ type }) => type !== "ready");
+  const before = await eventsOfCy();
+  await block(ana, cy);
+  expect((await eventsOfCy()).slice(before.length)).toEqual([]);
 });

@@ -55,8 +55,7 @@ export async function unblock(tx: Tx, blockerId: string, personId: string): Prom
     .execute();
   if (lifted.length === 0) return;
   for (const { blockedId } of lifted) await dropUntold(tx, blockedId, blockerId);
-  for (const userId of [blockerId, ...lifted.map((row) => row.blockedId)])
-    tx.publish(tiesChanged, userId, null);
+  tx.publish(tiesChanged, blockerId, null);
 }
 
 export function listBlocked(

@@ -2,9 +2,9 @@ import { safetyLimits } from "@orbit/contract/api/safety";
 import { HOUR } from "@orbit/contract/time";
 import { sql } from "kysely";
 import type { Context } from "#platform/context";
+import { sweep } from "#platform/database/sweep";
 import type { Tx } from "#platform/database/transaction";
 import type { Job } from "#platform/feature";
-import { sweep } from "./sweep.ts";
 
 async function keepBlocksMade({ db }: Tx, userId: string): Promise<void> {
   await db

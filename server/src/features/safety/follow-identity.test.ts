@@ -6,6 +6,7 @@ import { expect, test } from "vitest";
 import { deleteMe, gridOf, share, verify } from "#testing/contacts";
 import { nextPhone, type TestMember } from "#testing/members";
 import { block, report, returnAs, startCase, suspend, unblock } from "#testing/safety";
+import { enterByCode } from "#testing/sign-in";
 import { connect } from "#testing/ties";
 
 async function findEachOther(one: TestMember, other: TestMember) {
@@ -135,4 +136,13 @@ test("after a year no block follows, in either direction", async () => {
   for (const table of ["formerIdentities", "keptBlocks"] as const)
     expect(await server.context.db.selectFrom(table).selectAll().execute()).toEqual([]);
   expect(await findEachOther(ana, await returnAs(server, "Bea", ben.phone))).toBe(2);
+});
+
+test("disowning an idle account escapes no later suspension", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  await block(ben, ana);
+  server.clock.advance(91 * DAY);
+  const returned = await enterByCode(server, { phone: ben.phone }, { notMine: true });
+  await suspend(mo, await report(ana, ben));
+  expect(await statusOf(returned)).toBe("suspended");
 });

@@ -40,8 +40,8 @@ export async function inherit(
 }
 
 /**
- * An account and, if it is deleted, those that took over its number or email, so that deleting and
- * coming back before anyone has acted escapes nothing.
+ * An account and, if it is deleted or disowned, those that took over its number or email, so that
+ * leaving and coming back before anyone has acted escapes nothing.
  */
 export async function withHeirs(db: Db, personId: string): Promise<string[]> {
   const accounts = new Set([personId]);
@@ -51,7 +51,7 @@ export async function withHeirs(db: Db, personId: string): Promise<string[]> {
       .innerJoin("users", "users.id", "formerIdentities.userId")
       .select("heirId")
       .where("userId", "=", userId)
-      .where("status", "=", "deleted")
+      .where("status", "in", ["deleted", "orphaned"])
       .execute();
     for (const { heirId } of heirs) if (heirId) accounts.add(heirId);
   }

@@ -16,6 +16,15 @@ export interface SafetyTables {
     createdAt: number;
   };
   pastTies: { userId: string; otherId: string; firstName: string; endedAt: number };
+  /** A deleted member's recent note, which its reader's report would take. */
+  heldNotes: {
+    readerId: string;
+    authorId: string;
+    id: string;
+    note: string;
+    createdAt: number;
+    heldUntil: number;
+  };
   /** A number or email that an account gave up. `heirId` is the next account to verify it. */
   formerIdentities: { hash: string; userId: string; heirId: string | null; releasedAt: number };
   /** Whom the deleted holder of a number or email had blocked, with no names. */

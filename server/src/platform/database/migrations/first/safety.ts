@@ -17,6 +17,18 @@ export async function createSafetyTables(db: AnyDb): Promise<void> {
     key: ["userId", "otherId"],
     indexes: [{ on: ["userId", "endedAt", "otherId"] }, { on: ["otherId"] }, { on: ["endedAt"] }],
   });
+  await createTable(db, "heldNotes", {
+    columns: {
+      readerId: "text",
+      authorId: "text",
+      id: "text",
+      note: "text",
+      createdAt: "bigint",
+      heldUntil: "bigint",
+    },
+    key: ["readerId", "authorId", "id"],
+    indexes: [{ on: ["heldUntil"] }],
+  });
   await createTable(db, "formerIdentities", {
     columns: { hash: "text", userId: "text", heirId: "text?", releasedAt: "bigint" },
     key: ["hash", "userId"],

@@ -1,6 +1,6 @@
 import { type Expression, sql } from "kysely";
-import type { Context } from "#platform/context";
-import type { Tables } from "#platform/database/tables/all";
+import type { Context } from "../context.ts";
+import type { Tables } from "./tables/all.ts";
 
 const CHUNK = 500;
 
@@ -8,7 +8,7 @@ const CHUNK = 500;
 export async function sweep<Table extends keyof Tables>(
   { write }: Context,
   table: Table,
-  key: (keyof Tables[Table] & string)[],
+  key: readonly (keyof Tables[Table] & string)[],
   matching: Expression<unknown>,
 ): Promise<void> {
   const columns = sql.join(key.map((column) => sql.ref(column)));
