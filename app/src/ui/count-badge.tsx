@@ -1,10 +1,20 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { t } from "@/i18n";
 import { Text } from "./text";
 import { themedStyles } from "./theme";
 import { radius, space } from "./tokens";
 
 const MOST = 99;
+
+function capped(count: number): string {
+  return count > MOST ? `${MOST}+` : String(count);
+}
+
+/** The label of a control that holds a badge, with the count as the badge shows it. */
+export function withCount(label: string, count: number | undefined): string {
+  return count ? t("common.withNews", { label, shown: capped(count) }) : label;
+}
 
 /** Hidden from screen readers: the control that holds it says the count in its label. */
 export function CountBadge({ count }: { count: number | undefined }): ReactNode {
@@ -13,7 +23,7 @@ export function CountBadge({ count }: { count: number | undefined }): ReactNode 
   return (
     <View aria-hidden style={styles.badge}>
       <Text variant="caption" color="onAccent" strong centered maxFontSizeMultiplier={1.3}>
-        {count > MOST ? `${MOST}+` : count}
+        {capped(count)}
       </Text>
     </View>
   );

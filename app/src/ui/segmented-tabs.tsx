@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { t } from "@/i18n";
-import { CountBadge } from "./count-badge";
+import { CountBadge, withCount } from "./count-badge";
 import { Text } from "./text";
 import { themedStyles } from "./theme";
 import { space } from "./tokens";
@@ -27,7 +26,7 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
             key={value}
             role="tab"
             aria-selected={selected}
-            aria-label={count ? t("common.withNews", { label, count }) : label}
+            aria-label={withCount(label, count)}
             onPress={() => props.onChange(value)}
             style={[styles.tab, { minWidth }, selected && styles.selected]}
           >

@@ -5,7 +5,7 @@ import { usePages } from "@/data/use-pages";
 import { useSignOut } from "@/features/accounts/use-sign-out";
 import { OperatorContact } from "@/features/safety/operator-contact";
 import { t } from "@/i18n";
-import { CountBadge } from "@/ui/count-badge";
+import { CountBadge, withCount } from "@/ui/count-badge";
 import { ListRow, type ListRowProps, ListSection } from "@/ui/list";
 import { Screen } from "@/ui/screen";
 
@@ -21,7 +21,7 @@ function NoticesRow(): ReactNode {
       to="/settings/notices"
       icon="shield"
       title={label}
-      aria-label={count ? t("common.withNews", { label, count }) : label}
+      aria-label={withCount(label, count)}
       trailing={count ? <CountBadge count={count} /> : undefined}
     />
   );

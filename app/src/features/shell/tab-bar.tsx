@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useInboxBadge } from "@/features/inbox/use-inbox-badge";
 import { t } from "@/i18n";
-import { CountBadge } from "@/ui/count-badge";
+import { CountBadge, withCount } from "@/ui/count-badge";
 import { Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
 import { themedStyles } from "@/ui/theme";
@@ -43,7 +43,7 @@ export function TabBar({
                 key={route}
                 role="tab"
                 aria-selected={selected}
-                aria-label={count ? t("common.withNews", { label, count }) : label}
+                aria-label={withCount(label, count)}
                 onPress={() => router.navigate(href)}
                 style={styles.tab}
               >

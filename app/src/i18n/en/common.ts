@@ -38,7 +38,7 @@ export const common = {
     profile: "My profile",
     moderation: "Moderation",
   },
-  withNews: "{{label}}, {{count, number}} new",
+  withNews: "{{label}}, {{shown}} new",
   time: {
     now: "Just now",
     minutes: "{{count, number}} min ago",
