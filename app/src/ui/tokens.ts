@@ -1,4 +1,4 @@
-const overPhoto = { onPhoto: "#FFFFFF", scrim: "rgba(20, 17, 16, 0.6)" };
+const overPhoto = { onPhoto: "#FFFFFF", behindPhoto: "#141110", scrim: "rgba(20, 17, 16, 0.6)" };
 
 const light = {
   ...overPhoto,

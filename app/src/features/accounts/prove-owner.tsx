@@ -1,6 +1,5 @@
 import type { FreshProof, Me } from "@orbit/contract/api/accounts";
 import { type ReactNode, useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { useConfig } from "@/data/use-route";
 import { OperatorContact } from "@/features/safety/operator-contact";
@@ -9,7 +8,6 @@ import { Button } from "@/ui/button";
 import { useZodForm } from "@/ui/form";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import { space } from "@/ui/tokens";
 import { ownNumber } from "./own-number";
 import { PasswordField } from "./password-field";
 import { ProveAddress } from "./prove-address";
@@ -62,6 +60,26 @@ function ByNumber({ onProof }: ProofProps): ReactNode {
   );
 }
 
+function LostNumber(): ReactNode {
+  const [asked, setAsked] = useState(false);
+  return (
+    <Column gap="lg">
+      <Button
+        small
+        variant="link"
+        label={t("accounts.confirm.lostNumber")}
+        onPress={() => setAsked(!asked)}
+      />
+      {asked && (
+        <Column gap="lg" aria-live="polite">
+          <Text color="textMuted">{t("accounts.confirm.lostNumberHelp")}</Text>
+          <OperatorContact />
+        </Column>
+      )}
+    </Column>
+  );
+}
+
 /** Asks for one of the proofs that this account has, and offers the others. */
 export function ProveOwner({ me, onProof }: ProofProps & { me: Me }): ReactNode {
   const channels = useConfig().data?.channels;
@@ -75,7 +93,7 @@ export function ProveOwner({ me, onProof }: ProofProps & { me: Me }): ReactNode 
   const others = ways.filter((way) => way !== chosen);
   return (
     <Column gap="sm">
-      <Text variant="title" heading={2}>
+      <Text strong heading={2}>
         {t("accounts.confirm.title")}
       </Text>
       {chosen === "password" && <ByPassword onProof={onProof} />}
@@ -98,14 +116,7 @@ export function ProveOwner({ me, onProof }: ProofProps & { me: Me }): ReactNode 
           onPress={() => choose(way)}
         />
       ))}
-      {me.email === null && (
-        <Column gap="sm" style={styles.lost}>
-          <Text color="textMuted">{t("accounts.confirm.lostNumber")}</Text>
-          <OperatorContact />
-        </Column>
-      )}
+      {me.email === null && <LostNumber />}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ lost: { marginTop: space.xl } });

@@ -104,7 +104,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.scrim,
   },
-  whole: { flex: 1, backgroundColor: colors.scrim, pointerEvents: "none" },
+  whole: { flex: 1, backgroundColor: colors.behindPhoto, pointerEvents: "none" },
   fill: { flex: 1 },
   close: { position: "absolute", end: layout.gutter },
 }));

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Platform, TextInput, type TextInputKeyPressEvent, View } from "react-native";
 import { useOfflineReason } from "@/data/use-online";
 import { useChats } from "@/data/use-sync";
+import { hasMouse } from "@/device/pointer";
 import { t } from "@/i18n";
 import { FieldError } from "@/ui/field-error";
 import { IconButton } from "@/ui/icon-button";
@@ -14,7 +15,6 @@ import { themedStyles, useColors } from "@/ui/theme";
 import { layout, radius, space, typeScale } from "@/ui/tokens";
 import { describeMessage } from "./describe-message";
 import { quoteOf } from "./entries";
-import { hasMouse } from "./has-mouse";
 import { Quote } from "./quote";
 import { useComposer } from "./use-composer";
 

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
+import { hasMouse } from "@/device/pointer";
 import { Icon } from "@/ui/icon";
 import { layout, radius } from "@/ui/tokens";
 import { Touchable } from "@/ui/touchable";
-import { hasMouse } from "./has-mouse";
 import type { MessageTargetProps } from "./message-target";
 
 /** A mouse must be free to select the text, so it and the keyboard get a button beside the bubble. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
 import { useSession } from "@/data/use-session";
-import { inPhoneBrowser } from "@/device/phone-browser";
+import { inPhoneBrowser } from "@/device/pointer";
 import { t } from "@/i18n";
 import { Button } from "@/ui/button";
 

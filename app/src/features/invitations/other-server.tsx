@@ -3,8 +3,8 @@ import { type ReactNode, useState } from "react";
 import { session } from "@/data/session";
 import { useSession } from "@/data/use-session";
 import { toast } from "@/device/toast";
+import { confirmSignOut } from "@/features/accounts/confirm-sign-out";
 import { hostOf, isOrbitServer } from "@/features/accounts/servers";
-import { useSignOut } from "@/features/accounts/use-sign-out";
 import { t } from "@/i18n";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
@@ -12,7 +12,6 @@ import { EmptyState } from "@/ui/empty-state";
 /** Nothing is sent to the server that a link names until the person agrees. */
 export function OtherServer({ serverUrl }: { serverUrl: string }): ReactNode {
   const current = useSession();
-  const signOut = useSignOut();
   const [busy, setBusy] = useState(false);
   const host = hostOf(serverUrl);
 
@@ -21,7 +20,7 @@ export function OtherServer({ serverUrl }: { serverUrl: string }): ReactNode {
     const answers = await isOrbitServer(serverUrl);
     setBusy(false);
     if (!answers) return toast.error(t("accounts.server.notFound", { host }));
-    if (!current.account || (await signOut())) await session.setServerUrl(serverUrl);
+    if (!current.account || (await confirmSignOut())) await session.setServerUrl(serverUrl);
   }
 
   return (

@@ -4,7 +4,7 @@ import { SECOND } from "@orbit/contract/time";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useRoute } from "@/data/use-route";
-import { useSignOut } from "@/features/accounts/use-sign-out";
+import { confirmSignOut } from "@/features/accounts/confirm-sign-out";
 import { ExportButton } from "@/features/privacy/export-button";
 import { t } from "@/i18n";
 import { formatDateTime } from "@/i18n/dates";
@@ -52,7 +52,6 @@ function Explanation({ reason, message, until, inherited, appeal }: Suspension):
 export function SuspendedScreen(): ReactNode {
   const own = useRoute(moderationRoutes.ownSuspension, {}, polled);
   useRoute(accountRoutes.me, {}, polled);
-  const signOut = useSignOut();
   return (
     <Screen title={t("safety.suspended.title")}>
       <Loaded query={own} skeleton={<SkeletonRows count={2} avatar={false} />}>
@@ -65,7 +64,12 @@ export function SuspendedScreen(): ReactNode {
           title={t("safety.legal.terms")}
           onPress={() => router.push("/terms")}
         />
-        <ListRow icon="logOut" title={t("common.signOut")} trailing={null} onPress={signOut} />
+        <ListRow
+          icon="logOut"
+          title={t("common.signOut")}
+          trailing={null}
+          onPress={confirmSignOut}
+        />
         <ListRow
           icon="trash"
           danger

@@ -2,7 +2,7 @@ import { moderationRoutes } from "@orbit/contract/api/moderation";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { usePages } from "@/data/use-pages";
-import { useSignOut } from "@/features/accounts/use-sign-out";
+import { confirmSignOut } from "@/features/accounts/confirm-sign-out";
 import { OperatorContact } from "@/features/safety/operator-contact";
 import { t } from "@/i18n";
 import { CountBadge, withCount } from "@/ui/count-badge";
@@ -28,7 +28,6 @@ function NoticesRow(): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
-  const signOut = useSignOut();
   return (
     <Screen title={t("settings.title")} back="/me">
       <ListSection title={t("settings.you")}>
@@ -54,7 +53,12 @@ export function SettingsScreen(): ReactNode {
         <LinkRow to="/terms" icon="fileText" title={t("safety.legal.terms")} />
       </ListSection>
       <ListSection>
-        <ListRow icon="logOut" title={t("common.signOut")} trailing={null} onPress={signOut} />
+        <ListRow
+          icon="logOut"
+          title={t("common.signOut")}
+          trailing={null}
+          onPress={confirmSignOut}
+        />
         <LinkRow to="/delete-account" icon="trash" danger title={t("settings.deleteAccount")} />
       </ListSection>
       <OperatorContact />

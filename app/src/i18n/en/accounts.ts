@@ -83,8 +83,9 @@ export const accounts = {
       email: "Get a code by email",
       phone: "Get a code by text",
     },
-    lostNumber:
-      "Lost that number? Stay signed in, and ask whoever runs this community to move your account to a new one.",
+    lostNumber: "Lost that number?",
+    lostNumberHelp:
+      "Stay signed in, and ask whoever runs this community to move your account to a new one.",
     expired: "That took a while. Please confirm it's you again.",
   },
   idle: {

@@ -4,3 +4,5 @@ const touchScreen = matchMedia("(pointer: coarse)");
 export function hasMouse(): boolean {
   return !touchScreen.matches;
 }
+
+export const inPhoneBrowser: boolean = touchScreen.matches;

@@ -1,3 +1,5 @@
 export function hasMouse(): boolean {
   return false;
 }
+
+export const inPhoneBrowser: boolean = false;

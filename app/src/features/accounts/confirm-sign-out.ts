@@ -4,7 +4,7 @@ import { t } from "@/i18n";
 import { confirm } from "@/ui/dialog";
 
 /** Asks first, warning of unsent messages, and resolves to whether the member signed out. */
-async function signOut(): Promise<boolean> {
+export async function confirmSignOut(): Promise<boolean> {
   const count = await unsentCount();
   const agreed = await confirm({
     title: t("accounts.signOut.title"),
@@ -14,8 +14,4 @@ async function signOut(): Promise<boolean> {
   });
   if (agreed) await auth.signOut();
   return agreed;
-}
-
-export function useSignOut(): () => Promise<boolean> {
-  return signOut;
 }

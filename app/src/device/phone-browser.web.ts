@@ -1,1 +1,0 @@
-export const inPhoneBrowser = matchMedia("(pointer: coarse)").matches;
