@@ -3,6 +3,7 @@ import type { Signal } from "@orbit/contract/events";
 import { features } from "#features/all";
 import { type Clock, systemClock } from "#platform/clock";
 import type { Context, Demo } from "#platform/context";
+import type { CommittedEvents } from "#platform/database/transaction";
 import { Writer } from "#platform/database/writer";
 import { GraphIndex } from "#platform/graph/graph-index";
 import { createLog, type Log } from "#platform/log";
@@ -24,7 +25,7 @@ export interface ContextOptions {
 
 /** Hints, from this process or another, that there is something to deliver or run. */
 export type Wakeups = EventEmitter<{
-  events: [];
+  events: [committed?: CommittedEvents];
   jobs: [];
   signal: [userId: string, signal: Signal];
 }>;
@@ -44,8 +45,8 @@ export async function openContext(options: ContextOptions): Promise<OpenContext>
 
   const wakeups: Wakeups = new EventEmitter();
   writer.on("jobs", () => wakeups.emit("jobs"));
-  writer.on("events", () => {
-    wakeups.emit("events");
+  writer.on("events", (committed) => {
+    wakeups.emit("events", committed);
     database.notifyOthers("");
   });
   database.onNotified((message) => {

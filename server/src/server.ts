@@ -58,6 +58,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const inBackground = (task: () => Promise<unknown>) => (): void => {
     task().catch((err: Error) => context.log.warn({ err }, "could not reach the database"));
   };
+  wakeups.on("events", (committed) => hub.expect(committed));
   wakeups.on("events", inBackground(hub.pump)).on("jobs", inBackground(jobs.startDue));
   wakeups.on("signal", (userId, signal) => {
     for (const { connection } of hub.subscribersOf(userId)) connection.send(signal);

@@ -1,16 +1,16 @@
 import type { ChatEvent, Message } from "@orbit/contract/api/chat";
 import { excerpt } from "@orbit/contract/message-preview";
-import { facesOf } from "#features/orbit/cards";
 import type { Db } from "#platform/database/database";
+import { type Argument, oneOf, prepared } from "#platform/database/sql";
 import { eventKind } from "#platform/events/kinds";
 import type { EventKind } from "#platform/feature";
 import { findConversation } from "./inbox.ts";
 import { type MessageKey, placeOf, readRows, showRows } from "./messages.ts";
 import { readThreads, type Thread } from "./threads.ts";
 
-interface Readable {
+export interface Readable {
   userId: string;
-  thread: Thread;
+  thread: Pick<Thread, "readSeq" | "unread" | "muted" | "otherStatus">;
   message: Message;
 }
 
@@ -44,23 +44,35 @@ function shouldNotify({ userId, thread, message }: Readable): boolean {
   );
 }
 
+const firstNames = prepared((db, argument: Argument<{ ids: string }>) =>
+  db
+    .selectFrom("profiles")
+    .select(["userId", "firstName"])
+    .where(oneOf(db, "userId", argument("ids"))),
+);
+
+export async function messageEvents(
+  db: Db,
+  items: (Readable | undefined)[],
+): Promise<(ChatEvent | undefined)[]> {
+  const senders = items.flatMap((item) =>
+    item && shouldNotify(item) ? item.message.senderId : [],
+  );
+  const rows = await firstNames(db, { ids: JSON.stringify(senders) });
+  const names = new Map(rows.map(({ userId, firstName }) => [userId, firstName]));
+  return items.map((item) => {
+    if (!item) return undefined;
+    const { message, thread } = item;
+    const notify = shouldNotify(item);
+    const title = (notify && names.get(message.senderId)) || "";
+    const body = notify ? excerpt(message.text) || "Photo" : "";
+    return { type: "message", message, unread: thread.unread, notify, title, body };
+  });
+}
+
 export const messageSent: EventKind<MessageKey> = {
   name: "message",
-  async render({ db }, events): Promise<(ChatEvent | undefined)[]> {
-    const items = await readable(db, events);
-    const senders = items.flatMap((item) =>
-      item && shouldNotify(item) ? item.thread.otherId : [],
-    );
-    const faces = await facesOf(db, senders);
-    return items.map((item) => {
-      if (!item) return undefined;
-      const { message, thread } = item;
-      const notify = shouldNotify(item);
-      const title = (notify && faces.get(message.senderId)?.firstName) || "";
-      const body = notify ? excerpt(message.text) || "Photo" : "";
-      return { type: "message", message, unread: thread.unread, notify, title, body };
-    });
-  },
+  render: async ({ db }, events) => messageEvents(db, await readable(db, events)),
 };
 
 export const messageChanged: EventKind<MessageKey> = {

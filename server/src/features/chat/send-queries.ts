@@ -89,12 +89,15 @@ const advanceSides = prepared((db, argument: Argument<{ sides: string; now: numb
       lastMessageAt: argument("now"),
     }))
     .whereRef("conversations.userId", "=", "side.userId")
-    .whereRef("conversations.id", "=", "side.id"),
+    .whereRef("conversations.id", "=", "side.id")
+    .returning(["conversations.userId", "conversations.id", "readSeq", "unread", "muted"]),
 );
 
+type AdvancedSide = Awaited<ReturnType<typeof advanceSides>>[number];
+
 /** Adds the messages, given in order, and moves both inboxes on. */
-export async function storeMessages({ db, now }: Tx, rows: MessageRow[]): Promise<void> {
-  if (rows.length === 0) return;
+export async function storeMessages({ db, now }: Tx, rows: MessageRow[]): Promise<AdvancedSide[]> {
+  if (rows.length === 0) return [];
   const sides = [...Map.groupBy(rows, (row) => row.conversationId)].flatMap(([id, added]) =>
     participantsOf(id).map((userId) => ({
       userId,
@@ -104,5 +107,5 @@ export async function storeMessages({ db, now }: Tx, rows: MessageRow[]): Promis
     })),
   );
   await insertMessages(db, { rows: JSON.stringify(rows) });
-  await advanceSides(db, { sides: JSON.stringify(sides), now });
+  return advanceSides(db, { sides: JSON.stringify(sides), now });
 }

@@ -3,7 +3,7 @@ import { ApiError } from "@orbit/contract/errors";
 import { attachPhoto, ownsPhoto } from "#features/photos/uses";
 import type { Context } from "#platform/context";
 import type { Tx } from "#platform/database/transaction";
-import { messageSent } from "./events.ts";
+import { messageEvents, messageSent, type Readable } from "./events.ts";
 import { type MessageRow, placeOf, readRows, showRows } from "./messages.ts";
 import { readFacts, type SendFacts, storeMessages } from "./send-queries.ts";
 import { readThreads, type Thread } from "./threads.ts";
@@ -63,13 +63,34 @@ class Batch {
     this.#lastSeqs.set(conversationId, seq);
     this.accepted.set(conversationId + id, row);
     if (photo) await attachPhoto(this.#tx, photo, { kind: "message", usedBy: placeOf(row) });
-    for (const memberId of [thread.otherId, userId])
-      this.#tx.publish(messageSent, memberId, { conversationId, seq });
     return row;
   }
 }
 
-/** Text messages take four statements a batch, however many there are. */
+/** Stores new messages and tells both people of each, from what is already at hand. */
+async function deliver(tx: Tx, rows: MessageRow[], messages: Message[]): Promise<void> {
+  const sides = Map.groupBy(await storeMessages(tx, rows), (side) => side.id);
+  const items = messages.flatMap((message) =>
+    (sides.get(message.conversationId) ?? []).map(
+      ({ userId, readSeq, unread, muted }): Readable => ({
+        userId,
+        message,
+        thread: { readSeq, unread, muted, otherStatus: "active" },
+      }),
+    ),
+  );
+  const events = await messageEvents(tx.db, items);
+  for (const [
+    index,
+    {
+      userId,
+      message: { conversationId, seq },
+    },
+  ] of items.entries())
+    tx.publish(messageSent, userId, { conversationId, seq }, events[index]);
+}
+
+/** Text messages take five statements a batch, however many there are. */
 async function sendAll(tx: Tx, sends: Send[]): Promise<(Message | Error)[]> {
   const facts = await readFacts(tx.db, sends);
   const threads = await readThreads(tx.db, sends);
@@ -77,13 +98,15 @@ async function sendAll(tx: Tx, sends: Send[]): Promise<(Message | Error)[]> {
   const outcomes: (MessageRow | ApiError)[] = [];
   for (const [index, send] of sends.entries())
     outcomes.push(await batch.admit(send, facts[index] as SendFacts, threads[index]));
-  await storeMessages(tx, [...batch.accepted.values()]);
 
   const rows = outcomes.filter((outcome): outcome is MessageRow => !(outcome instanceof Error));
-  const messages = (await showRows(tx.db, rows)).values();
-  return outcomes.map((outcome) =>
-    outcome instanceof Error ? outcome : (messages.next().value as Message),
+  const shown = new Map(
+    (await showRows(tx.db, rows)).map((message, index) => [rows[index], message]),
   );
+  const messageOf = (row: MessageRow): Message => shown.get(row) as Message;
+  const accepted = [...batch.accepted.values()];
+  await deliver(tx, accepted, accepted.map(messageOf));
+  return outcomes.map((outcome) => (outcome instanceof Error ? outcome : messageOf(outcome)));
 }
 
 export function sendMessage({ writeInBulk }: Context, send: Send): Promise<Message> {

@@ -1,3 +1,4 @@
+import type { MemberEvent } from "@orbit/contract/events";
 import { newId } from "../ids.ts";
 import { reserveNumbers } from "./counters.ts";
 import type { Db } from "./database.ts";
@@ -10,11 +11,18 @@ export interface Named<Payload> {
   readonly payloadType?: Payload;
 }
 
+/** The events of one commit, up to `lastSeq`. Those that their rule has rendered are here by `seq`. */
+export interface CommittedEvents {
+  readonly lastSeq: number;
+  readonly rendered: ReadonlyMap<number, MemberEvent>;
+}
+
 /** All that a rule is given. It does no outside I/O, and runs no query but through `db`. */
 export class Tx {
   readonly db: Db;
   readonly now: number;
-  readonly #events: { userId: string; name: string; payload: string }[] = [];
+  readonly #events: { userId: string; name: string; payload: string; rendered?: MemberEvent }[] =
+    [];
   readonly #jobs: { id: string; name: string; payload: string; runAt: number; attempts: number }[] =
     [];
   readonly #changedMembers: string[] = [];
@@ -24,9 +32,17 @@ export class Tx {
     this.now = now;
   }
 
-  /** Adds an event to a member's log. The payload holds ids, never content. */
-  publish<Payload>(event: Named<Payload>, userId: string, payload: NoInfer<Payload>): void {
-    this.#events.push({ userId, name: event.name, payload: JSON.stringify(payload) });
+  /**
+   * Adds an event to a member's log. The payload holds ids, never content. A rule that already has
+   * what rendering would read may pass the result, which is not stored.
+   */
+  publish<Payload>(
+    event: Named<Payload>,
+    userId: string,
+    payload: NoInfer<Payload>,
+    rendered?: MemberEvent,
+  ): void {
+    this.#events.push({ userId, name: event.name, payload: JSON.stringify(payload), rendered });
   }
 
   enqueue<Payload>(job: Named<Payload>, payload: NoInfer<Payload>, runAt: number = this.now): void {
@@ -45,20 +61,15 @@ export class Tx {
   }
 
   /** Stores what the rules of one batch queued. The counters are locked last, so batches cannot deadlock. */
-  static async flush(db: Db, now: number, batch: Tx[]): Promise<{ events: number; jobs: number }> {
+  static async flush(
+    db: Db,
+    now: number,
+    batch: Tx[],
+  ): Promise<{ events?: CommittedEvents; jobs: number }> {
     const jobs = batch.flatMap((tx) => tx.#jobs);
     await insertAll(db, "jobs", jobs);
 
-    const events = batch.flatMap((tx) => tx.#events);
-    if (events.length > 0) {
-      const first = await reserveNumbers(db, "events", events.length);
-      await insertAll(
-        db,
-        "events",
-        events.map((event, index) => ({ seq: first + index, createdAt: now, ...event })),
-      );
-      await fileEventsIfDue(db, first, first + events.length - 1);
-    }
+    const events = await Tx.#storeEvents(db, now, batch);
 
     const changed = [...new Set(batch.flatMap((tx) => tx.#changedMembers))];
     if (changed.length > 0) {
@@ -69,6 +80,35 @@ export class Tx {
         changed.map((userId, index) => ({ seq: first + index, createdAt: now, userId })),
       );
     }
-    return { events: events.length, jobs: jobs.length };
+    return { events, jobs: jobs.length };
+  }
+
+  static async #storeEvents(
+    db: Db,
+    now: number,
+    batch: Tx[],
+  ): Promise<CommittedEvents | undefined> {
+    const events = batch.flatMap((tx) => tx.#events);
+    if (events.length === 0) return undefined;
+    const first = await reserveNumbers(db, "events", events.length);
+    const lastSeq = first + events.length - 1;
+    await insertAll(
+      db,
+      "events",
+      events.map(({ userId, name, payload }, index) => ({
+        seq: first + index,
+        createdAt: now,
+        userId,
+        name,
+        payload,
+      })),
+    );
+    await fileEventsIfDue(db, first, lastSeq);
+    const rendered = new Map<number, MemberEvent>();
+    // Only the last rule's, since a later one, such as a block, may change what an earlier one saw.
+    const latest = (batch.at(-1) as Tx).#events;
+    for (const [index, event] of latest.entries())
+      if (event.rendered) rendered.set(lastSeq - latest.length + 1 + index, event.rendered);
+    return { lastSeq, rendered };
   }
 }

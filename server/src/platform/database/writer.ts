@@ -4,7 +4,7 @@ import { setImmediate } from "node:timers/promises";
 import { CompiledQuery, sql } from "kysely";
 import type { Clock } from "../clock.ts";
 import { type Db, isPostgres } from "./database.ts";
-import { Tx } from "./transaction.ts";
+import { type CommittedEvents, Tx } from "./transaction.ts";
 
 const MAX_BATCH = 500;
 
@@ -34,7 +34,7 @@ async function lock(db: Db, names: string[]): Promise<void> {
  * The one way to change the database. Concurrent writes share a commit, one's failure spares the
  * others, and none is answered before it is on disk.
  */
-export class Writer extends EventEmitter<{ events: []; jobs: [] }> {
+export class Writer extends EventEmitter<{ events: [CommittedEvents]; jobs: [] }> {
   readonly #db: Db;
   readonly #clock: Clock;
   readonly #queue: Write[] = [];
@@ -83,7 +83,7 @@ export class Writer extends EventEmitter<{ events: []; jobs: [] }> {
   async #commit(batch: Write[]): Promise<void> {
     try {
       const stored = await this.#db.transaction().execute((db) => this.#apply(db, batch));
-      if (stored.events > 0) this.emit("events");
+      if (stored.events) this.emit("events", stored.events);
       if (stored.jobs > 0) this.emit("jobs");
     } catch (error) {
       for (const { promise } of batch) promise.reject(error);
@@ -102,7 +102,9 @@ export class Writer extends EventEmitter<{ events: []; jobs: [] }> {
     );
     const now = this.#clock.now();
     const applied: Tx[] = [];
-    for (const [rule, writes] of Map.groupBy(batch, (write) => write.rule)) {
+    const groups = [...Map.groupBy(batch, (write) => write.rule)];
+    // The largest goes last, so that the events which it renders are still true at the commit.
+    for (const [rule, writes] of groups.sort(([, one], [, other]) => one.length - other.length)) {
       const tx = new Tx(db, now);
       await db.executeQuery(SAVEPOINT);
       try {

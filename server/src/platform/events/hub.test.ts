@@ -1,7 +1,9 @@
+import { randomUUID } from "node:crypto";
 import { accountRoutes } from "@orbit/contract/api/accounts";
 import { closeCodes, realtimeLimits, type ServerFrame } from "@orbit/contract/events";
 import { expect, test } from "vitest";
 import { setStatus } from "#features/accounts/users";
+import { sendMessage } from "#features/chat/send";
 import { sever } from "#features/connections/ties";
 import { say, startChat } from "#testing/chat";
 import { deleteMe } from "#testing/contacts";
@@ -99,4 +101,27 @@ test("a member's oldest socket makes way for one too many", async () => {
   for (let count = 0; count < realtimeLimits.socketsPerMember; count++) await listen(ana);
   expect(await first.closed).toBe(closeCodes.tooMuch);
   expect(server.hub.subscribersOf(ana.id)).toHaveLength(realtimeLimits.socketsPerMember);
+});
+
+test("a message's event is the same live as on catching up", async () => {
+  const { ana, ben } = await startChat();
+  const { id: replyTo } = await say(ben, ana, "Lunch?");
+  const live = [await listen(ana), await listen(ben)];
+  await say(ana, ben, "Yes", { replyTo });
+  for (const [index, member] of [ana, ben].entries()) {
+    const caughtUp = await listen(member, live[index].frames[0].cursor);
+    expect(await live[index].next("message")).toEqual(await caughtUp.next("message"));
+  }
+});
+
+test("a message is not delivered past the end of a connection in the same commit", async () => {
+  const { server, ana, ben, id } = await startChat();
+  const socket = await listen(ben);
+  const send = { userId: ana.id, signInId: ana.signInId, conversationId: id, text: "Late" };
+  await Promise.all([
+    sendMessage(server.context, { ...send, id: randomUUID() }),
+    server.context.write([ana.id, ben.id], (tx) => sever(tx, ben.id, ana.id)),
+  ]);
+  await socket.next("conversation");
+  expect(textsIn(socket.frames)).toEqual([]);
 });

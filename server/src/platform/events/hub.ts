@@ -3,6 +3,7 @@ import { ApiError } from "@orbit/contract/errors";
 import { closeCodes, realtimeLimits, type ServerFrame } from "@orbit/contract/events";
 import type { Authenticate, Caller, Context } from "../context.ts";
 import { readCounter } from "../database/counters.ts";
+import type { CommittedEvents } from "../database/transaction.ts";
 import { singleFlight } from "../single-flight.ts";
 import {
   EVENTS_PER_CATCH_UP,
@@ -42,6 +43,7 @@ export class Hub extends EventEmitter<{ joined: [Subscriber]; left: [Subscriber]
   readonly #live = new Map<string, Subscriber[]>();
   readonly #joining = new Map<string, number>();
   #head: number | undefined;
+  #latestCommit: CommittedEvents | undefined;
 
   constructor(context: Context, authenticate: Authenticate) {
     super();
@@ -56,10 +58,21 @@ export class Hub extends EventEmitter<{ joined: [Subscriber]; left: [Subscriber]
       const events: StoredEvent[] = await eventsAfter(this.#context.db, { after: this.#head });
       this.#head = events.at(-1)?.seq ?? this.#head;
       const awaited = events.filter((event) => this.#live.has(event.userId));
-      await this.#deliver(awaited, (userId) => this.subscribersOf(userId));
       more = events.length === EVENTS_PER_READ;
+      const commit = this.#latestCommit;
+      const isNewest = !more && commit?.lastSeq === this.#head;
+      await this.#deliver(
+        awaited,
+        (userId) => this.subscribersOf(userId),
+        isNewest ? commit?.rendered : undefined,
+      );
     }
   });
+
+  /** What this process's last commit rendered is delivered as it is, provided that no event has followed it. */
+  expect(commit: CommittedEvents | undefined): void {
+    this.#latestCommit = commit;
+  }
 
   subscribersOf(userId: string): readonly Subscriber[] {
     return this.#live.get(userId) ?? [];
@@ -147,6 +160,7 @@ export class Hub extends EventEmitter<{ joined: [Subscriber]; left: [Subscriber]
   async #deliver(
     events: StoredEvent[],
     audienceOf: (userId: string) => readonly Subscriber[],
+    ready?: CommittedEvents["rendered"],
   ): Promise<void> {
     if (events.length === 0) return;
     try {
@@ -155,9 +169,12 @@ export class Hub extends EventEmitter<{ joined: [Subscriber]; left: [Subscriber]
           await this.#admit(token).catch((error: unknown) => connection.close(closeCodeFor(error)));
         }
       }
-      const rendered = await renderEvents(this.#context, events);
+      const rendered = await renderEvents(
+        this.#context,
+        events.filter(({ seq }) => !ready?.has(seq)),
+      );
       for (const { seq, userId } of events) {
-        const event = rendered.get(seq);
+        const event = ready?.get(seq) ?? rendered.get(seq);
         for (const subscriber of audienceOf(userId)) {
           if (subscriber.cursor >= seq) continue;
           subscriber.cursor = seq;
