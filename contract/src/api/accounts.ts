@@ -14,7 +14,7 @@ export const accountLimits = {
   codesPerPair: 5,
   /** A day, to one number or email. */
   codesPerRecipient: 20,
-  /** The parts of the server's daily cap that one network address, and all unfamiliar ones, may use. */
+  /** The parts of the server's daily cap that one network address, and all unfamiliar devices, may use. */
   codeShareOfNetwork: 0.4,
   codeShareOfStrangers: 0.8,
   /** A day, to a member from an address that has used up its share. */
@@ -112,7 +112,9 @@ const code = z
   .overwrite((text) => text.normalize("NFKC").replace(/[\s\p{Pd}\p{Cf}]/gu, ""));
 const verifier = id
   .optional()
-  .describe("A secret of the device. A code that was asked for with one works only with it");
+  .describe(
+    "A lasting secret of the device. A code that was asked for with one works only with it",
+  );
 const proof = { code, verifier };
 export type Proof = { code: string; verifier?: string | undefined };
 

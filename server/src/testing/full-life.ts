@@ -72,7 +72,11 @@ export async function liveFullLife(server: TestServer): Promise<FullLife> {
   const [ana, ben, moderator] = await server.joinAll("Anastasia", "Ben", "Mo");
   await makeModerator(moderator);
   await verify(ana, EMAIL);
-  await enterByCode(server, { phone: ana.phone }, { deviceName: "private: a device" });
+  await enterByCode(
+    server,
+    { phone: ana.phone },
+    { deviceName: "private: a device", verifier: "mine" },
+  );
   const profile = { firstName: "Anastasia", birthDate: "1994-05-17", bio: "profile: keeps bees" };
   const reported = await upload(ana, 4);
   const audiences = { religion: "onlyMe" } as const;

@@ -18,7 +18,7 @@ export function visitorAt(server: { url: string }, forwardedFor: string): Client
 /** Asks for a code, and reads it off the operator's terminal. */
 export async function printedCode(
   server: TestServer,
-  body: Address & { verifier?: string },
+  body: Address & { verifier?: string | undefined },
   client: Client = server.anonymous,
 ): Promise<string> {
   await client(accountRoutes.sendCode, { body });
@@ -51,7 +51,7 @@ export async function enterByCode(
   extras: Partial<Credentials> = {},
   client: Client = server.anonymous,
 ): Promise<SignedIn> {
-  const code = await printedCode(server, address, client);
+  const code = await printedCode(server, { ...address, verifier: extras.verifier }, client);
   return enter(server, { password: PASSWORD, ...address, code, ...extras }, client);
 }
 

@@ -1,7 +1,7 @@
 import { accountLimits, accountRoutes } from "@orbit/contract/api/accounts";
 import { ApiError } from "@orbit/contract/errors";
-import { randomUUID } from "expo-crypto";
 import { session } from "@/data/session";
+import { deviceVerifier } from "./verifier";
 
 export type AddressKind = "phone" | "email";
 
@@ -25,7 +25,7 @@ let last: SentCode | undefined;
 
 export async function sendCode(to: Address): Promise<SentCode> {
   const earlier = last?.to.value === to.value ? last : undefined;
-  const verifier = earlier?.verifier ?? randomUUID();
+  const verifier = await deviceVerifier();
   const named = to.kind === "phone" ? { phone: to.value } : { email: to.value };
   try {
     const reply = await session

@@ -1,8 +1,7 @@
 import type { Context } from "#platform/context";
 import type { Db } from "#platform/database/database";
 import { countSharedAttempt } from "./attempts.ts";
-import { passwordLimits } from "./limits.ts";
-import { isFamiliar } from "./networks.ts";
+import { type Attempter, passwordLimits } from "./limits.ts";
 import { matchesPassword } from "./passwords.ts";
 
 let lastInFile: Promise<unknown> = Promise.resolve();
@@ -28,14 +27,12 @@ export async function storedPassword(db: Db, hash: string): Promise<string | nul
 /** The stored hash if the password is right. Failures are throttled alike with and without an account. */
 export async function checkPassword(
   context: Context,
-  hash: string,
+  attempter: Attempter,
   password: string,
-  network: string,
 ): Promise<string | null> {
-  const familiar = await isFamiliar(context.db, hash, network);
-  const limits = passwordLimits({ hash, network, familiar });
+  const limits = passwordLimits(attempter);
   const { refund, crowded } = await countSharedAttempt(context, limits);
-  const stored = await storedPassword(context.db, hash);
+  const stored = await storedPassword(context.db, attempter.hash);
   const matches = (): Promise<boolean> => matchesPassword(password, stored);
   if (!(await (crowded ? inSingleFile(matches) : matches()))) return null;
   await refund(Object.values(limits).flat());

@@ -6,6 +6,7 @@ import type { Tx } from "#platform/database/transaction";
 import { keyedHash } from "#platform/keys";
 import { clearAttempts } from "./attempts.ts";
 import { codeChannels } from "./channels.ts";
+import { attempterOf } from "./familiar-devices.ts";
 import { codeGap, recipientCodeLimits } from "./limits.ts";
 import type { Recipient } from "./recipients.ts";
 
@@ -71,6 +72,7 @@ export async function checkCode(
     return tried?.digits === digits;
   });
   if (!right) throw wrong;
+  const asker = await attempterOf(context, to.identity.hash, network, proof.verifier);
 
   return async (tx) => {
     const spent = await tx.db
@@ -80,8 +82,7 @@ export async function checkCode(
       .executeTakeFirst();
     if (spent.numDeletedRows === 0n) throw wrong;
     // Its owner need not wait for the next one, and a printed code troubled nobody.
-    const pair = { hash: to.identity.hash, network, familiar: true };
     const printed = codeChannels(context.settings)[to.identity.kind] === "printed";
-    await clearAttempts(context, tx, printed ? recipientCodeLimits(pair) : [codeGap(pair)]);
+    await clearAttempts(context, tx, printed ? recipientCodeLimits(asker) : [codeGap(asker)]);
   };
 }

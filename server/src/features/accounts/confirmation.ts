@@ -16,7 +16,8 @@ async function checkProof(
 ): Promise<void> {
   if ("password" in proof) {
     const { email } = await identitiesOf(context.db, caller.id);
-    if (email && (await checkPassword(context, email.hash, proof.password, network))) return;
+    const attempter = email && { hash: email.hash, source: caller.signInId, familiar: true };
+    if (attempter && (await checkPassword(context, attempter, proof.password))) return;
     throw new ApiError("wrongCurrentPassword", { field: "password" });
   }
   const recipient = recipientIn(context, proof);

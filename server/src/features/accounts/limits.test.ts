@@ -9,6 +9,7 @@ import { startTestServer } from "#testing/test-server";
 
 const phone = "+13015550123";
 const email = "ana@example.com";
+const verifier = "her-own-device";
 const behindProxy = { ORBIT_TRUSTED_PROXIES: "127.0.0.1, 10.0.0.0/8" };
 
 const outcome = (call: Promise<unknown>) =>
@@ -16,8 +17,8 @@ const outcome = (call: Promise<unknown>) =>
     () => "ok",
     (error) => error.code,
   );
-const ask = (client: Client, to = phone) =>
-  outcome(client(accountRoutes.sendCode, { body: { phone: to } }));
+const ask = (client: Client, to = phone, verifier?: string) =>
+  outcome(client(accountRoutes.sendCode, { body: { phone: to, verifier } }));
 
 describe("codes", () => {
   test("are a minute apart and five a day, even in a burst, and say when to return", async () => {
@@ -39,12 +40,32 @@ describe("codes", () => {
   test("strangers who use up a number's cap do not lock its member out", async () => {
     const server = await startTestServer({ environment: behindProxy });
     const home = visitorAt(server, "198.51.100.7");
-    const ana = await enterByCode(server, { phone }, {}, home);
+    const ana = await enterByCode(server, { phone }, { verifier }, home);
     const outcomes = [];
-    for (let index = 0; index < accountLimits.codesPerRecipient; index++)
+    for (let index = 0; index <= accountLimits.codesPerRecipient; index++)
       outcomes.push(await ask(visitorAt(server, `203.0.113.${index}`)));
     expect(outcomes.slice(-2)).toEqual(["ok", "codeLimit"]);
-    expect((await enterByCode(server, { phone }, {}, home)).id).toBe(ana.id);
+    expect((await enterByCode(server, { phone }, { verifier }, home)).id).toBe(ana.id);
+  });
+
+  test("a stranger on a member's own network does not stop a device that she has used", async () => {
+    const server = await startTestServer();
+    const ana = await enterByCode(server, { phone }, { verifier });
+    await enterByCode(server, { phone: nextPhone() }, { verifier: "the-stranger" });
+    for (let count = 0; count < accountLimits.codesPerPair; count++) {
+      await ask(server.anonymous, phone, "the-stranger");
+      server.clock.advance(MINUTE);
+    }
+    expect(await ask(server.anonymous, phone, "the-stranger")).toBe("codeLimit");
+    expect((await enterByCode(server, { phone }, { verifier })).id).toBe(ana.id);
+  });
+
+  test("an account remembers only its latest devices", async () => {
+    const server = await startTestServer();
+    for (let count = 0; count <= accountLimits.devices; count++)
+      await enterByCode(server, { phone }, { verifier: `device-${count}` });
+    const rows = await server.context.db.selectFrom("familiarDevices").selectAll().execute();
+    expect(rows).toHaveLength(accountLimits.devices);
   });
 
   test("one address has a share of the server's cap, and members keep a reserve", async () => {
@@ -53,8 +74,8 @@ describe("codes", () => {
       environment: { ...twilio.env, ...behindProxy, ORBIT_CODES_PER_DAY: "10" },
     });
     const home = visitorAt(server, "198.51.100.7");
-    await ask(home);
-    await enter(server, { phone, code: lastCode(twilio) }, home);
+    await ask(home, phone, verifier);
+    await enter(server, { phone, code: lastCode(twilio), verifier }, home);
 
     async function sentFrom(address: string) {
       const before = twilio.delivered.length;
@@ -64,7 +85,7 @@ describe("codes", () => {
     expect([await sentFrom("203.0.113.1"), await sentFrom("203.0.113.2")]).toEqual([4, 3]);
     for (const expected of ["ok", "ok", "codeLimit"]) {
       server.clock.advance(MINUTE);
-      expect(await ask(home)).toBe(expected);
+      expect(await ask(home, phone, verifier)).toBe(expected);
     }
     expect(twilio.delivered).toHaveLength(10);
   });
@@ -107,11 +128,12 @@ describe("codes", () => {
     });
     const stranger = visitorAt(server, "203.0.113.1");
     for (const email of ["a", "b", "c", "d"].map((name) => `${name}@example.com`)) {
-      await stranger(accountRoutes.sendCode, { body: { email } });
-      await enter(server, { email, password: PASSWORD, code: lastCode(smtp) }, stranger);
+      const body = { email, verifier };
+      await stranger(accountRoutes.sendCode, { body });
+      await enter(server, { ...body, password: PASSWORD, code: lastCode(smtp) }, stranger);
       for (let count = 0; count < 4; count++) {
         server.clock.advance(MINUTE);
-        await outcome(stranger(accountRoutes.sendCode, { body: { email } }));
+        await outcome(stranger(accountRoutes.sendCode, { body }));
       }
     }
     const elsewhere = visitorAt(server, "198.51.100.7");
@@ -126,11 +148,11 @@ describe("codes", () => {
 
   test("expired rows are deleted", async () => {
     const server = await startTestServer();
-    await enterByCode(server, { phone });
+    await enterByCode(server, { phone }, { verifier });
     await ask(server.anonymous);
     const counts = () =>
       Promise.all(
-        (["codes", "attempts", "familiarNetworks"] as const).map(
+        (["codes", "attempts", "familiarDevices"] as const).map(
           async (table) =>
             (await server.context.db.selectFrom(table).selectAll().execute()).length > 0,
         ),
@@ -198,6 +220,16 @@ describe("wrong passwords", () => {
     expect(await guess(stranger, "wrong", as)).toBe("wrongPassword");
   });
 
+  test("from a member's own network stop neither her device nor her confirmation", async () => {
+    const server = await startTestServer();
+    const ana = await enterByCode(server, { email }, { verifier });
+    await Promise.all(Array.from({ length: 10 }, () => guess(server.anonymous)));
+    expect(await guess(server.anonymous, PASSWORD)).toBe("passwordLimit");
+    expect(await outcome(enter(server, { email, password: PASSWORD, verifier }))).toBe("ok");
+    const body = { password: PASSWORD };
+    expect(await outcome(ana.call(accountRoutes.confirm, { body }))).toBe("ok");
+  });
+
   test("that fill a network's limit leave each email there a few tries of its own", async () => {
     const server = await startTestServer({ environment: behindProxy });
     await enterByCode(server, { email });
@@ -217,7 +249,7 @@ describe("wrong passwords", () => {
 
   test("from many addresses stop at a hundred, and the member still gets in", async () => {
     const server = await startTestServer({ environment: behindProxy });
-    await enterByCode(server, { email });
+    await enterByCode(server, { email }, { verifier });
     await Promise.all(
       Array.from({ length: 100 }, (_, index) => guess(visitorAt(server, `203.0.113.${index}`))),
     );
@@ -225,6 +257,6 @@ describe("wrong passwords", () => {
     expect(await guess(away, PASSWORD)).toBe("passwordLimit");
     await expect(enterByCode(server, { email }, {}, away)).resolves.toBeDefined();
     for (let count = 0; count < 11; count++)
-      expect(await guess(server.anonymous, PASSWORD)).toBe("ok");
+      expect(await outcome(enter(server, { email, password: PASSWORD, verifier }))).toBe("ok");
   });
 });

@@ -14,7 +14,7 @@ async function deleteExpiredRows(context: Context): Promise<void> {
   const expired = sql`"expiresAt" <= ${context.clock.now()}`;
   await sweep(context, "codes", ["recipient"], expired);
   await sweep(context, "attempts", ["tally", "expiresAt", "id"], expired);
-  await sweep(context, "familiarNetworks", ["userId", "network"], expired);
+  await sweep(context, "familiarDevices", ["userId", "device"], expired);
 }
 
 export const pruneAccounts: Job = {
@@ -36,7 +36,7 @@ export const pruneAccounts: Job = {
 export async function eraseAccount({ write }: Context, userId: string): Promise<void> {
   await write([userId], async (tx) => {
     await endSignIns(tx, userId);
-    for (const table of ["familiarNetworks", "orphans"] as const)
+    for (const table of ["familiarDevices", "orphans"] as const)
       await tx.db.deleteFrom(table).where("userId", "=", userId).execute();
     const { id, status, ...blank } = newUser(0);
     await tx.db.updateTable("users").set(blank).where("id", "=", userId).execute();

@@ -1,9 +1,6 @@
-import { accountLimits } from "@orbit/contract/api/accounts";
 import ipaddr from "ipaddr.js";
 import proxyAddr from "proxy-addr";
 import type { Context } from "#platform/context";
-import type { Db } from "#platform/database/database";
-import type { Tx } from "#platform/database/transaction";
 import { keyedHash } from "#platform/keys";
 
 export interface Origin {
@@ -28,25 +25,4 @@ export function networkOf(context: Context, origin: Origin): string {
   const address = clientAddress(context, origin);
   const bytes = ipaddr.isValid(address) ? ipaddr.process(address).toByteArray() : [];
   return keyedHash(context.keys, `network ${bytes.slice(0, 7)}`);
-}
-
-/** Whether this identity's account has signed in from here. Strangers elsewhere cannot use up its limits. */
-export async function isFamiliar(db: Db, hash: string, network: string): Promise<boolean> {
-  const known = await db
-    .selectFrom("identities")
-    .innerJoin("familiarNetworks", "familiarNetworks.userId", "identities.userId")
-    .select("network")
-    .where("hash", "=", hash)
-    .where("network", "=", network)
-    .executeTakeFirst();
-  return known !== undefined;
-}
-
-export async function rememberNetwork(tx: Tx, userId: string, network: string): Promise<void> {
-  const expiresAt = tx.now + accountLimits.familiarMs;
-  await tx.db
-    .insertInto("familiarNetworks")
-    .values({ userId, network, expiresAt })
-    .onConflict((conflict) => conflict.columns(["userId", "network"]).doUpdateSet({ expiresAt }))
-    .execute();
 }

@@ -11,6 +11,7 @@ import type { Settings } from "#platform/settings";
 import { countAttempt, countSharedAttempt } from "./attempts.ts";
 import { codeChannels, smsCountries } from "./channels.ts";
 import { newCode, storeCode } from "./codes.ts";
+import { attempterOf } from "./familiar-devices.ts";
 import { holderOf } from "./identities.ts";
 import {
   type Attempter,
@@ -20,7 +21,6 @@ import {
   spareCodeLimit,
   strangerCodeLimits,
 } from "./limits.ts";
-import { isFamiliar } from "./networks.ts";
 import type { Recipient } from "./recipients.ts";
 
 type Sent = Reply<typeof accountRoutes.sendCode>;
@@ -106,12 +106,12 @@ export async function sendCode(
   verifier: string | undefined,
   network: string,
 ): Promise<Sent> {
-  const { settings, db, demo } = context;
+  const { settings, demo } = context;
   if (demo) return {};
   const { kind, hash } = to.identity;
   const channel = codeChannels(settings)[kind];
   if (channel === "off") throw new ApiError(`${kind}Off`, { field: kind });
-  const attempter = { hash, network, familiar: await isFamiliar(db, hash, network) };
+  const attempter = await attempterOf(context, hash, network, verifier);
   const proof = { code: newCode(), verifier };
 
   if (channel === "printed") {

@@ -199,7 +199,8 @@ describe("devices", () => {
 
 test("neither the log nor the database holds a number, code, password or token", async () => {
   const server = await startTestServer();
-  const { token } = await enterByCode(server, { phone });
+  const verifier = "a-secret-of-the-device";
+  const { token } = await enterByCode(server, { phone }, { verifier });
   await enterByCode(server, { email });
   const code = await printedCode(server, { phone });
   const tables = [
@@ -208,13 +209,13 @@ test("neither the log nor the database holds a number, code, password or token",
     "signIns",
     "codes",
     "attempts",
-    "familiarNetworks",
+    "familiarDevices",
   ] as const;
   const rows = await Promise.all(
     tables.map((table) => server.context.db.selectFrom(table).selectAll().execute()),
   );
   const kept = JSON.stringify([rows, server.logged]);
   expect(kept).toContain("$argon2id$v=19$");
-  for (const secret of ["2079460123", `"${code}"`, PASSWORD, token, "127.0.0.1"])
+  for (const secret of ["2079460123", `"${code}"`, PASSWORD, token, verifier, "127.0.0.1"])
     expect(kept).not.toContain(secret);
 });

@@ -6,8 +6,8 @@ import type { Context } from "#platform/context";
 import type { Tx } from "#platform/database/transaction";
 import { checkPassword, storedPassword } from "./check-password.ts";
 import { checkCode } from "./codes.ts";
+import { attempterOf, rememberDevice } from "./familiar-devices.ts";
 import { claimIdentity, holderOf, IDENTITIES } from "./identities.ts";
-import { rememberNetwork } from "./networks.ts";
 import { adopt, orphanAwaiting } from "./orphans.ts";
 import { checkNewPassword } from "./password-rules.ts";
 import { hashPassword } from "./passwords.ts";
@@ -60,7 +60,8 @@ async function byEmail(arrival: Arrival<Extract<Credentials, { email: string }>>
   const { password, code, verifier } = given;
   const { hash } = recipient.identity;
   if (code === undefined) {
-    const matched = await checkPassword(context, hash, password, network);
+    const attempter = await attempterOf(context, hash, network, verifier);
+    const matched = await checkPassword(context, attempter, password);
     if (!matched) throw new ApiError("wrongPassword");
     return async (tx, holderId) =>
       holderId && matched === (await storedPassword(tx.db, hash))
@@ -99,7 +100,7 @@ export async function signIn(
       const userId = await open(tx, await holderOf(tx.db, hash));
       if (userId instanceof ApiError) return userId;
       if (given.invitation) await redeem(tx, userId, given.invitation);
-      await rememberNetwork(tx, userId, network);
+      if (given.verifier) await rememberDevice(context, tx, userId, given.verifier);
       return { userId, signInId: await createSignIn(tx, userId, given.deviceName ?? "") };
     },
   );

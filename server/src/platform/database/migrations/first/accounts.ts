@@ -50,9 +50,9 @@ export async function createAccountTables(db: AnyDb): Promise<void> {
     key: ["tally", "expiresAt", "id"],
     indexes: [{ on: ["expiresAt"] }],
   });
-  await createTable(db, "familiarNetworks", {
-    columns: { userId: "text", network: "text", expiresAt: "bigint" },
-    key: ["userId", "network"],
+  await createTable(db, "familiarDevices", {
+    columns: { userId: "text", device: "text", expiresAt: "bigint" },
+    key: ["userId", "device"],
     indexes: [{ on: ["expiresAt"] }],
   });
   await createTable(db, "orphans", {
