@@ -60,7 +60,7 @@ export type Side = Pick<
 > &
   Pick<Thread, "otherStatus">;
 
-const SIDES_A_TURN = 200;
+const SIDES_A_TURN = 64;
 
 const sidesAfter = prepared((db, argument: Argument<{ userId: string; after: string }>) =>
   db

@@ -4,7 +4,7 @@ import { oneOf } from "#platform/database/sql";
 import { tiesChanged } from "#platform/events/kinds";
 import type { ExportedRecords } from "#platform/feature";
 
-const CHUNK = 100;
+const CHUNK = 40;
 
 /** Removes a chunk, and says whether there was any. Conversations stay, for the other side to read. */
 async function eraseSomeConnections({ db, write }: Context, userId: string): Promise<boolean> {

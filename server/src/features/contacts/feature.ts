@@ -1,6 +1,4 @@
 import { contactRoutes } from "@orbit/contract/api/contacts";
-import { writeAs } from "#features/accounts/authenticate";
-import { IDENTITIES } from "#features/accounts/identities";
 import type { Context } from "#platform/context";
 import { tiesChanged } from "#platform/events/kinds";
 import type { Feature } from "#platform/feature";
@@ -24,10 +22,7 @@ export const contacts: Feature = {
     handle(contactRoutes.summary, (context, { caller }) => summarizeContacts(context, caller.id)),
     handle(contactRoutes.add, (context, { caller, body }) => {
       const hashes = body.hashes.map((hash) => keyedHash(context.keys, hash));
-      return writeAs(context, caller, [IDENTITIES], async (tx) => {
-        await addContacts(tx, caller.id, { ...body, hashes });
-        if (!body.sync) tx.publish(tiesChanged, caller.id, null);
-      });
+      return addContacts(context, caller, { ...body, hashes });
     }),
     handle(contactRoutes.finishSync, async (context, { caller, body }) => {
       await finishSync(context, caller.id, body);

@@ -1,8 +1,15 @@
 import type { ContactSource } from "@orbit/contract/api/contacts";
 import { sql } from "kysely";
-import { oneOf } from "#platform/database/sql";
+import { writeAs } from "#features/accounts/authenticate";
+import { IDENTITIES } from "#features/accounts/identities";
+import type { Caller, Context } from "#platform/context";
+import { chunksOf, oneOf } from "#platform/database/sql";
 import type { Tx } from "#platform/database/transaction";
-import { spendQuota } from "./quota.ts";
+import { tiesChanged } from "#platform/events/kinds";
+import { quotaAfter, spendQuota } from "./quota.ts";
+
+/** Each hash rewrites a page of its own, while every other write waits. */
+const HASHES_A_WRITE = 125;
 
 export interface Batch {
   /** Keyed hashes. */
@@ -11,13 +18,7 @@ export interface Batch {
   readonly sync?: number | undefined;
 }
 
-/** Stores a batch with the members that it names. The write must name `IDENTITIES`. */
-export async function addContacts(tx: Tx, ownerId: string, batch: Batch): Promise<void> {
-  const { db, now } = tx;
-  const { source, sync = null } = batch;
-  const hashes = [...new Set(batch.hashes)];
-  if (hashes.length === 0) return;
-
+async function countNew({ db }: Tx, ownerId: string, hashes: readonly string[]): Promise<number> {
   const held = await db
     .selectFrom("contactHashes")
     .select("hash")
@@ -25,7 +26,13 @@ export async function addContacts(tx: Tx, ownerId: string, batch: Batch): Promis
     .where("ownerId", "=", ownerId)
     .where(oneOf(db, "hash", hashes))
     .execute();
-  await spendQuota(tx, ownerId, hashes.length - held.length);
+  return hashes.length - held.length;
+}
+
+async function storeHashes(tx: Tx, ownerId: string, batch: Batch): Promise<void> {
+  const { db, now } = tx;
+  const { hashes, source, sync = null } = batch;
+  await spendQuota(tx, ownerId, await countNew(tx, ownerId, hashes));
 
   const members = await db
     .selectFrom("identities")
@@ -46,6 +53,19 @@ export async function addContacts(tx: Tx, ownerId: string, batch: Batch): Promis
       }),
     )
     .execute();
+}
+
+/** Stores a batch with the members that it names, or none of it if the quota cannot pay for all. */
+export async function addContacts(context: Context, caller: Caller, batch: Batch): Promise<void> {
+  const all = [...new Set(batch.hashes)];
+  const chunks = [...chunksOf(all, HASHES_A_WRITE)];
+  for (const hashes of chunks) {
+    await writeAs(context, caller, [IDENTITIES], async (tx) => {
+      if (hashes === chunks[0]) await quotaAfter(tx, caller.id, await countNew(tx, caller.id, all));
+      await storeHashes(tx, caller.id, { ...batch, hashes });
+      if (hashes === chunks.at(-1) && !batch.sync) tx.publish(tiesChanged, caller.id, null);
+    });
+  }
 }
 
 /** Points every saved copy of a hash at whoever holds that number or email now. */

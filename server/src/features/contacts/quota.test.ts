@@ -31,6 +31,15 @@ test("allows 25,000 hashes and then 100 a day, and held ones cost nothing", asyn
   await share(ana, "more@example.com");
 }, 60_000);
 
+test("a batch that the quota can pay for only in part stores and costs nothing", async () => {
+  const server = await startTestServer();
+  const [ana, ben] = await server.joinAll("Ana", "Ben");
+  await spendAll(ana);
+  server.clock.advance(3 * DAY);
+  await expect(share(ana, ben.phone, ...guesses(30_000, 300))).rejects.toMatchObject(refused);
+  expect([await gridOf(ana), await allowanceOf(ana)]).toEqual([[], 300]);
+}, 60_000);
+
 test("removing hashes or the account refunds nothing", async () => {
   const server = await startTestServer();
   const [ana, again] = await server.joinAll("Ana", "Again");

@@ -30,9 +30,8 @@ export async function quotaOf(db: Db, userId: string, now: number): Promise<Quot
   return { hash: identity.hash, restoredAt, left: Math.max(0, contactLimits.allowance - spent) };
 }
 
-/** Pays for hashes that are new to the member, or refuses all of them. */
-export async function spendQuota({ db, now }: Tx, userId: string, count: number): Promise<void> {
-  if (count === 0) return;
+/** The quota as it would be after paying for this many hashes. Refuses if it cannot pay for all. */
+export async function quotaAfter({ db, now }: Tx, userId: string, count: number): Promise<Quota> {
   const quota = await quotaOf(db, userId, now);
   if (!quota) throw new ApiError("forbidden");
   const restoredAt = quota.restoredAt + count * MS_PER_HASH;
@@ -40,9 +39,16 @@ export async function spendQuota({ db, now }: Tx, userId: string, count: number)
     const retryAt = restoredAt - contactLimits.allowance * MS_PER_HASH;
     throw new ApiError("contactLimit", { retryAt });
   }
-  await db
+  return { hash: quota.hash, restoredAt, left: quota.left - count };
+}
+
+/** Pays for hashes that are new to the member, or refuses all of them. */
+export async function spendQuota(tx: Tx, userId: string, count: number): Promise<void> {
+  if (count === 0) return;
+  const { hash, restoredAt } = await quotaAfter(tx, userId, count);
+  await tx.db
     .insertInto("contactQuotas")
-    .values({ hash: quota.hash, restoredAt })
+    .values({ hash, restoredAt })
     .onConflict((conflict) => conflict.column("hash").doUpdateSet({ restoredAt }))
     .execute();
 }

@@ -6,7 +6,7 @@ import type { Context } from "#platform/context";
 import { oneOf } from "#platform/database/sql";
 import type { Tx } from "#platform/database/transaction";
 
-const CHUNK = 1000;
+const CHUNK = 250;
 
 /** Removes the next chunk in hash order, and returns where to go on from. */
 async function removeChunk(

@@ -2,6 +2,7 @@ import { parentPort, workerData } from "node:worker_threads";
 import Sqlite from "better-sqlite3";
 
 const RESTART_AT_PAGES = 12_000;
+const INSIST_AT_PAGES = 100_000;
 const FEW_PAGES = 400;
 const MAX_PASSES = 8;
 
@@ -20,11 +21,14 @@ function copyLog(): { log: number; checkpointed: number } {
 function checkpoint(): void {
   let last = copyLog();
   if (last.log < RESTART_AT_PAGES) return;
-  for (let pass = 1; pass < MAX_PASSES; pass++) {
+  let copied = Infinity;
+  for (let pass = 1; pass < MAX_PASSES && copied >= FEW_PAGES; pass++) {
     const before = last.checkpointed;
     last = copyLog();
-    if (last.checkpointed - before < FEW_PAGES) break;
+    copied = last.checkpointed - before;
   }
+  // A burst of bulk work would leave the writer much to copy, so it is waited out.
+  if (copied >= FEW_PAGES && last.log < INSIST_AT_PAGES) return;
   // Otherwise a reader, such as a backup, still needs the log.
   if (last.checkpointed === last.log) parentPort?.postMessage("finish");
 }

@@ -3,7 +3,7 @@ import { closeCodes, realtimeLimits } from "@orbit/contract/events";
 import { expect, test } from "vitest";
 import { startChat } from "#testing/chat";
 import { listen } from "#testing/sockets";
-import { EVENTS_PER_FILING } from "../database/file-events.ts";
+import { EVENTS_PER_FILING, MEMBERS_PER_FILING } from "../database/file-events.ts";
 import { meChanged, tiesChanged } from "./kinds.ts";
 
 function call(socket, params, body: unknown = { text: "hi" }, name = "send") {
@@ -49,17 +49,20 @@ test("a flood of calls is cut off", async () => {
   expect(await socket.closed).toBe(closeCodes.tooMuch);
 });
 
-test("catching up crosses from filed events to the latest with none lost or repeated", async () => {
-  const { server, ana, ben } = await startChat();
-  const { cursor } = (await listen(ana)).frames[0];
-  for (let round = 0; round < 100; round++) {
-    await server.context.write([], async (tx) => {
-      tx.publish(meChanged, ana.id, null);
-      for (let other = 0; other < EVENTS_PER_FILING / 40; other++)
-        tx.publish(tiesChanged, ben.id, null);
-    });
-  }
-  const { frames } = await listen(ana, cursor);
-  expect(frames.map(({ type }) => type)).toEqual([...Array(100).fill("me"), "ready"]);
-  expect(new Set(frames.map((frame) => frame.cursor)).size).toBe(101);
-});
+test.each([1, MEMBERS_PER_FILING])(
+  "among %i others, catching up crosses from filed events to the latest with none lost or repeated",
+  async (others) => {
+    const { server, ana } = await startChat();
+    const { cursor } = (await listen(ana)).frames[0];
+    for (let round = 0; round < 100; round++) {
+      await server.context.write([], async (tx) => {
+        tx.publish(meChanged, ana.id, null);
+        for (let other = 0; other < EVENTS_PER_FILING / 40; other++)
+          tx.publish(tiesChanged, `other${(round * 50 + other) % others}`, null);
+      });
+    }
+    const { frames } = await listen(ana, cursor);
+    expect(frames.map(({ type }) => type)).toEqual([...Array(100).fill("me"), "ready"]);
+    expect(new Set(frames.map((frame) => frame.cursor)).size).toBe(101);
+  },
+);
