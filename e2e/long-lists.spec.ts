@@ -2,6 +2,7 @@ import { writeFile } from "node:fs/promises";
 import { accountRoutes } from "@orbit/contract/api/accounts";
 import { createClient } from "@orbit/contract/client";
 import type { Locator, Page } from "@playwright/test";
+import { bubble, pair, say, threadIn } from "./support/chat-screen.ts";
 import { button, cards, chooseFromMenu, namesOnGrid, openTab } from "./support/orbit.ts";
 import { expect, test } from "./support/test.ts";
 
@@ -90,4 +91,31 @@ test("a grid behind a linked screen draws a screenful, and fetches no more", asy
   await button(page, "Back").click({ trial: true });
   expect(await drawn.count()).toBeLessThan(PAGE_SIZE / 2);
   expect(laterPages).toEqual([]);
+});
+
+test("a thread stays where it is when older messages arrive above it", async ({ people }) => {
+  const { ana, ben, chat } = await pair(people);
+  const texts = Array.from(
+    { length: 3 * PAGE_SIZE },
+    (_, index) => `${"A longer line. ".repeat(index % 7)}Number ${index}.`,
+  );
+  for (const text of texts) await say(ben, ana, text);
+  const page = await ana.open(chat);
+  const older = Promise.withResolvers<void>();
+  await page.route(/\/messages\?.*cursor=/, (route) => older.promise.then(() => route.continue()));
+  await expect(bubble(page, texts.at(-1)!)).toBeInViewport();
+  // Near the top, where the next page is asked for, but past the day's heading, which will move.
+  await expect.poll(() => scrollTo(threadIn(page).getByRole("group").first(), 0)).toBe(true);
+  await scrollTo(threadIn(page).getByRole("group").first(), 400);
+  const watched = bubble(page, texts.at(6 - PAGE_SIZE)!);
+  await expect(watched).toBeInViewport();
+  await page.waitForTimeout(500);
+  const before = await watched.boundingBox();
+
+  older.resolve();
+  await expect(threadIn(page).getByRole("progressbar")).toBeHidden();
+  await page.waitForTimeout(500);
+  expect(Math.abs((await watched.boundingBox())!.y - before!.y)).toBeLessThan(2);
+  await scrollTo(watched, 0);
+  await expect(bubble(page, texts[0]!)).toBeInViewport();
 });

@@ -1,11 +1,38 @@
-import type { ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
+import {
+  type CSSProperties,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+} from "react";
 
-/** A FlashList's cell. The list reuses cells where they stand in the page, and Tab follows the page. */
-export function ListCell({ index, ...cell }: ViewProps & { index: number }): ReactNode {
-  return <View {...cell} {...{ dataSet: { cell: index } }} />;
+interface ListCellProps {
+  ref: RefObject<HTMLDivElement>;
+  index: number;
+  style: CSSProperties;
+  onLayout(event: { nativeEvent: { layout: { width: number; height: number } } }): void;
+  children: ReactNode;
 }
 
+/** A FlashList's cell. A scroll moves every cell, and a `View` would translate each one's style anew. */
+export function ListCell({ ref, index, style, onLayout, children }: ListCellProps): ReactNode {
+  const reportSize = useEffectEvent(({ clientWidth: width, clientHeight: height }: Element) =>
+    onLayout({ nativeEvent: { layout: { width, height } } }),
+  );
+  useEffect(() => {
+    const cell = ref.current;
+    const observer = new ResizeObserver(() => cell.isConnected && reportSize(cell));
+    observer.observe(cell);
+    return () => observer.disconnect();
+  }, [ref]);
+  return (
+    <div ref={ref} data-cell={index} style={{ display: "flex", contain: "layout style", ...style }}>
+      {children}
+    </div>
+  );
+}
+
+/** The list reuses cells where they stand in the page, and Tab follows the page. */
 function putInOrder(list: HTMLElement): void {
   const cells = [...list.querySelectorAll<HTMLElement>(":scope > [data-cell]")];
   const sorted = cells.toSorted(

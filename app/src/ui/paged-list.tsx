@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useCallback, useState } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useOnline } from "@/data/use-online";
 import { itemKey, type Pages } from "@/data/use-pages";
@@ -35,6 +35,11 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
   const online = useOnline();
   const [refreshing, setRefreshing] = useState(false);
   const padding = { paddingHorizontal: gutter, paddingBottom: space.lg };
+
+  const renderCell = useCallback(
+    ({ item, index }: { item: Item; index: number }) => renderItem(item, index),
+    [renderItem],
+  );
 
   async function refresh(): Promise<void> {
     if (!online) return;
@@ -75,7 +80,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
   return (
     <FlashList
       data={items}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={renderCell}
       keyExtractor={itemKey}
       CellRendererComponent={ListCell}
       refreshControl={refreshControl}

@@ -70,9 +70,7 @@ export function Bubble({ entry, joined }: BubbleProps): ReactNode {
       )}
       {photo && <ChatPhoto entry={entry} handle={photo} />}
       {text ? (
-        <View style={styles.words}>
-          <LinkedText text={text} color={solid ? "onAccent" : "text"} />
-        </View>
+        <LinkedText text={text} color={solid ? "onAccent" : "text"} style={styles.words} />
       ) : null}
     </View>
   );

@@ -29,7 +29,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const offlineReason = useOfflineReason();
   const input = useRef<TextFieldHandle>(null);
   const [focused, setFocused] = useState(false);
-  const thread = useChats((chats) => chats.threads[id]);
+  const thread = useChats((chats) => (draft.replyTo ? chats.threads[id] : undefined));
   const quote = quoteOf(thread ?? [], draft.replyTo);
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from "react";
-import { Linking, Platform, StyleSheet } from "react-native";
+import { Linking, Platform, StyleSheet, type TextStyle } from "react-native";
 import { Text } from "@/ui/text";
 import type { ColorRole } from "@/ui/tokens";
 import { linksIn } from "./links";
@@ -10,10 +10,16 @@ function opens(href: string): object {
   return { href, hrefAttrs: { target: "_blank", rel: "noopener noreferrer" } };
 }
 
-export function LinkedText({ text, color }: { text: string; color: ColorRole }): ReactNode {
+interface LinkedTextProps {
+  text: string;
+  color: ColorRole;
+  style: TextStyle;
+}
+
+export function LinkedText({ text, color, style }: LinkedTextProps): ReactNode {
   const links = linksIn(text);
   return (
-    <Text color={color}>
+    <Text color={color} style={style}>
       {links.map(({ href, start, end }, index) => (
         <Fragment key={start}>
           {text.slice(links[index - 1]?.end ?? 0, start)}

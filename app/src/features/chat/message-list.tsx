@@ -14,11 +14,19 @@ import type { Entry } from "./entries";
 import { MessageRow } from "./message-row";
 import { useThreadScope } from "./thread-context";
 import { Earlier, Typing } from "./thread-edges";
+import { useJustPrepended } from "./use-just-prepended";
 import { useLoad } from "./use-load";
 import { useMarkRead } from "./use-mark-read";
 
 /** Within this share of a screen from the end, the list follows new messages. */
 const NEAR_END = 0.25;
+/** More than the list ever draws above the top of the screen. */
+const NEARBY_ROWS = 20;
+/** A browser draws on the thread that answers taps, and there a spare cell that is redrawn late shifts the list. */
+const drawing = Platform.select<object>({
+  web: { drawDistance: 150, maxItemsInRecyclePool: 0 },
+  default: { drawDistance: DRAW_DISTANCE },
+});
 const position = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: NEAR_END,
@@ -49,6 +57,9 @@ export function MessageList(props: MessageListProps): ReactNode {
   const thread = useChats((chats) => chats.threads[id]);
   const hasOlder = Boolean(conversation && thread && nextOlder(thread, conversation));
   const toEnd = useCallback(() => list.current?.scrollToEnd({ animated: false }), []);
+  // FlashList first gives its cells whichever messages now have their indexes, and only then goes
+  // back to those that were on screen. The rows skip that detour.
+  const prepended = useJustPrepended(entries);
   useMarkRead(id, atEnd);
 
   const justWritten = entries.at(-1)?.outgoing?.id;
@@ -81,7 +92,7 @@ export function MessageList(props: MessageListProps): ReactNode {
         data={entries}
         keyExtractor={(entry) => entry.id}
         CellRendererComponent={ListCell}
-        drawDistance={DRAW_DISTANCE}
+        {...drawing}
         getItemType={(entry) => (entry.photo ? "photo" : "text")}
         renderItem={({ item, index }) => (
           <MessageRow
@@ -89,6 +100,7 @@ export function MessageList(props: MessageListProps): ReactNode {
             before={entries[index - 1]}
             after={entries[index + 1]}
             state={stateOf(item)}
+            passing={index < prepended - NEARBY_ROWS}
           />
         )}
         maintainVisibleContentPosition={position}

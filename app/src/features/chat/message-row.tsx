@@ -1,6 +1,7 @@
 import { excerpt, previewOf } from "@orbit/contract/message-preview";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
+import { shallow } from "zustand/shallow";
 import { t } from "@/i18n";
 import { formatDay, formatTime } from "@/i18n/dates";
 import { Row } from "@/ui/stack";
@@ -20,6 +21,8 @@ interface MessageRowProps {
   after: Entry | undefined;
   /** Said beneath it, for the latest of the member's messages to get that far. */
   state: "sent" | "seen" | undefined;
+  /** Out of sight for now, so its cell may keep whatever it last drew. */
+  passing: boolean;
 }
 
 function Reactions({ entry }: { entry: Entry }): ReactNode {
@@ -33,6 +36,10 @@ function Reactions({ entry }: { entry: Entry }): ReactNode {
       <Text variant="label">{entry.reactions.map(({ emoji }) => emoji).join(" ")}</Text>
     </View>
   );
+}
+
+function needsNoRedraw(drawn: MessageRowProps, next: MessageRowProps): boolean {
+  return next.passing || shallow(drawn, next);
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
@@ -60,16 +67,16 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
         </Row>
       )}
       <View role="group" aria-label={speaker} style={mine ? styles.mine : styles.theirs}>
-        <View style={styles.bubble}>
-          <MessageTarget
-            mine={mine}
-            label={t("chat.actions.open", { text: excerpt(summary) })}
-            spoken={t("chat.announce", { name: speaker, text: entry.text || summary })}
-            onOpen={entry.unsent ? undefined : () => openActions(entry)}
-          >
-            <Bubble entry={entry} joined={joined} />
-          </MessageTarget>
-        </View>
+        <MessageTarget
+          mine={mine}
+          style={styles.bubble}
+          label={t("chat.actions.open", { text: excerpt(summary) })}
+          speaker={speaker}
+          text={entry.text || summary}
+          onOpen={entry.unsent ? undefined : () => openActions(entry)}
+        >
+          <Bubble entry={entry} joined={joined} />
+        </MessageTarget>
         {entry.reactions.length > 0 && <Reactions entry={entry} />}
         {outgoing?.refusal ? (
           <Failure outgoing={outgoing} refusal={outgoing.refusal} />
@@ -83,7 +90,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
       </View>
     </View>
   );
-});
+}, needsNoRedraw);
 
 const useStyles = themedStyles((colors) => ({
   row: { paddingHorizontal: layout.gutter, paddingTop: 2 },

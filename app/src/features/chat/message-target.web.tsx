@@ -1,17 +1,21 @@
-import { type ReactNode, useState } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { type CSSProperties, type ReactNode, useState } from "react";
+import { Pressable, View } from "react-native";
 import { hasMouse } from "@/device/pointer";
 import { Icon } from "@/ui/icon";
 import { layout, radius } from "@/ui/tokens";
-import { Touchable } from "@/ui/touchable";
 import type { MessageTargetProps } from "./message-target";
 
 /** A mouse must be free to select the text, so it and the keyboard get a button beside the bubble. */
-export function MessageTarget({ mine, label, onOpen, children }: MessageTargetProps): ReactNode {
+export function MessageTarget(props: MessageTargetProps): ReactNode {
+  const { mine, label, style, onOpen, children } = props;
   const [hovered, setHovered] = useState(false);
   const [focused, setFocused] = useState(false);
   return (
-    <View onPointerEnter={() => setHovered(hasMouse())} onPointerLeave={() => setHovered(false)}>
+    <View
+      style={style}
+      onPointerEnter={() => setHovered(hasMouse())}
+      onPointerLeave={() => setHovered(false)}
+    >
       {hasMouse() ? (
         children
       ) : (
@@ -24,33 +28,35 @@ export function MessageTarget({ mine, label, onOpen, children }: MessageTargetPr
         </Pressable>
       )}
       {onOpen && (
-        <Touchable
+        // The browser's own, since a scroll redraws one for each row and a `Touchable` is slow to draw.
+        <button
+          type="button"
           aria-label={label}
-          onPress={onOpen}
-          onFocus={({ target }) =>
-            setFocused((target as unknown as Element).matches(":focus-visible"))
-          }
+          onClick={onOpen}
+          onFocus={({ target }) => setFocused(target.matches(":focus-visible"))}
           onBlur={() => setFocused(false)}
-          style={[styles.beside, mine ? styles.before : styles.after]}
+          style={mine ? before : after}
         >
           {(hovered || focused) && <Icon name="ellipsis" size={22} />}
-        </Touchable>
+        </button>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  beside: {
-    position: "absolute",
-    top: "50%",
-    marginTop: -layout.target / 2,
-    width: layout.target,
-    height: layout.target,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
-  },
-  before: { start: -layout.target },
-  after: { end: -layout.target },
-});
+const beside: CSSProperties = {
+  position: "absolute",
+  top: "50%",
+  marginTop: -layout.target / 2,
+  width: layout.target,
+  height: layout.target,
+  display: "flex",
+  alignItems: "center",
+  justifyContent: "center",
+  border: "none",
+  borderRadius: radius.pill,
+  background: "none",
+  cursor: "pointer",
+};
+const before = { ...beside, insetInlineStart: -layout.target };
+const after = { ...beside, insetInlineEnd: -layout.target };

@@ -1,5 +1,5 @@
 import type { OrbitEntry, OrbitKind } from "@orbit/contract/api/orbit";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/i18n";
 import { Icon, type IconName } from "@/ui/icon";
@@ -31,7 +31,18 @@ function lookOf(kind: OrbitKind, onPhoto: boolean): { fill: ColorRole; ink: Colo
     : { fill: "scrim", ink: "onPhoto" };
 }
 
-export function Badge({ of, onPhoto = false }: { of: Closeness; onPhoto?: boolean }): ReactNode {
+interface BadgeProps {
+  of: Closeness;
+  onPhoto?: boolean;
+}
+
+/** Neighbours in the grid mostly wear the same badge, so a reused card keeps its own. */
+function looksSame(one: BadgeProps, other: BadgeProps): boolean {
+  const sameCount = one.of.kind !== "secondDegree" || one.of.mutualCount === other.of.mutualCount;
+  return one.of.kind === other.of.kind && one.onPhoto === other.onPhoto && sameCount;
+}
+
+export const Badge = memo(function Badge({ of, onPhoto = false }: BadgeProps): ReactNode {
   const { fill, ink } = lookOf(of.kind, onPhoto);
   const backgroundColor = useColors()[fill];
   return (
@@ -42,7 +53,7 @@ export function Badge({ of, onPhoto = false }: { of: Closeness; onPhoto?: boolea
       </Text>
     </View>
   );
-}
+}, looksSame);
 
 const styles = StyleSheet.create({
   badge: {
