@@ -3,6 +3,7 @@ import { type ServerConfig, serviceRoutes } from "@orbit/contract/api/service";
 import type { CallArguments, CallInput } from "@orbit/contract/client";
 import type { Reply, Route } from "@orbit/contract/route";
 import { keepPreviousData, type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { breathe } from "@/device/breathe";
 import { replyKey } from "./cached-replies";
 import { useSession } from "./use-session";
 
@@ -43,7 +44,11 @@ export function useRead<R extends Route>(
       meta: { persist },
       placeholderData: keepPrevious ? keepPreviousData : undefined,
     },
-    call: (input) => api(route, ...([input] as CallArguments<R>)),
+    async call(input): Promise<Reply<R>> {
+      // Starting a request takes a while, and what the screen already has should not wait for it.
+      await breathe();
+      return api(route, ...([input] as CallArguments<R>));
+    },
   };
 }
 

@@ -26,11 +26,10 @@ export function useColors(): Colors {
 export function themedStyles<
   const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
 >(define: (colors: Colors) => Styles): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(define(palettes.light)) as Styles,
-    dark: StyleSheet.create(define(palettes.dark)) as Styles,
-  };
+  const sheets: { light?: Styles; dark?: Styles } = {};
   return function useStyles(): Styles {
-    return sheets[useScheme()];
+    const scheme = useScheme();
+    sheets[scheme] ??= StyleSheet.create(define(palettes[scheme])) as Styles;
+    return sheets[scheme];
   };
 }

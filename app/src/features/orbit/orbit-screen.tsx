@@ -119,12 +119,9 @@ export function OrbitScreen(): ReactNode {
           )
         }
       />
-      <FilterSheet
-        open={filtering}
-        onClose={() => setFiltering(false)}
-        kinds={kinds}
-        onChange={setKinds}
-      />
+      {filtering && (
+        <FilterSheet open onClose={() => setFiltering(false)} kinds={kinds} onChange={setKinds} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from "react";
+import { Fragment, type ReactNode, useDeferredValue } from "react";
 import { useSession } from "@/data/use-session";
 import { LiveSync } from "@/features/chat/live-sync";
 import { NotificationBridge } from "@/features/notifications/notification-bridge";
@@ -8,7 +8,8 @@ import { useStage } from "./use-stage";
 /** What runs on every screen for as long as a member with a finished profile is signed in. */
 export function MemberServices(): ReactNode {
   const { account } = useSession();
-  if (useStage() !== "member") return null;
+  const firstScreenDrawn = useDeferredValue(true, false);
+  if (useStage() !== "member" || !firstScreenDrawn) return null;
   return (
     <Fragment key={account?.token}>
       <LiveSync />

@@ -33,7 +33,10 @@ export const en = {
   moderation,
   settings,
   notifications,
-  errors: Object.fromEntries(
-    Object.entries(errors).map(([code, { message }]) => [code, message]),
-  ) as Record<ErrorCode, string>,
+  // Read when it is needed, since it loads the whole contract.
+  get errors(): Record<ErrorCode, string> {
+    return Object.fromEntries(
+      Object.entries(errors).map(([code, { message }]) => [code, message]),
+    ) as Record<ErrorCode, string>;
+  },
 } as const;
