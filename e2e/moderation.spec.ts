@@ -51,6 +51,15 @@ test("a moderator reads the evidence and warns, and each side is told its part",
   await expect(anas.getByText("We acted on your report")).toBeVisible();
 });
 
+test("Refresh takes a report that was decided elsewhere off the queue", async ({ reported }) => {
+  const { mo, params } = reported;
+  const page = await mo.open("/moderation");
+  await expect(row(page, "Ben")).toBeVisible();
+  await mo.call(moderationRoutes.dismiss, { params });
+  await button(page, "Refresh").click();
+  await expect(page.getByText("No open reports")).toBeVisible();
+});
+
 test("a warning comes as a sheet, with no toast besides", async ({ reported }) => {
   const { ana, ben, mo, params } = reported;
   const page = await ben.open();

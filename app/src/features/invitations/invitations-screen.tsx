@@ -9,6 +9,7 @@ import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { Divider, ListRow } from "@/ui/list";
 import { PagedList } from "@/ui/paged-list";
+import { RefreshButton } from "@/ui/refresh-button";
 import { Screen } from "@/ui/screen";
 import { Sheet } from "@/ui/sheet";
 import { SkeletonRows } from "@/ui/skeleton";
@@ -27,6 +28,7 @@ export function InvitationsScreen(): ReactNode {
       title={t("invitations.title")}
       back="/settings"
       scroll={false}
+      actions={<RefreshButton refresh={invitations.refetch} />}
       footer={
         <Button
           icon="plus"

@@ -1,9 +1,11 @@
 import { moderationRoutes } from "@orbit/contract/api/moderation";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { invalidate } from "@/data/cached-replies";
 import { usePages } from "@/data/use-pages";
 import { t } from "@/i18n";
 import { IconButton } from "@/ui/icon-button";
+import { RefreshButton } from "@/ui/refresh-button";
 import { Screen } from "@/ui/screen";
 import { SegmentedTabs } from "@/ui/segmented-tabs";
 import { ReportsTab } from "./reports-tab";
@@ -20,11 +22,16 @@ export function QueueScreen(): ReactNode {
       wide
       scroll={false}
       actions={
-        <IconButton
-          icon="gavel"
-          label={t("moderation.log.title")}
-          onPress={() => router.push("/moderation/log")}
-        />
+        <>
+          <IconButton
+            icon="gavel"
+            label={t("moderation.log.title")}
+            onPress={() => router.push("/moderation/log")}
+          />
+          <RefreshButton
+            refresh={() => invalidate(...tabs.map((list) => moderationRoutes[list]))}
+          />
+        </>
       }
     >
       <SegmentedTabs

@@ -9,6 +9,7 @@ import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { Divider } from "@/ui/list";
 import { PagedList } from "@/ui/paged-list";
+import { RefreshButton } from "@/ui/refresh-button";
 import { Screen } from "@/ui/screen";
 import { SkeletonRows } from "@/ui/skeleton";
 import { HiddenRow } from "./hidden-rows";
@@ -28,7 +29,13 @@ export function HiddenScreen(): ReactNode {
   );
   const note = <ListIntro>{t("privacy.hidden.note")}</ListIntro>;
   return (
-    <Screen title={t("privacy.hidden.title")} back="/settings" scroll={false} footer={add}>
+    <Screen
+      title={t("privacy.hidden.title")}
+      back="/settings"
+      scroll={false}
+      actions={<RefreshButton refresh={hides.refetch} />}
+      footer={add}
+    >
       <PagedList
         pages={hides}
         header={hides.items?.length ? note : null}
