@@ -1,12 +1,26 @@
-import { createContext, type ReactNode, use, useEffect } from "react";
+import { createContext, type ReactNode, use, useEffect, useId } from "react";
 import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
+import { create } from "zustand";
 import { useSystemScreen } from "@/device/system-screen";
 import { GestureRoot } from "./phone-parts";
 import { useColors } from "./theme";
 
 /** False on a screen that a link or a notification has covered with another. */
 export const InFront = createContext(true);
+
+/** The layers on show, lowest first. */
+const useLayers = create<string[]>(() => []);
+
+function useCovered(shown: boolean): boolean {
+  const id = useId();
+  useEffect(() => {
+    if (!shown) return;
+    useLayers.setState((layers) => [...layers, id], true);
+    return () => useLayers.setState((layers) => layers.filter((other) => other !== id), true);
+  }, [id, shown]);
+  return useLayers((layers) => layers.slice(0, -1).includes(id));
+}
 
 interface OverlayProps {
   label: string;
@@ -18,10 +32,12 @@ interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const { scrim } = useColors();
   const givesWay = useSystemScreen() && Platform.OS === "ios";
+  const shown = use(InFront);
+  const covered = useCovered(shown);
   useEffect(() => {
     if (Platform.OS !== "web") Keyboard.dismiss();
   }, []);
-  if (!use(InFront)) return null;
+  if (!shown) return null;
   const layer = (
     <GestureRoot
       style={[styles.layer, givesWay && styles.aside]}
@@ -50,6 +66,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      // In a browser, a covered modal loses its role and would still be read out.
+      aria-hidden={covered || undefined}
       onRequestClose={onClose}
     >
       {layer}
