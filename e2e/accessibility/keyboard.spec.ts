@@ -134,6 +134,8 @@ test("a chat's photo opens by keyboard, and what a long press offers has a butto
 
   await keys.press(button(page, "Show the photo from Ben"));
   await keys.press(button(page, "Photo from Ben"));
+  await expect(button(dialog(page, "Photo"), "Close")).toBeFocused();
+  await keys.tab();
   await keys.press(button(dialog(page, "Photo"), "Close"));
   await keys.press(button(page, "Options for “Photo”"));
 

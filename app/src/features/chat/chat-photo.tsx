@@ -10,7 +10,7 @@ import { IconButton } from "@/ui/icon-button";
 import { Overlay } from "@/ui/overlay";
 import { Photo } from "@/ui/photo";
 import { Text } from "@/ui/text";
-import { themedStyles } from "@/ui/theme";
+import { themedStyles, useColors } from "@/ui/theme";
 import { layout, radius, space } from "@/ui/tokens";
 import { Touchable } from "@/ui/touchable";
 import type { Entry } from "./entries";
@@ -68,6 +68,8 @@ export function PhotoViewer({ handle, onClose }: { handle: string; onClose(): vo
   const styles = useStyles();
   const source = usePhoto(photoUrl(handle, "full"));
   const top = useSafeAreaInsets().top + space.sm;
+  // The viewer is dark in both schemes. Only an inline colour outranks the page's focus ring.
+  const outlineColor = useColors().onPhoto;
   return (
     <Overlay label={t("chat.photo")} onClose={onClose}>
       <View style={styles.whole}>
@@ -83,7 +85,7 @@ export function PhotoViewer({ handle, onClose }: { handle: string; onClose(): vo
         variant="onPhoto"
         label={t("common.close")}
         onPress={onClose}
-        style={[styles.close, { top }]}
+        style={[styles.close, { top, outlineColor }]}
       />
     </Overlay>
   );
