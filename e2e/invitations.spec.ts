@@ -57,6 +57,15 @@ test("a member asks to connect through a link, until it is revoked", async ({ pe
   await expect(guest.getByText("This link has ended")).toBeVisible();
 });
 
+test("a link that fails to load still leads to the orbit", async ({ people }) => {
+  const page = await (await people.join("Ana")).open("about:blank");
+  await page.route("/v1/invitations/*", (route) => route.fulfill({ status: 500 }));
+  await page.goto("/invite/any");
+  await expect(page.getByText("This didn't load")).toBeVisible();
+  await press(page, "Back to Orbit");
+  await expect(page.getByText("Your orbit is empty")).toBeVisible();
+});
+
 test("an invite-only community admits its first member by the operator's link", async ({
   privateServer,
 }) => {

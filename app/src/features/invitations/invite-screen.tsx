@@ -91,11 +91,15 @@ function Invitation({ code }: { code: string }): ReactNode {
     );
   }
   return (
-    <Loaded query={preview} skeleton={skeleton}>
-      {({ firstName }) =>
-        account ? <Offer code={code} firstName={firstName} /> : <ToWelcome code={code} />
-      }
-    </Loaded>
+    <>
+      <Loaded query={preview} skeleton={skeleton}>
+        {({ firstName }) =>
+          account ? <Offer code={code} firstName={firstName} /> : <ToWelcome code={code} />
+        }
+      </Loaded>
+      {/* The screen has no header, and a link that opens the app leaves nothing to go back to. */}
+      {!preview.data && <Button variant="ghost" label={t("common.goHome")} onPress={goHome} />}
+    </>
   );
 }
 
