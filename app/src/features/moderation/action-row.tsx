@@ -1,6 +1,6 @@
 import type { ModerationAction } from "@orbit/contract/api/moderation";
 import type { ReactNode } from "react";
-import { t } from "@/i18n";
+import { isolate, t } from "@/i18n";
 import { formatDate, formatDateTime } from "@/i18n/dates";
 import type { IconName } from "@/ui/icon";
 import { ListRow } from "@/ui/list";
@@ -31,7 +31,7 @@ export function ActionRow({ action }: { action: ModerationAction }): ReactNode {
         moderator: nameOrDeleted(action.moderatorName),
         target: nameOrDeleted(action.targetName),
       })}
-      subtitle={message ? `${detail}\n${message}` : detail}
+      subtitle={message ? `${detail}\n${isolate(message)}` : detail}
     />
   );
 }

@@ -10,7 +10,23 @@ import { themedStyles } from "@/ui/theme";
 import { radius, space } from "@/ui/tokens";
 import { nameOrDeleted } from "./names";
 
-/** The chat as the reporter had it, with the target's side tinted. */
+/** Someone's own words, tinted when they are the target's. */
+export function EvidenceBubble({
+  text,
+  fromTarget,
+}: {
+  text: string;
+  fromTarget: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bubble, fromTarget && styles.targets]}>
+      <Text selectable>{text}</Text>
+    </View>
+  );
+}
+
+/** The chat as the reporter had it. */
 export function EvidenceThread({ report }: { report: ReportInFull }): ReactNode {
   const styles = useStyles();
   const { messages } = report.evidence;
@@ -33,11 +49,7 @@ export function EvidenceThread({ report }: { report: ReportInFull }): ReactNode 
             style={styles.photo}
           />
         )}
-        {text ? (
-          <View style={[styles.bubble, fromTarget && styles.tinted]}>
-            <Text selectable>{text}</Text>
-          </View>
-        ) : null}
+        {text ? <EvidenceBubble text={text} fromTarget={fromTarget} /> : null}
       </Column>
     );
   });
@@ -53,6 +65,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.photo,
     backgroundColor: colors.surface,
   },
-  tinted: { backgroundColor: colors.accentSoft },
+  targets: { alignSelf: "flex-start", backgroundColor: colors.accentSoft },
   photo: { width: 240, height: 300, borderRadius: radius.photo },
 }));

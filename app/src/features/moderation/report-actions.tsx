@@ -6,6 +6,7 @@ import { confirm } from "@/ui/dialog";
 import { Row } from "@/ui/stack";
 import { RemovePhotoSheet, SuspendSheet, WarnSheet } from "./report-sheets";
 import { useDecision } from "./use-decision";
+import { useRoomy } from "./use-roomy";
 
 type SheetName = "warn" | "removePhoto" | "suspend";
 
@@ -22,6 +23,8 @@ export function ReportActions({ report, onDecided, children }: ReportActionsProp
   const dismiss = useDecision(moderationRoutes.dismiss, t("moderation.dismiss.done"), onDecided);
   const { disabledReason } = dismiss;
   const photos = "evidence" in report ? report.removablePhotos : undefined;
+  // Four buttons wrap on a phone, and fill their rows so that none is left dangling.
+  const style = { flexGrow: !useRoomy() && photos ? 1 : 0 };
 
   async function confirmDismissal(): Promise<void> {
     const sure = await confirm({
@@ -38,6 +41,7 @@ export function ReportActions({ report, onDecided, children }: ReportActionsProp
       label={t(`moderation.${name}.action`)}
       disabledReason={disabledReason}
       onPress={() => setShown(name)}
+      style={style}
     />
   );
   const sheet = {
@@ -59,6 +63,7 @@ export function ReportActions({ report, onDecided, children }: ReportActionsProp
         busy={dismiss.busy}
         disabledReason={disabledReason}
         onPress={confirmDismissal}
+        style={style}
       />
       {photos && report.targetName !== null && opener("warn")}
       {photos?.length ? opener("removePhoto") : null}

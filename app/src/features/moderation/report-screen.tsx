@@ -12,7 +12,7 @@ import { Screen } from "@/ui/screen";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { ActionRow } from "./action-row";
-import { EvidenceThread } from "./evidence-thread";
+import { EvidenceBubble, EvidenceThread } from "./evidence-thread";
 import { nameOrDeleted } from "./names";
 import { ReportActions } from "./report-actions";
 import { ReportSummary } from "./report-summary";
@@ -51,9 +51,7 @@ function Case({ report }: { report: ReportInFull }): ReactNode {
         {evidence.notes.length > 0 && (
           <Part title={t("moderation.report.notes")}>
             {evidence.notes.map((note) => (
-              <Text key={note} selectable>
-                {note}
-              </Text>
+              <EvidenceBubble key={note} text={note} fromTarget />
             ))}
           </Part>
         )}

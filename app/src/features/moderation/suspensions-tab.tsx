@@ -82,7 +82,9 @@ function SuspensionRow({ person, first }: { person: SuspendedPerson; first: bool
             ? t("moderation.suspension.until", { reason, when: formatDateTime(until) })
             : t("moderation.suspension.noEnd", { reason })}
         </Text>
-        {message ? <Text>{message}</Text> : null}
+        {message ? (
+          <Notice icon="messageCircle" title={t("moderation.message")} message={message} />
+        ) : null}
         {appeal && (
           <Notice icon="scale" title={t("moderation.suspension.appeal")} message={appeal.text} />
         )}

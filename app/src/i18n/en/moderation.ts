@@ -22,7 +22,7 @@ export const moderation = {
     profile: "Profile when reported",
     noProfile: "The account was deleted before it was reported.",
     messages: "Last messages",
-    noMessages: "They never wrote to each other.",
+    noMessages: "There are no chat messages between them.",
     notes: "Notes on their requests and introductions",
     sentBy: "{{name}} · {{when}}",
     unsentBy: "{{name}} · {{when}} · Unsent",
