@@ -1,11 +1,12 @@
 import type { Page } from "@playwright/test";
 import { PSEUDO_LOCALE } from "../../app/src/i18n/pseudo.ts";
 import { expect } from "../support/test.ts";
+import { TYPED } from "./stops.ts";
 import { tour } from "./tour.ts";
 
 /** The fields of a reply that a member or the operator wrote, which no translation touches. */
 const WRITTEN =
-  /(name|Name|Country)$|^(bio|status|activities|interests|pronouns|city|hometown|jobTitle|text|note|heading|paragraphs|email)$/;
+  /(name|Name|Country)$|^(bio|status|activities|interests|pronouns|city|hometown|jobTitle|text|notes?|heading|paragraphs|email)$/;
 /** The word that confirms a deletion is the API's, and the same in every language. */
 const FIXED = ["DELETE"];
 
@@ -57,7 +58,7 @@ function overflowing(page: Page): Promise<string[]> {
 tour("in long, right-to-left text, nothing escapes translation or overflows at 320 points", {
   options: { locale: PSEUDO_LOCALE, viewport: { width: 320, height: 640 } },
   inspector(page) {
-    const written = [...FIXED];
+    const written = [...FIXED, ...TYPED];
     page.on("response", async (response) => {
       if (!response.headers()["content-type"]?.includes("json")) return;
       written.push(...writtenIn(await response.json().catch(() => null)));

@@ -1,9 +1,10 @@
-import type { BrowserContextOptions, Locator, Page } from "@playwright/test";
+import type { BrowserContextOptions, JSHandle, Locator, Page } from "@playwright/test";
 import { PSEUDO_LOCALE, pseudoTranslate } from "../../app/src/i18n/pseudo.ts";
 import { type Screen, screensOf } from "../screens/screens.ts";
 import { STATES } from "../screens/states.ts";
 import type { Server } from "../support/server.ts";
 import { expect, test } from "../support/test.ts";
+import { controlOf, perform, wordsOf } from "./steps.ts";
 import { OPENS } from "./stops.ts";
 
 /** The screens are shared among this many tests, so that workers can take them side by side. */
@@ -28,35 +29,39 @@ async function everyScreen(demo: Server): Promise<(Screen & { state?: string })[
   return [...screens, ...empty, ...troubled];
 }
 
-/** Presses each run of controls by keyboard, and sees that a sheet takes focus and gives it back. */
+/** Takes each run of steps, and sees that a sheet takes focus and gives it back. */
 async function openEach(
   page: Page,
   screen: string,
   locale: unknown,
   check: (stop: string) => unknown,
 ) {
-  const translate = (words: string) => (locale === PSEUDO_LOCALE ? pseudoTranslate(words) : words);
-  const dialog = page.getByRole("dialog");
-  function control(words: string): Locator {
-    const name = new RegExp(`^\u2068?(${words}|${translate(words)})`);
-    return page.getByRole("button", { name }).or(page.getByRole("tab", { name })).last();
-  }
+  const translate = locale === PSEUDO_LOCALE ? pseudoTranslate : undefined;
+  // Of a dialog and the sheet beneath it, only the dialog has the role.
+  const layers = page.locator("[aria-modal=true]");
 
   for (const run of OPENS[screen] ?? []) {
-    let opener = await page.evaluateHandle(() => document.activeElement);
-    for (const words of run) {
-      if (!(await dialog.count())) opener = await control(words).evaluateHandle((self) => self);
-      await expect(control(words)).toBeEnabled();
-      await control(words).press("Enter");
-      await check(`${screen} › ${words}`);
+    /** The control that opened each layer. A sheet that comes up by itself has none. */
+    const openers: JSHandle[] = [];
+    let stop = screen;
+    for (const step of run) {
+      const control = controlOf(page, step, translate);
+      await expect(control).toBeEnabled();
+      openers[await layers.count()] = await control.evaluateHandle((self) => self);
+      await perform(step, control);
+      stop += ` › ${wordsOf(step)}`;
+      await check(stop);
     }
-    if (!(await dialog.count())) continue;
-    await expectFocusHeld(page, dialog);
+    const beneath = (await layers.count()) - 1;
+    if (beneath < 0) continue;
+    await expectFocusHeld(page, page.getByRole("dialog"));
     await page.keyboard.press("Escape");
-    await expect(dialog).toHaveCount(0);
+    await expect(layers).toHaveCount(beneath);
+    const opener = openers[beneath];
+    if (!opener) continue;
     await expect.soft
       .poll(() => opener.evaluate((self) => self === document.activeElement), {
-        message: `focus returns from ${screen} › ${run.join(" › ")}`,
+        message: `focus returns from ${stop}`,
       })
       .toBe(true);
   }
@@ -110,7 +115,7 @@ export function tour(title: string, { options, inspector }: Tour): void {
       const context = { reducedMotion: "reduce", ...options } as const;
 
       const share = screens.filter((_, index) => index % PARTS === part);
-      for (const { name, path, as, state = "loaded" } of share) {
+      for (const { name, path, as, beforeLoad, state = "loaded" } of share) {
         await test.step(name, async () => {
           const page = await (as
             ? people.withBrowser(as).open("about:blank", context)
@@ -118,6 +123,7 @@ export function tour(title: string, { options, inspector }: Tour): void {
           const inspect = inspector(page);
           const loaded = watchLoading(page);
           const check = (stop: string) => loaded().then(() => inspect(stop));
+          await beforeLoad?.(page);
           await STATES[state]?.beforeLoad?.(page);
           await page.goto(path);
           await loaded();

@@ -6,8 +6,10 @@ import { orbitRoutes } from "@orbit/contract/api/orbit";
 import { safetyRoutes } from "@orbit/contract/api/safety";
 import { serviceRoutes } from "@orbit/contract/api/service";
 import { createClient } from "@orbit/contract/client";
+import type { Page } from "@playwright/test";
 import { join, type Member, shareContacts, signIn } from "../support/members.ts";
 import type { Server } from "../support/server.ts";
+import { addMishaps, refuseAsIdle } from "./mishaps.ts";
 
 export interface Screen {
   name: string;
@@ -16,10 +18,11 @@ export interface Screen {
   as?: Member;
   /** Someone for whom it has nothing to show. */
   emptyAs?: Member;
+  beforeLoad?(page: Page): Promise<unknown>;
 }
 
-const SETTINGS =
-  "account blocked chat contacts data delete devices email hidden notices notifications password past phone privacy";
+const SETTINGS = "account chat contacts data delete email notices notifications phone privacy";
+const SETTINGS_LISTS = "blocked devices hidden past";
 
 /** Every screen of the app, with whom to open it as on a demo server. */
 export async function screensOf(demo: Server): Promise<Screen[]> {
@@ -47,11 +50,15 @@ export async function screensOf(demo: Server): Promise<Screen[]> {
   for (const { id } of (await maya.call(moderationRoutes.notices)).items)
     await maya.call(moderationRoutes.readNotice, { params: { id } });
 
+  const { wary, unansweredChatId, warned, appellant, notedReportId } = await addMishaps(
+    demo,
+    moderator,
+  );
+
   const { items: cards } = await maya.call(orbitRoutes.list);
   const person = (name: string) => cards.find((card) => card.firstName === name)?.personId;
-  const chat = (await maya.call(chatRoutes.conversations)).items.find(
-    (row) => row.firstName === "Theo",
-  );
+  const { items: chats } = await maya.call(chatRoutes.conversations);
+  const chat = (name: string) => chats.find((row) => row.firstName === name)?.id;
   const [invitation] = (await maya.call(invitationRoutes.list)).items;
   const member = (name: string, path: string, emptyAs?: Member): Screen => ({
     name,
@@ -61,19 +68,26 @@ export async function screensOf(demo: Server): Promise<Screen[]> {
   });
 
   return [
-    ...["welcome", "sign-in/phone", "sign-in/email", "terms", "privacy", "delete-account"].map(
-      (path) => ({ name: path.replace("/", "-"), path: `/${path}` }),
-    ),
+    ...["welcome", "sign-in/email", "terms", "privacy", "delete-account"].map((path) => ({
+      name: path.replace("/", "-"),
+      path: `/${path}`,
+    })),
+    { name: "sign-in-phone", path: "/sign-in/phone", beforeLoad: refuseAsIdle },
     { name: "invite", path: `/invite/${invitation?.id}` },
+    { name: "invite-member", path: `/invite/${invitation?.id}`, as: loner },
+    { name: "invite-ended", path: "/invite/ended" },
     { name: "onboarding", path: "/onboarding", as: await signIn(demo) },
     { name: "onboarding-steps", path: "/", as: await join(demo, "Ida", { complete: false }) },
     member("orbit", "/", loner),
     member("person", `/people/${person("Inês")}`),
+    member("friend", `/people/${person("Theo")}`),
     member("stranger", `/people/${person("Rick")}`),
     member("requests", "/inbox?tab=requests", loner),
     member("messages", "/inbox?tab=messages", loner),
     member("sent", "/requests/sent", loner),
-    member("chat", `/chat/${chat?.id}`),
+    member("chat", `/chat/${chat("Theo")}`),
+    member("chat-unsent", `/chat/${chat("Jonah")}`),
+    { name: "chat-unanswered", path: `/chat/${unansweredChatId}`, as: wary },
     member("introduce", `/introduce/${person("Theo")}`),
     member("invitations", "/invitations", loner),
     member("me", "/me"),
@@ -81,10 +95,18 @@ export async function screensOf(demo: Server): Promise<Screen[]> {
     member("preview", "/profile/preview"),
     member("settings", "/settings"),
     ...SETTINGS.split(" ").map((topic) => member(`settings-${topic}`, `/settings/${topic}`)),
+    ...SETTINGS_LISTS.split(" ").map((topic) => ({
+      ...member(`settings-${topic}`, `/settings/${topic}`, loner),
+      as: wary,
+    })),
+    { name: "settings-password", path: "/settings/password", as: moderator },
+    { name: "warned", path: "/", as: warned },
     member("not-found", "/nowhere"),
     { name: "queue", path: "/moderation", as: moderator },
     { name: "report", path: `/moderation/reports/${report?.id}`, as: moderator },
+    { name: "report-notes", path: `/moderation/reports/${notedReportId}`, as: moderator },
     { name: "audit-log", path: "/moderation/log", as: moderator },
     { name: "suspended", path: "/suspended", as: suspended },
+    { name: "suspended-appealed", path: "/suspended", as: appellant },
   ];
 }

@@ -75,7 +75,10 @@ export function watchCalls(page: Page): () => Promise<void> {
     do {
       asked = false;
       await page.waitForTimeout(QUIET_MS);
-      await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+      // Chromium may never call a page idle that has nothing to draw.
+      await page.evaluate(
+        () => new Promise((idle) => requestIdleCallback(idle, { timeout: 2000 })),
+      );
     } while (asked || [...waiting].some((request) => !unanswered.has(request)));
   };
 }

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { parseArgs } from "node:util";
 import { chromium, type Page } from "@playwright/test";
 import configuration from "../../playwright.config.ts";
+import { controlOf, perform, type Step, wordsOf } from "../accessibility/steps.ts";
 import { OPENS } from "../accessibility/stops.ts";
 import { People } from "../support/people.ts";
 import { Server } from "../support/server.ts";
@@ -77,8 +78,8 @@ async function photograph(page: Page, title: string): Promise<string> {
   return `<h3>${title}</h3><p>${images}</p>`;
 }
 
-/** Given `presses`, it takes a picture after each of them, in place of one of the screen. */
-async function take(name: string, state: string, presses?: string[]): Promise<string> {
+/** Given `steps`, it takes a picture after each of them, in place of one of the screen. */
+async function take(name: string, state: string, steps?: Step[]): Promise<string> {
   const scene = (special[state] ?? usual).find((one) => one.name === name);
   if (!scene) return "";
   const { people, as, path } = scene;
@@ -87,20 +88,20 @@ async function take(name: string, state: string, presses?: string[]): Promise<st
     : people.visit("about:blank"));
   await using _context = page.context();
   const answered = watchCalls(page);
+  await scene.beforeLoad?.(page);
   await STATES[state]?.beforeLoad?.(page);
   await page.goto(path);
   await page.getByRole("main").first().waitFor();
   await answered();
   await STATES[state]?.afterLoad?.(page);
-  if (!presses) return await photograph(page, `${name}-${state}`);
+  if (!steps) return await photograph(page, `${name}-${state}`);
 
   let pictures = "";
   let title = `${name}-${state}`;
-  for (const words of presses) {
-    const named = { name: new RegExp(`^${words}`) };
-    await page.getByRole("button", named).or(page.getByRole("tab", named)).last().press("Enter");
+  for (const step of steps) {
+    await perform(step, controlOf(page, step));
     await answered();
-    title += `-${words.toLowerCase().replaceAll(" ", "-")}`;
+    title += `-${wordsOf(step).toLowerCase().replaceAll(/\W/g, "-")}`;
     pictures += await photograph(page, title);
   }
   return pictures;
@@ -114,7 +115,7 @@ for (const name of chosen("screens", [...names])) {
   const rows = await Promise.all(
     states.flatMap((state) =>
       state === "opened"
-        ? (OPENS[name] ?? []).map((presses) => take(name, state, presses))
+        ? (OPENS[name] ?? []).map((steps) => take(name, state, steps))
         : take(name, state),
     ),
   );

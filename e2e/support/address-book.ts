@@ -9,10 +9,19 @@ export function vcards(entries: Record<string, string>): string {
     .join("");
 }
 
-/** Presses the button, and answers its file chooser with this text. */
-export async function chooseContacts(page: Page, button: string, text: string): Promise<void> {
+/** Answers with this text the file chooser that `open` brings up. */
+export async function answerFileChooser(
+  page: Page,
+  text: string,
+  open: () => Promise<void>,
+): Promise<void> {
   const chooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: button }).click();
+  await open();
   const file = { name: "contacts.vcf", mimeType: "text/vcard", buffer: Buffer.from(text) };
   await (await chooser).setFiles(file);
+}
+
+/** Presses the button, and answers its file chooser with this text. */
+export function chooseContacts(page: Page, button: string, text: string): Promise<void> {
+  return answerFileChooser(page, text, () => page.getByRole("button", { name: button }).click());
 }
