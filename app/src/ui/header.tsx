@@ -28,7 +28,7 @@ export function Header({ title, titleContent, back, actions }: HeaderProps): Rea
           onPress={typeof back === "function" ? back : () => goBack(back === true ? "/" : back)}
         />
       ) : null}
-      <View style={styles.title}>
+      <View style={back ? styles.title : styles.wholeTitle}>
         {titleContent ??
           (title ? (
             <Text variant={back ? "heading" : "title"} heading={1} numberOfLines={2}>
@@ -36,7 +36,7 @@ export function Header({ title, titleContent, back, actions }: HeaderProps): Rea
             </Text>
           ) : null)}
       </View>
-      {actions}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
   );
 }
@@ -51,9 +51,15 @@ const styles = StyleSheet.create({
   },
   topLevel: {
     minHeight: 64,
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignContent: "center",
     paddingVertical: space.sm,
     paddingStart: layout.gutter,
     paddingEnd: space.sm,
   },
   title: { flex: 1, alignItems: "flex-start" },
+  // Large text pushes the buttons to a line of their own, rather than break a word.
+  wholeTitle: { flexGrow: 1, flexShrink: 1, alignItems: "flex-start" },
+  actions: { flexDirection: "row", alignItems: "center", gap: space.xs },
 });

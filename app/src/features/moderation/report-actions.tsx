@@ -10,6 +10,8 @@ import { useRoomy } from "./use-roomy";
 
 type SheetName = "warn" | "removePhoto" | "suspend";
 
+const TWO_TO_A_ROW = { flexGrow: 1, minWidth: "40%" } as const;
+
 interface ReportActionsProps {
   /** With its evidence, it also offers the milder measures. */
   report: Report | ReportInFull;
@@ -23,8 +25,7 @@ export function ReportActions({ report, onDecided, children }: ReportActionsProp
   const dismiss = useDecision(moderationRoutes.dismiss, t("moderation.dismiss.done"), onDecided);
   const { disabledReason } = dismiss;
   const photos = "evidence" in report ? report.removablePhotos : undefined;
-  // Four buttons wrap on a phone, and fill their rows so that none is left dangling.
-  const style = { flexGrow: !useRoomy() && photos ? 1 : 0 };
+  const style = !useRoomy() && photos ? TWO_TO_A_ROW : undefined;
 
   async function confirmDismissal(): Promise<void> {
     const sure = await confirm({
