@@ -4,11 +4,19 @@ import { tmpdir } from "node:os";
 import { delimiter, dirname, join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { promisify } from "node:util";
+import { accountRoutes } from "@orbit/contract/api/accounts";
+import { notificationRoutes } from "@orbit/contract/api/notifications";
+import { orbitRoutes } from "@orbit/contract/api/orbit";
+import { serviceRoutes } from "@orbit/contract/api/service";
+import { createClient } from "@orbit/contract/client";
 import { MINUTE } from "@orbit/contract/time";
 import { expect, test } from "vitest";
 import { root } from "../../scripts/run.ts";
+import { PushStandIns } from "../../server/src/testing/push-services.ts";
+import { lastCode, startSmtp, startTwilio } from "../../server/src/testing/senders.ts";
+import { PASSWORD } from "../../server/src/testing/sign-in.ts";
 import { say, thread } from "../support/chat.ts";
-import { connect, join as joinAs, photoStatuses } from "../support/members.ts";
+import { connect, join as joinAs, photoStatuses, signIn } from "../support/members.ts";
 import { Server } from "../support/server.ts";
 
 /** The machine's own Node, which started npm, goes before the one that the launcher may have fetched. */
@@ -31,6 +39,32 @@ const sources = {
     `git+${pathToFileURL(root)}#${(await run("git", ["rev-parse", "HEAD"], root)).stdout.trim()}`,
 };
 
+/** Bundling can break a library that works from source, so each one is made to run. */
+async function signUpThroughSenders(program: string) {
+  await using smtp = await startSmtp();
+  await using twilio = await startTwilio();
+  await using server = await Server.start({ program, env: { PATH, ...smtp.env, ...twilio.env } });
+  const visitor = createClient({ serverUrl: server.url });
+  const [email, phone] = ["ana@example.com", "+13015550123"];
+  await visitor(accountRoutes.sendCode, { body: { email } });
+  const byEmail = (password: string) =>
+    visitor(accountRoutes.signIn, { body: { email, password, code: lastCode(smtp) } });
+  await expect(byEmail("passwordpassword")).rejects.toMatchObject({ status: 400 });
+  expect(await byEmail(PASSWORD)).toHaveProperty("token");
+  await visitor(accountRoutes.sendCode, { body: { phone } });
+  const body = { phone, code: lastCode(twilio) };
+  expect(await visitor(accountRoutes.signIn, { body })).toHaveProperty("token");
+}
+
+async function enterDemo(program: string) {
+  await using demo = await Server.start({ program, command: "demo", env: { PATH } });
+  const visitor = createClient({ serverUrl: demo.url });
+  const body = (await visitor(serviceRoutes.config)).demo!;
+  const { token } = await visitor(accountRoutes.signIn, { body });
+  const { items } = await createClient({ serverUrl: demo.url, token })(orbitRoutes.list);
+  expect(items).not.toEqual([]);
+}
+
 test.for(Object.entries(sources))(
   "an install from %s serves the API and the web app from an empty folder",
   { timeout: 30 * MINUTE },
@@ -44,14 +78,22 @@ test.for(Object.entries(sources))(
     ).toEqual([]);
 
     const program = join(folder.path, "node_modules/.bin/orbit");
-    await using server = await Server.start({ program, env: { PATH } });
+    using push = await PushStandIns.start();
+    await using server = await Server.start({ program, env: { PATH, ...push.environment } });
     const script = /src="([^"]+\.js)"/.exec(await (await fetch(server.url)).text())![1];
     const { status, headers } = await fetch(server.url + script, { method: "HEAD" });
     expect([status, headers.get("content-encoding")]).toEqual([200, "gzip"]);
 
     const [ana, ben] = [await joinAs(server, "Ana"), await joinAs(server, "Ben")];
     const id = await connect(ana, ben);
+    const [phone, browser] = [push.newDevice("expo"), push.newDevice("web")];
+    await ben.call(notificationRoutes.savePushAddress, { body: phone.address });
+    const elsewhere = await signIn(server, ben.phone);
+    await elsewhere.call(notificationRoutes.savePushAddress, { body: browser.address });
     await say(ana, id, "installed");
+    await expect
+      .poll(() => [phone.shown.length, browser.shown.length], { timeout: MINUTE })
+      .not.toContain(0);
     expect(await thread(ben, id)).toMatchObject([{ text: "installed" }]);
     expect(await photoStatuses(server, ana)).toEqual([200, 200, 200, 200]);
     expect((await run(program, ["backup", "copy"], server.folder)).stdout).toContain("Backed up");
@@ -60,5 +102,8 @@ test.for(Object.entries(sources))(
     });
     expect(await server.stop("SIGTERM")).toBe(0);
     expect(server.output.filter((line) => /"level":[456]0/.test(line))).toEqual([]);
+
+    await signUpThroughSenders(program);
+    await enterDemo(program);
   },
 );

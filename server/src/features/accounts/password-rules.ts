@@ -13,9 +13,7 @@ let common: Promise<Set<string>> | undefined;
 
 /** Loaded at first use, since most starts never need it. */
 function commonPasswords(): Promise<Set<string>> {
-  common ??= import("@zxcvbn-ts/language-common").then(
-    ({ dictionary }) => new Set(dictionary["passwords-common"]),
-  );
+  common ??= import("./common-passwords.ts").then((list) => list.commonPasswords);
   return common;
 }
 
