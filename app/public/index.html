@@ -27,9 +27,9 @@
       #root:empty {
         background: url("/favicon.svg") center / 72px no-repeat;
       }
-      /* A frame that clips its photos wears the ring for them. */
+      /* A frame that clips its photos wears the ring for them. :focus-within spares other divs the search. */
       :focus-visible:where(:not(input, textarea)),
-      div:has(> :is([role="group"], [data-clipped]):focus-visible) {
+      div:where(:focus-within):has(> :is([role="group"], [data-clipped]):focus-visible) {
         outline: 2px solid light-dark(#1c1614, #f7f2ef);
         outline-offset: 2px;
       }

@@ -38,6 +38,12 @@ function Reactions({ entry }: { entry: Entry }): ReactNode {
   );
 }
 
+function footnote({ entry, state }: MessageRowProps): string {
+  if (entry.outgoing) return t("chat.state.sending");
+  const time = formatTime(entry.createdAt);
+  return state ? `${time} · ${t(`chat.state.${state}`)}` : time;
+}
+
 function needsNoRedraw(drawn: MessageRowProps, next: MessageRowProps): boolean {
   return next.passing || shallow(drawn, next);
 }
@@ -51,8 +57,6 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   const joined = clustered(before, entry);
   const summary = describeMessage(previewOf(entry));
   const speaker = mine ? t("chat.you") : name;
-  const time = formatTime(entry.createdAt);
-  const sentAt = state ? `${time} · ${t(`chat.state.${state}`)}` : time;
   const footed = !clustered(entry, after) || state === "seen";
 
   return (
@@ -83,7 +87,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
         ) : (
           footed && (
             <Text variant="caption" color="textMuted" style={styles.foot}>
-              {outgoing ? t("chat.state.sending") : sentAt}
+              {footnote(props)}
             </Text>
           )
         )}
