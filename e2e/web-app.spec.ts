@@ -30,6 +30,8 @@ test("after a reload with no network, the orbit and its photos are still there",
   await expect.poll(() => savedOn(page)).toContain("Ben");
 
   await page.context().setOffline(true);
+  // Chromium 150 forgets to report the emulated state to a page that a service worker loads.
+  await page.addInitScript(() => Object.defineProperty(navigator, "onLine", { value: false }));
   await page.reload();
 
   await expect(page.getByText("Offline", { exact: true })).toBeVisible();

@@ -101,7 +101,11 @@ export class Outbox {
         await this.#deliver(message);
         this.remove(message.id);
       } catch (error) {
-        if (!isFinal(error)) throw error;
+        if (!isFinal(error)) {
+          // Another tab's earlier messages are waiting too, and go first.
+          await this.reload();
+          throw error;
+        }
         if (next()?.id === message.id)
           await this.#put(message.id, { ...message, refusal: error.code });
       }

@@ -90,8 +90,9 @@ export class Sync {
   }
 
   #sendWhatWaits(): void {
-    this.#lanes.hurry();
+    // The reading starts first, so that no retry overtakes what another tab wrote earlier.
     this.#lanes.run("outbox", () => this.outbox.reload().then(() => false));
+    this.#lanes.hurry();
     for (const [id, upTo] of Object.entries(this.replica.chats.reads))
       this.calls.markRead(id, upTo);
     if (!this.replica.chats.complete) this.#refreshInbox();

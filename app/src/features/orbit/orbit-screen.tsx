@@ -1,11 +1,11 @@
 import type { OrbitEntry, OrbitKind } from "@orbit/contract/api/orbit";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { useOfflineReason } from "@/data/use-online";
 import { t } from "@/i18n";
 import { Chip } from "@/ui/chip";
 import { IconButton } from "@/ui/icon-button";
 import { PagedList } from "@/ui/paged-list";
+import { RefreshButton } from "@/ui/refresh-button";
 import { Screen } from "@/ui/screen";
 import { Row } from "@/ui/stack";
 import { layout, space } from "@/ui/tokens";
@@ -30,22 +30,6 @@ function useColumns(): number {
 
 function renderCard(entry: OrbitEntry): ReactElement {
   return <Card entry={entry} />;
-}
-
-function RefreshButton({ refresh }: { refresh(): Promise<unknown> }): ReactNode {
-  const [busy, setBusy] = useState(false);
-  return (
-    <IconButton
-      icon="refreshCw"
-      label={t("common.refresh")}
-      busy={busy}
-      disabledReason={useOfflineReason()}
-      onPress={() => {
-        setBusy(true);
-        void refresh().finally(() => setBusy(false));
-      }}
-    />
-  );
 }
 
 export function OrbitScreen(): ReactNode {
