@@ -16,7 +16,12 @@ async function checkProof(
 ): Promise<void> {
   if ("password" in proof) {
     const { email } = await identitiesOf(context.db, caller.id);
-    const attempter = email && { hash: email.hash, source: caller.signInId, familiar: true };
+    const attempter = email && {
+      hash: email.hash,
+      network,
+      source: caller.signInId,
+      familiar: true,
+    };
     if (attempter && (await checkPassword(context, attempter, proof.password))) return;
     throw new ApiError("wrongCurrentPassword", { field: "password" });
   }

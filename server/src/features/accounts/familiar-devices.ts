@@ -25,13 +25,13 @@ export async function attempterOf(
     .where("userId", "=", userId)
     .where("device", "=", deviceOf(context, userId, verifier))
     .executeTakeFirst();
-  return { hash, source: known?.device ?? network, familiar: known !== undefined };
+  return { hash, network, source: known?.device ?? network, familiar: known !== undefined };
 }
 
 export async function rememberDevice(
   context: Context,
   { db, now }: Tx,
-  userId: string,
+  { userId, signInId }: { userId: string; signInId: string },
   verifier: string,
 ): Promise<void> {
   const device = deviceOf(context, userId, verifier);
@@ -49,6 +49,18 @@ export async function rememberDevice(
     .execute();
   await db
     .insertInto("familiarDevices")
-    .values({ userId, device, expiresAt: now + accountLimits.familiarMs })
+    .values({ userId, device, signInId, expiresAt: now + accountLimits.familiarMs })
     .execute();
+}
+
+/** Whoever is put out of an account must not be able to use up the limits of its owner's devices. */
+export async function forgetDevices(
+  { db }: Tx,
+  userId: string,
+  { only, except }: { only?: string; except?: string },
+): Promise<void> {
+  let forgetting = db.deleteFrom("familiarDevices").where("userId", "=", userId);
+  if (only) forgetting = forgetting.where("signInId", "=", only);
+  if (except) forgetting = forgetting.where("signInId", "!=", except);
+  await forgetting.execute();
 }

@@ -23,7 +23,9 @@ export const accounts: Feature = {
       signIn(context, { deviceName: browserName(origin), ...body }, networkOf(context, origin)),
     ),
     handle(accountRoutes.signOut, ({ write }, { caller }) =>
-      write([caller.id], (tx) => endSignIns(tx, caller.id, { only: caller.signInId })),
+      write([caller.id], (tx) =>
+        endSignIns(tx, caller.id, { only: caller.signInId, byItself: true }),
+      ),
     ),
     handle(accountRoutes.me, ({ db }, { caller }) => readMe(db, caller)),
     handle(accountRoutes.confirm, (context, { caller, body, ...origin }) =>

@@ -60,10 +60,34 @@ describe("codes", () => {
     expect((await enterByCode(server, { phone }, { verifier })).id).toBe(ana.id);
   });
 
+  test.each(["one by one", "all at once"])(
+    "someone who is signed out %s cannot use up the limits of the owner's device",
+    async (how) => {
+      const server = await startTestServer();
+      const verifiers = ["ex-1", "ex-2", "ex-3", "ex-4"];
+      for (const verifier of verifiers) await enterByCode(server, { phone }, { verifier });
+      const ana = await enterByCode(server, { phone }, { verifier });
+      const { items } = await ana.call(accountRoutes.devices);
+      if (how === "all at once") await ana.call(accountRoutes.signOutOthers);
+      else
+        for (const { id } of items.filter(({ current }) => !current))
+          await ana.call(accountRoutes.signOutDevice, { params: { id } });
+      await ana.call(accountRoutes.signOut);
+
+      for (let count = 0; count < accountLimits.codesPerPair; count++) {
+        for (const verifier of verifiers) await ask(server.anonymous, phone, verifier);
+        server.clock.advance(MINUTE);
+      }
+      expect(await ask(server.anonymous, phone, verifier)).toBe("ok");
+    },
+  );
+
   test("an account remembers only its latest devices", async () => {
     const server = await startTestServer();
-    for (let count = 0; count <= accountLimits.devices; count++)
-      await enterByCode(server, { phone }, { verifier: `device-${count}` });
+    for (let count = 0; count <= accountLimits.devices; count++) {
+      const { call } = await enterByCode(server, { phone }, { verifier: `device-${count}` });
+      await call(accountRoutes.signOut);
+    }
     const rows = await server.context.db.selectFrom("familiarDevices").selectAll().execute();
     expect(rows).toHaveLength(accountLimits.devices);
   });
@@ -255,8 +279,8 @@ describe("wrong passwords", () => {
     );
     const away = visitorAt(server, "198.51.100.7");
     expect(await guess(away, PASSWORD)).toBe("passwordLimit");
-    await expect(enterByCode(server, { email }, {}, away)).resolves.toBeDefined();
     for (let count = 0; count < 11; count++)
       expect(await outcome(enter(server, { email, password: PASSWORD, verifier }))).toBe("ok");
+    await expect(enterByCode(server, { email }, {}, away)).resolves.toBeDefined();
   });
 });

@@ -11,6 +11,7 @@ import type { LayeredLimits, Limit } from "./attempts.ts";
  */
 export interface Attempter {
   readonly hash: string;
+  readonly network: string;
   /** A device that is familiar to the account, or else the network. */
   readonly source: string;
   readonly familiar: boolean;
@@ -20,14 +21,14 @@ function limit(refusal: ErrorCode, max: number, windowMs: number, ...name: unkno
   return { name: [refusal, windowMs, ...name].join(" "), max, windowMs, refusal };
 }
 
-export function codeGap({ hash, source }: Attempter): Limit {
+export function codeGap({ hash, source }: Pick<Attempter, "hash" | "source">): Limit {
   return limit("codeTooSoon", 1, accountLimits.codeGapMs, hash, source);
 }
 
 /** Spare a recipient from a flood of codes. */
 export function recipientCodeLimits({ hash, source, familiar }: Attempter): Limit[] {
   return [
-    codeGap({ hash, source, familiar }),
+    codeGap({ hash, source }),
     limit("codeLimit", accountLimits.codesPerPair, DAY, hash, source),
     limit("codeLimit", accountLimits.codesPerRecipient, DAY, hash, familiar),
   ];
@@ -37,8 +38,8 @@ function shareOfCap(settings: Settings, share: number, name: string): Limit {
   return limit("codeLimit", Math.ceil(settings.ORBIT_CODES_PER_DAY * share), DAY, name);
 }
 
-export function networkCodeLimits(settings: Settings, { source, familiar }: Attempter): Limit[] {
-  return familiar ? [] : [shareOfCap(settings, accountLimits.codeShareOfNetwork, source)];
+export function networkCodeLimits(settings: Settings, { network, familiar }: Attempter): Limit[] {
+  return familiar ? [] : [shareOfCap(settings, accountLimits.codeShareOfNetwork, network)];
 }
 
 export function strangerCodeLimits(settings: Settings, { familiar }: Attempter): Limit[] {
@@ -54,7 +55,7 @@ export function spareCodeLimit({ hash, source }: Attempter): Limit {
   return limit("codeLimit", accountLimits.spareCodes, DAY, "spare", hash, source);
 }
 
-export function passwordLimits({ hash, source, familiar }: Attempter): LayeredLimits {
+export function passwordLimits({ hash, network, source, familiar }: Attempter): LayeredLimits {
   const { passwordWindowMs: windowMs } = accountLimits;
   const perNetwork = accountLimits.passwordFailuresPerNetwork;
   return {
@@ -63,7 +64,7 @@ export function passwordLimits({ hash, source, familiar }: Attempter): LayeredLi
       limit("passwordLimit", accountLimits.passwordFailuresPerPairPerDay, DAY, hash, source),
       limit("passwordLimit", accountLimits.passwordFailuresPerDay, DAY, hash, familiar),
     ],
-    shared: [limit("passwordLimit", perNetwork, windowMs, source)],
+    shared: [limit("passwordLimit", perNetwork, windowMs, network, familiar)],
     spare: [
       limit("passwordLimit", accountLimits.sparePasswordFailures, DAY, "spare", hash, source),
     ],

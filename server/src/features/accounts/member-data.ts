@@ -36,8 +36,7 @@ export const pruneAccounts: Job = {
 export async function eraseAccount({ write }: Context, userId: string): Promise<void> {
   await write([userId], async (tx) => {
     await endSignIns(tx, userId);
-    for (const table of ["familiarDevices", "orphans"] as const)
-      await tx.db.deleteFrom(table).where("userId", "=", userId).execute();
+    await tx.db.deleteFrom("orphans").where("userId", "=", userId).execute();
     const { id, status, ...blank } = newUser(0);
     await tx.db.updateTable("users").set(blank).where("id", "=", userId).execute();
   });

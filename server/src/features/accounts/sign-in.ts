@@ -100,8 +100,9 @@ export async function signIn(
       const userId = await open(tx, await holderOf(tx.db, hash));
       if (userId instanceof ApiError) return userId;
       if (given.invitation) await redeem(tx, userId, given.invitation);
-      if (given.verifier) await rememberDevice(context, tx, userId, given.verifier);
-      return { userId, signInId: await createSignIn(tx, userId, given.deviceName ?? "") };
+      const begun = { userId, signInId: await createSignIn(tx, userId, given.deviceName ?? "") };
+      if (given.verifier) await rememberDevice(context, tx, begun, given.verifier);
+      return begun;
     },
   );
   if (opened instanceof ApiError) throw opened;

@@ -7,6 +7,7 @@ import { newestFirst } from "#platform/database/paging";
 import type { Tx } from "#platform/database/transaction";
 import { accessChanged } from "#platform/events/kinds";
 import { newId } from "#platform/ids";
+import { forgetDevices } from "./familiar-devices.ts";
 
 /** Past the limit of devices, the one unused for longest is signed out. */
 export async function createSignIn(tx: Tx, userId: string, deviceName: string): Promise<string> {
@@ -37,12 +38,13 @@ export async function markSeen({ db, now }: Tx, userId: string, signInId: string
     .execute();
 }
 
-/** Signs a member's devices out, and closes their sockets. */
+/** Signs a member's devices out, and closes their sockets. Only one that leaves by itself stays familiar. */
 export async function endSignIns(
   tx: Tx,
   userId: string,
-  { only, except }: { only?: string; except?: string } = {},
+  { only, except, byItself }: { only?: string; except?: string; byItself?: true } = {},
 ): Promise<void> {
+  if (!byItself) await forgetDevices(tx, userId, { only, except });
   let ending = tx.db.deleteFrom("signIns").where("userId", "=", userId);
   if (only) ending = ending.where("id", "=", only);
   if (except) ending = ending.where("id", "!=", except);

@@ -37,7 +37,7 @@ export interface AccountTables {
   /** One row for each limit that a sent code or a wrong password counts toward. */
   attempts: { tally: string; expiresAt: number; id: string };
   /** Keyed hashes of the secrets of the devices that a member has signed in on. */
-  familiarDevices: { userId: string; device: string; expiresAt: number };
+  familiarDevices: { userId: string; device: string; signInId: string; expiresAt: number };
   /** An account that lost its number, and the identity that the operator lets take it back. */
   orphans: { userId: string; lostHash: string; heirHash: string | null; expiresAt: number };
   /** The id is the code in the link. The operator's have no inviter. */

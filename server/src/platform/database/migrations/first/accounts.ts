@@ -51,7 +51,7 @@ export async function createAccountTables(db: AnyDb): Promise<void> {
     indexes: [{ on: ["expiresAt"] }],
   });
   await createTable(db, "familiarDevices", {
-    columns: { userId: "text", device: "text", expiresAt: "bigint" },
+    columns: { userId: "text", device: "text", signInId: "text", expiresAt: "bigint" },
     key: ["userId", "device"],
     indexes: [{ on: ["expiresAt"] }],
   });
