@@ -68,7 +68,7 @@ export function MessageList(props: MessageListProps): ReactNode {
   }, [justWritten, toEnd]);
 
   useEffect(() => {
-    if (sought === undefined || older.busy) return;
+    if (sought === undefined || older.busy || prepended > 0) return;
     const index = entries.findIndex(({ seq }) => seq === sought);
     if (index < 0 && hasOlder && !older.error) return void older.run();
     if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
