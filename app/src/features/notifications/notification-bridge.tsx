@@ -1,10 +1,9 @@
 import { defaultChoices, notificationRoutes } from "@orbit/contract/api/notifications";
 import type { MemberEvent } from "@orbit/contract/events";
-import { focusManager, onlineManager } from "@tanstack/react-query";
-import { router, usePathname } from "expo-router";
+import { focusManager } from "@tanstack/react-query";
+import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { connections, onMemberEvent } from "@/data/live";
-import { session } from "@/data/session";
 import { useRoute } from "@/data/use-route";
 import { notifier } from "@/device/notifier";
 import { watchForeground } from "@/device/presence";
@@ -23,18 +22,7 @@ function leadsTo(path: string, pathname: string): boolean {
   return path.split("?")[0] === pathname;
 }
 
-/** The device lets go itself, since a sign-out with no network never reaches the server. */
-function letGoIfSignedOut(): void {
-  const { ready, account } = session.getState();
-  if (!ready || account) return;
-  notifier.dismiss(() => true).catch(ignore);
-  notifier.unsubscribe().catch(ignore);
-}
-
-session.subscribe(letGoIfSignedOut);
-onlineManager.subscribe(letGoIfSignedOut);
-
-/** Turns events into notifications, and taps on those into navigation. */
+/** Turns events into notifications. */
 export function NotificationBridge(): null {
   const choices = useRoute(notificationRoutes.choices).data ?? defaultChoices;
   const routePath = usePathname();
@@ -70,15 +58,6 @@ export function NotificationBridge(): null {
     dismissSeen();
     return watchForeground((inFront) => inFront && dismissSeen());
   }, [pathname]);
-
-  useEffect(
-    () =>
-      notifier.onOpen((path) => {
-        // A push comes from outside, so it may name a screen and never another site.
-        if (/^\/\w/.test(path)) router.navigate(path);
-      }),
-    [],
-  );
 
   useEffect(() => void askOnFirstArrival().catch(ignore), []);
 

@@ -1,6 +1,4 @@
 import "@/i18n/issues";
-// A module runs at its first use, and this one also has work to do for someone signed out.
-import "@/features/notifications/notification-bridge";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from "expo-router";
