@@ -30,14 +30,15 @@ function rewritten(
 /** The number as it is dialled today, if it is valid now or was before a renumbering. */
 export function currentForm(parsed: PhoneNumber | undefined): PhoneNumber | undefined {
   if (!parsed) return undefined;
-  const current =
-    rewritten(parsed, superseded) ?? (isValid(parsed) ? parsed : rewritten(parsed, retired));
-  if (current || !parsed.nationalNumber.startsWith("0")) return current;
-  // People write a trunk zero also in countries that have dropped it.
-  return validNumber(`+${parsed.countryCallingCode}${parsed.nationalNumber.slice(1)}`);
+  return rewritten(parsed, superseded) ?? (isValid(parsed) ? parsed : rewritten(parsed, retired));
 }
 
 /** `digits` start with the calling code. */
 export function readInternational(digits: string): PhoneNumber | undefined {
-  return currentForm(parsePhoneNumberFromString(`+${digits}`));
+  const parsed = parsePhoneNumberFromString(`+${digits}`);
+  const current = currentForm(parsed);
+  if (current || !parsed?.nationalNumber.startsWith("0")) return current;
+  // After a calling code, a zero that the country does not dial is a slip. With no calling code,
+  // it shows that the number is from elsewhere.
+  return validNumber(`+${parsed.countryCallingCode}${parsed.nationalNumber.slice(1)}`);
 }

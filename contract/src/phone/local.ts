@@ -23,6 +23,12 @@ const DIAL_PREFIXES: Partial<Record<CountryCode, RegExp>> = {
   US: /^(?:1167|1182|101\d{4})/,
 };
 
+/** These have calling codes of their own, and dial each other as one country. */
+const FRENCH_PLAN: CountryCode[] = ["FR", "RE", "GP", "MQ", "GF"];
+
+/** Mexico's old 1 followed its calling code, so a 1 that comes first is its neighbour's. */
+const NORTH_AMERICAN = /^1\D*\d{3}\D*\d{3}\D*\d{4}$/;
+
 /** With fewer digits, too much that is not a number would pass for one from some other country. */
 const MIN_WITHOUT_PLUS = 11;
 const MIN_LANDLINE = 7;
@@ -46,7 +52,12 @@ function withoutPlus(run: string): PhoneNumber | undefined {
 
 function* readings(run: string, countries: CountryCode[]): Generator<PhoneNumber | undefined> {
   const digits = digitsOf(run);
-  for (const country of countries) yield currentForm(parsePhoneNumberFromString(digits, country));
+  for (const country of countries) {
+    if (country === "MX" && NORTH_AMERICAN.test(run)) yield readInternational(digits);
+    const plan = FRENCH_PLAN.includes(country) && digits.startsWith("0") ? FRENCH_PLAN : [];
+    for (const place of new Set([country, ...plan]))
+      yield currentForm(parsePhoneNumberFromString(digits, place));
+  }
   const exitCode = EXIT_CODE.exec(digits)?.[0];
   if (exitCode) yield readInternational(digits.slice(exitCode.length));
   if (exitCode === "0011") yield readInternational(digits.slice(2));

@@ -15,6 +15,8 @@ export const superseded: Record<string, readonly Rewrite[]> = {
   386: [[/^(49\d{6})$/, "+383$1"]],
 };
 
+const TRUNK_ZERO_WENT: Rewrite = [/^0(\d+)$/, "$1"];
+
 /** By calling code. These apply only to a number that is not valid as it stands. */
 export const retired: Record<string, readonly Rewrite[]> = {
   // Egypt, 2011.
@@ -23,16 +25,22 @@ export const retired: Record<string, readonly Rewrite[]> = {
     [/^1([14]\d{7})$/, "11$1"],
     [/^1([278]\d{7})$/, "12$1"],
   ],
+  // Italy's mobiles, Poland, Portugal, Estonia and Czechia once had a trunk zero.
+  39: [[/^0(3\d+)$/, "$1"]],
+  48: [TRUNK_ZERO_WENT],
+  351: [TRUNK_ZERO_WENT],
+  372: [TRUNK_ZERO_WENT],
+  420: [TRUNK_ZERO_WENT],
   // Peru, 2010: mobiles lost Lima's area code.
   51: [[/^1(9\d{8})$/, "$1"]],
   // Mexico, 2019: no more 1 from abroad, nor 01, 044 or 045 at home.
   52: [[/^(?:1|4[45])(\d{10})$/, "$1"]],
   // Chile, 2016: the 9 became part of the number, and the trunk zero went.
-  56: [[/^9?([5-9]\d{7})$/, "9$1"]],
+  56: [[/^9?([5-9]\d{7})$/, "9$1"], TRUNK_ZERO_WENT],
   // Colombia, 2021: landlines gained 60, and the 03 before mobiles went.
   57: [
     [/^([124-8]\d{7})$/, "60$1"],
-    [/^3(3\d{9})$/, "$1"],
+    [/^3?(3\d{9})$/, "$1"],
   ],
   // Thailand, 2006.
   66: [[/^([169]\d{7})$/, "8$1"]],

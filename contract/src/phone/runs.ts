@@ -11,6 +11,8 @@ const WIDE_GAP = /[/(]| -|- | {2}/;
 
 const MAX_DIGITS = 22;
 const MAX_NUMBERS_IN_RUN = 6;
+/** Fewer digits after a slash may be a number's end, with its area code before the slash. */
+const MIN_ON_ITS_OWN = 9;
 
 export function runsIn(text: string): string[] {
   return text.match(RUN) ?? [];
@@ -54,6 +56,10 @@ export function numbersInRun(
     const others = numbersInRun(rest, [...new Set(nearest)], room - 1);
     if (clear || others.length > 0) return [first, ...others];
   }
+  // A short code or a broken number may come first, as in "911 / 201-555-0123".
+  const afterSlash = / \/ +\(?(.*)/.exec(run)?.[1] ?? "";
+  if (digitsOf(afterSlash).length >= MIN_ON_ITS_OWN)
+    return numbersInRun(afterSlash, countries, room - 1);
   // A label's own digit may come first, as in "Flat 2 201-555-0123".
   const labelled = /^\d{1,2} +(\(?\d{3}\)?[ .-]\d{3}[.-]\d{4}|0\d{3,}[\d ]+)$/.exec(run)?.[1];
   const number = labelled && readWhole(labelled, countries);
