@@ -3,7 +3,7 @@ import type { SavedContact } from "./types.ts";
 
 /** Outlook words its headers in the member's language, and a home-made sheet in any way at all. */
 const PHONE =
-  /ph[oó]n|t[eé]l[eé]?f|\bt[eé]l\b|m[oó][bv]il|m[oó]vel|cell|celular|portable|handy|whatsapp|^number$|тел|電話|电话|手机|携帯|전화|هاتف|טלפון|τηλ|puhelin/;
+  /ph[oó]n|t[eé]l[eé]?f|\bt[eé]l\b|m[oó][bv]il|m[oó]vel|cell|celular|portable|handy|whatsapp|^number$|^contact (?:number|no\b|#)|тел|電話|电话|手机|携帯|전화|هاتف|טלפון|τηλ|puhelin/;
 const EMAIL = /mail|correo|courriel|posta elettronica|почт|メール|邮件|郵件|메일/;
 const NOT_A_VALUE = /\b(?:type?|label|display)\b|phonetic|fax|mailing|assistant/;
 
@@ -15,6 +15,7 @@ const COMPANY = /^(?:company|organization(?: 1 -)? name)$/;
 
 /** A title or a note may stand above the header. */
 const HEADER_WITHIN = 20;
+const NUMBER_OR_EMAIL = /@|^\W*(?:\d\W*){9}/;
 const DELIMITERS = [",", ";", "\t", "|"];
 
 interface Layout {
@@ -29,7 +30,15 @@ function columns(headers: string[], pattern: RegExp): number[] {
   );
 }
 
-/** The row and delimiter that give the most columns of a kind that is read. */
+function isContact(cells: string[], { headers }: Layout): boolean {
+  const reachable = [...columns(headers, PHONE), ...columns(headers, EMAIL)];
+  return (
+    headers.filter(Boolean).length > 1 &&
+    reachable.some((index) => NUMBER_OR_EMAIL.test(cells[index] ?? ""))
+  );
+}
+
+/** The row and delimiter that give the most columns of a kind that is read, above the first contact. */
 function layoutOf(text: string): Layout | undefined {
   let best: { layout?: Layout; score: number } = { score: 0 };
   for (const delimiter of DELIMITERS) {
@@ -45,6 +54,8 @@ function layoutOf(text: string): Layout | undefined {
           .replace(/[\s_]+/g, " ")
           .trim(),
       );
+      // A later row may look like a header too, such as a contact named T-Mobile.
+      if (best.layout?.delimiter === delimiter && isContact(cells, best.layout)) break;
       if (headers.some((header) => /@|\d{3}/.test(header))) continue;
       const reachable = columns(headers, PHONE).length + columns(headers, EMAIL).length;
       const score = reachable && reachable + headers.filter(Boolean).length;

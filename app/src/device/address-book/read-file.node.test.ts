@@ -79,6 +79,31 @@ test("a damaged card loses no other", async () => {
   ]);
 });
 
+test("an encoded name that ends in a line break keeps the number after it", async () => {
+  const name = "FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=41=6E=61=";
+  expect(await read(card("2.1", name, "", "TEL:1"))).toEqual([
+    { name: "Ana", phones: ["1"], emails: [] },
+  ]);
+});
+
+test.each(["", "\ufeff", "\r\n\ufeff", "\n  "])("reads cards joined by %j", async (between) => {
+  const cards = [card("3.0", "N:Paz,Ruiz;Ana", "TEL:1"), card("3.0", "FN:Ben", "TEL:2")];
+  expect(await read(...cards.map((text) => between + text.trim()))).toEqual([
+    { name: "Ana Paz Ruiz", phones: ["1"], emails: [] },
+    { name: "Ben", phones: ["2"], emails: [] },
+  ]);
+});
+
+test.each(["Phone", "Contact Number", "Contact No."])(
+  "under the header %s, a row that looks like a header loses no other",
+  async (header) => {
+    const contacts = await read(
+      `Phone list,\nclub@example.com,\nName,${header}\nAna,201-555-0123\nT-Mobile,no phone\nBen,2`,
+    );
+    expect(contacts.map(({ name }) => name)).toEqual(["Ana", "T-Mobile", "Ben"]);
+  },
+);
+
 test("a row with an open quote loses no other", async () => {
   const contacts = await read('Name,Phone\n"Ana,1\nBen,2 ::: 3\n"Cy, Jr",4\nDee,5');
   expect(contacts.map(({ phones }) => phones)).toEqual([["1"], ["2", "3"], ["4"], ["5"]]);

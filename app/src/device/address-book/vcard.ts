@@ -3,6 +3,7 @@ import ICAL from "ical.js";
 import quotedPrintable from "quoted-printable";
 import type { SavedContact } from "./types.ts";
 
+export const CARD_START = /(?:^[ \t\ufeff]*|END:VCARD\ufeff?)BEGIN:VCARD/gim;
 const WANTED = /^(?:[\w-]+\.)?(BEGIN|FN|N|ORG|TEL|EMAIL)(;(?:"[^"]*"|[^:"])*)?:(.*)$/is;
 const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 
@@ -10,7 +11,7 @@ const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 function* unfolded(text: string): Generator<string> {
   let parts: string[] = [];
   let encoded = false;
-  for (const [next] of text.matchAll(/[^\r\n]+/g)) {
+  for (const [, next = "", lineEnd = ""] of text.matchAll(/([^\r\n]+)([\r\n]*)/g)) {
     const last = parts.at(-1)?.trimEnd();
     if (encoded && last?.endsWith("=") && !/^(BEGIN|END):VCARD/i.test(next)) {
       parts.splice(-1, 1, last.slice(0, -1), next);
@@ -18,10 +19,11 @@ function* unfolded(text: string): Generator<string> {
       parts.push(next.slice(1));
     } else {
       yield parts.join("");
-      // Files that were joined end to end each keep their byte-order mark.
-      parts = [next.replace(/^\ufeff/, "")];
+      parts = [next];
       encoded = QUOTED_PRINTABLE.test(next);
     }
+    // A value that fills its last line ends with an `=` and an empty line.
+    if (/\n\r?\n|^\r\r+$/.test(lineEnd)) encoded = false;
   }
   yield parts.join("");
 }
@@ -36,13 +38,14 @@ function decoded(value: string, parameters: string): string {
 /** The library knows versions 3 and 4, so it is not shown 2.1's parameters. */
 function partsOf(property: string, value: string): string[] {
   const [, , , parsed] = ICAL.parse.property(`${property}:${value}`, ICAL.design.vcard);
-  return [parsed].flat(2).map((part) => String(part).trim());
+  return [parsed].flat().map((part) => [part].flat().join(" ").trim());
 }
 
 /** Each card, read a line at a time so that a damaged one loses nothing else. */
 export function* readVcards(text: string): Generator<SavedContact> {
   let card: SavedContact | undefined;
-  for (const line of unfolded(text)) {
+  // Where files were joined end to end, a card may start anywhere in a line.
+  for (const line of unfolded(text.replace(CARD_START, "\nBEGIN:VCARD"))) {
     const [, name = "", parameters = "", raw = ""] = WANTED.exec(line) ?? [];
     const property = name.toUpperCase();
     if (property === "BEGIN") {
