@@ -88,6 +88,9 @@ test("reads edge lists as they are published", () => {
     ],
   });
   expect(() => parseGraph("1 2\n3\n")).toThrow("line 2");
+  expect(parseGraph("node_1,node_2\n1,2").edges).toEqual([[1, 2]]);
+  expect(() => parseGraph("1 2\nana ben")).toThrow("line 2");
+  expect(() => parseGraph("l 2\n2 3")).toThrow("line 1");
   expect(() => parseGraph("1 2.5")).toThrow("line 1");
   expect(() => parseGraph("# nothing")).toThrow("no lines");
 });
