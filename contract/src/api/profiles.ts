@@ -32,13 +32,13 @@ export const profileErrors = {
 } as const satisfies Record<string, ErrorDefinition>;
 
 const detail = line(profileLimits.detail).nullish();
-const tag = required(line(profileLimits.tag));
+const tags = z.array(required(line(profileLimits.tag))).overwrite((all) => [...new Set(all)]);
 
 export const details = z.object({
   bio: paragraph(profileLimits.bio).nullish(),
   status: line(profileLimits.status).nullish(),
-  activities: z.array(tag).max(profileLimits.activities).nullish(),
-  interests: z.array(tag).max(profileLimits.interests).nullish(),
+  activities: tags.max(profileLimits.activities).nullish(),
+  interests: tags.max(profileLimits.interests).nullish(),
   pronouns: detail,
   gender: detail,
   sexuality: detail,

@@ -40,6 +40,12 @@ async function newcomer(server) {
   return { call, firstName: "Nia", photos: uploads.map((photo) => photo.handle) };
 }
 
+test("a repeated interest is kept once", async () => {
+  const [ana] = await (await startTestServer()).joinAll("Ana");
+  const { interests } = await save(ana, { interests: ["Jazz", "Chess", " Jazz "] });
+  expect(interests).toEqual(["Jazz", "Chess"]);
+});
+
 test("each field reaches only its audience, and a hidden one looks like an empty one", async () => {
   const { ana, friend, aunt, far } = await circle();
   await save(ana, {
