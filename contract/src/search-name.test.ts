@@ -7,6 +7,7 @@ test.each([
   ["Søren", "soren"],
   ["D’Arcy", "darcy"],
   ["İpek", "ipek"],
+  ["علی\u200cرضا", "علیرضا"],
 ])("%s is found as %s", (name, typed) => {
   expect(searchName(name)).toBe(typed);
 });

@@ -17,6 +17,6 @@ export function searchName(name: string): string {
   return name
     .normalize("NFKD")
     .toLowerCase()
-    .replace(/[\p{Diacritic}'’]/gu, "")
+    .replace(/[\p{Diacritic}\p{Cf}'’]/gu, "")
     .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }

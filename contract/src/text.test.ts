@@ -43,6 +43,7 @@ test.each([
   ["Zoe\u0308", "Zoë"],
   ["\u202eAna\u2066\u200f", "Ana"],
   ["A\0na\ud83d", "Ana"],
+  ["\u200b Mari\u00adan\ufeffne\u2060 \u200b", "Marianne"],
 ])("the line %j is tidied to %j", (text, tidied) => expect(name.parse(text)).toBe(tidied));
 
 test("a paragraph keeps its line breaks, in one form", () => {

@@ -10,7 +10,8 @@ export const textErrors = {
 const MAX_UNITS_PER_CHARACTER = 16;
 
 const UNSTORABLE = /[^\P{Cc}\n\t]|\p{Cs}/gu;
-const DIRECTION_MARKS = /\p{Bidi_Control}/gu;
+/** Direction marks, and the unseen line-breaking hints that come with pasted text. Joiners stay, as they are spelling. */
+const LAYOUT_MARKS = /[\p{Bidi_Control}\u00ad\u200b\u2060\ufeff]/gu;
 /** The three listed are a braille cell, a stand-in for an object and a note head, all drawn as nothing. */
 const VISIBLE =
   /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cs}\p{Cf}\p{M}\u2800\ufffc\u{1d159}]/u;
@@ -62,7 +63,7 @@ function limited(max: number, tidy: (text: string) => string): z.ZodString {
 
 /** One line that is shown among other text, so it may not carry marks that reorder its neighbours. */
 export function line(max: number): z.ZodString {
-  return limited(max, (text) => text.replace(DIRECTION_MARKS, "").replace(/\s+/g, " ").normalize());
+  return limited(max, (text) => text.replace(LAYOUT_MARKS, "").replace(/\s+/g, " ").normalize());
 }
 
 /** Text shown in a block of its own, with its line breaks. */
