@@ -96,6 +96,30 @@ test("it holds when they join later, change number, and sign up again with the n
   expect(await gridOf(again)).toEqual(["Ana:contact"]);
 });
 
+test("it holds when the number that was given is one that they have since changed", async () => {
+  const [ana, ben] = await (await startTestServer()).joinAll("Ana", "Ben");
+  await verify(ben, nextPhone(), ben.phone);
+  await share(ben, ana.phone);
+  expect(await gridOf(ben)).toEqual(["Ana:contact"]);
+  await hide(ana, ben.phone);
+  expect(await gridOf(ben)).toEqual([]);
+});
+
+test.each(["before", "after"])(
+  "a deleted account's number leads to one that takes its email %s the hiding",
+  async (when) => {
+    const [ana, ben, again] = await (await startTestServer()).joinAll("Ana", "Ben", "Again");
+    await verify(ben, "ben@example.com");
+    await deleteMe(ben);
+    await share(again, ana.phone);
+    if (when === "before") await verify(again, "ben@example.com");
+    expect(await gridOf(again)).toEqual(["Ana:contact"]);
+    await hide(ana, ben.phone);
+    if (when === "after") await verify(again, "ben@example.com");
+    expect(await gridOf(again)).toEqual([]);
+  },
+);
+
 test("refuses a hide past the limit", async () => {
   const server = await startTestServer();
   const ana = await server.join("Ana");

@@ -3,6 +3,7 @@ import { ApiError } from "@orbit/contract/errors";
 import type { Page, PageQuery } from "@orbit/contract/route";
 import { sql } from "kysely";
 import { IDENTITIES } from "#features/accounts/identities";
+import { accountsKnownBy } from "#features/safety/lineage";
 import type { Context } from "#platform/context";
 import type { Db } from "#platform/database/database";
 import { newestFirst } from "#platform/database/paging";
@@ -14,6 +15,39 @@ import { newId } from "#platform/ids";
 export function listHides(db: Db, ownerId: string, page: PageQuery): Promise<Page<Hide>> {
   const hides = db.selectFrom("hides").select(["id", "createdAt"]).where("ownerId", "=", ownerId);
   return newestFirst(hides, ["createdAt", "id"], page);
+}
+
+/** Holds a hide against these accounts, and the numbers and emails that they could come back with. */
+async function extendHide(
+  db: Db,
+  ownerId: string,
+  hideId: string,
+  accounts: string[],
+): Promise<void> {
+  const hide = [sql.val(ownerId).as("ownerId"), sql.val(hideId).as("hideId")];
+  await db
+    .insertInto("hideMatches")
+    .columns(["viewerId", "ownerId", "hideId"])
+    .expression(
+      db
+        .selectFrom("users")
+        .select(["id", ...hide])
+        .where(oneOf(db, "id", accounts))
+        .where("status", "!=", "deleted"),
+    )
+    .execute();
+  await db
+    .insertInto("hiddenHashes")
+    .columns(["hash", "ownerId", "hideId"])
+    .expression(
+      db
+        .selectFrom("formerIdentities")
+        .select(["hash", ...hide])
+        .where(oneOf(db, "userId", accounts))
+        .where("heirId", "is", null),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** Takes keyed hashes, and answers alike whether or not they are a member's. The write must name `IDENTITIES`. */
@@ -31,17 +65,8 @@ export async function hideFrom({ db, now }: Tx, ownerId: string, hashes: string[
     .insertInto("hiddenHashes")
     .values([...new Set(hashes)].map((hash) => ({ ownerId, hideId, hash })))
     .execute();
-  await db
-    .insertInto("hideMatches")
-    .columns(["viewerId", "ownerId", "hideId"])
-    .expression(
-      db
-        .selectFrom("identities")
-        .select(["userId", sql.val(ownerId).as("ownerId"), sql.val(hideId).as("hideId")])
-        .distinct()
-        .where(oneOf(db, "hash", hashes)),
-    )
-    .execute();
+  // An ex is often known only by a number that they have since given up.
+  await extendHide(db, ownerId, hideId, await accountsKnownBy(db, hashes));
   return { id: hideId, createdAt: now };
 }
 

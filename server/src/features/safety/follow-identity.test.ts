@@ -64,6 +64,34 @@ test("a blocker who returns is still protected, by a list with no names", async 
   expect(await findEachOther(anaAgain, benAgain)).toBe(2);
 });
 
+test("a block that a returning blocker lifts is not brought back by their old email", async () => {
+  const { server, ana, ben } = await startCase();
+  await verify(ana, "ana@example.com");
+  await block(ana, ben);
+  await deleteMe(ana);
+  const again = await returnAs(server, "Ann", ana.phone);
+  await unblock(again, ben);
+  await connect(again, ben);
+  await verify(again, "ana@example.com");
+  expect(await gridOf(again)).toEqual(["Ben:connected"]);
+});
+
+test("an account that was made ready with a cast-off email escapes nothing", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  await verify(ben, "first@example.com");
+  await verify(ben, "second@example.com", "first@example.com");
+  const spare = await server.join("Bea");
+  await verify(spare, "first@example.com");
+  await block(ana, ben);
+  await suspend(mo, await report(ana, ben));
+  await deleteMe(ben);
+
+  await verify(spare, ben.phone, spare.phone);
+  expect(await statusOf(spare)).toBe("suspended");
+  await mo.call(moderationRoutes.unsuspend, { params: { personId: spare.id }, body: {} });
+  expect(await findEachOther(ana, { ...spare, phone: ben.phone })).toBe(0);
+});
+
 test("after a change of number, both numbers stay blocked, and later acts spare the old one", async () => {
   const { server, ana, ben, mo } = await startCase();
   await block(ana, ben);

@@ -1,5 +1,6 @@
 import { safetyLimits } from "@orbit/contract/api/safety";
 import type { Db } from "#platform/database/database";
+import { oneOf } from "#platform/database/sql";
 import type { Tx } from "#platform/database/transaction";
 import type { IdentityChange } from "#platform/feature";
 
@@ -14,7 +15,8 @@ export async function rememberIdentity({ db, now }: Tx, identity: IdentityChange
 
 /**
  * Makes the new holder of a number or email the heir of the account that gave it up within the
- * year, and returns that account. An heir inherits once, so what was lifted since stays lifted.
+ * year, and returns that account. An heir inherits again only by an address that was given up
+ * later, so what was lifted stays lifted, and taking an old email first escapes nothing.
  */
 export async function inherit(
   { db, now }: Tx,
@@ -26,7 +28,7 @@ export async function inherit(
     .where("hash", "=", hash)
     .where("heirId", "is", null)
     .where("releasedAt", ">", now - safetyLimits.memoryMs)
-    .returning("userId")
+    .returning(["userId", "releasedAt"])
     .executeTakeFirst();
   if (!former || former.userId === userId) return undefined;
   const inheritedBefore = await db
@@ -35,6 +37,7 @@ export async function inherit(
     .where("userId", "=", former.userId)
     .where("heirId", "=", userId)
     .where("hash", "!=", hash)
+    .where("releasedAt", ">=", former.releasedAt)
     .executeTakeFirst();
   return inheritedBefore ? undefined : former.userId;
 }
@@ -56,4 +59,18 @@ export async function withHeirs(db: Db, personId: string): Promise<string[]> {
     for (const { heirId } of heirs) if (heirId) accounts.add(heirId);
   }
   return [...accounts];
+}
+
+/** The accounts that hold these numbers or emails or lately did, with their heirs. */
+export async function accountsKnownBy(db: Db, hashes: string[]): Promise<string[]> {
+  const named = oneOf(db, "hash", hashes);
+  const holders = await db
+    .selectFrom("identities")
+    .select("userId")
+    .where(named)
+    .union(db.selectFrom("formerIdentities").select("userId").where(named))
+    .execute();
+  const accounts: string[] = [];
+  for (const { userId } of holders) accounts.push(...(await withHeirs(db, userId)));
+  return accounts;
 }
