@@ -98,8 +98,10 @@ export async function liveFullLife(server: TestServer): Promise<FullLife> {
   });
   await moderator.call(moderationRoutes.dismiss, { params: { id: by.id } });
 
-  const later = await upload(ana, 3);
+  const later = await upload(ana, 4);
   await say(ana, ben, "", { photo: later[0] });
+  const regretted = await say(ana, ben, "unsent: a regret", { photo: later[2] });
+  await ana.call(chatRoutes.unsend, { params: { id, uuid: regretted.id } });
   await ana.call(profileRoutes.save, { body: { ...body, photos: [...reported, later[1] ?? ""] } });
   const asked = await meetPeople(server, ana, ben);
   await fallOut(server, ana);
@@ -121,6 +123,7 @@ export async function liveFullLife(server: TestServer): Promise<FullLife> {
     private: ["private: "],
     profile: ["profile: "],
     message: ["message: "],
+    unsent: ["unsent: "],
     report: ["report: "],
     reportedPhoto: await withFiles(reported),
     photo: await withFiles(later),

@@ -3,6 +3,7 @@ import { photoRoutes } from "@orbit/contract/api/photos";
 import { DAY } from "@orbit/contract/time";
 import { expect, test } from "vitest";
 import { sever } from "#features/connections/ties";
+import { photosOf } from "#features/photos/own-photos";
 import { inboxOf, say, startChat, threadOf } from "#testing/chat";
 import type { TestMember } from "#testing/members";
 import { uploadSample } from "#testing/photos";
@@ -73,7 +74,9 @@ test("moderators keep an unsent message for the stated time, and then nobody doe
     return recentMessages(server.context.db, ana.id, ben.id, 50);
   };
 
-  expect(await sees(ben, photo)).toBe(false);
+  expect([await sees(ana, photo), await sees(ben, photo)]).toEqual([false, false]);
+  const exported = await Array.fromAsync(photosOf(server.context, ana.id));
+  expect(exported.map(({ handle }) => handle).sort()).toEqual(ana.photos.toSorted());
   expect(await evidenceAfter((chatLimits.unsentKeptDays - 1) * DAY)).toMatchObject([
     { text: "Threat", photo, unsent: true },
   ]);

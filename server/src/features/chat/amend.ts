@@ -1,7 +1,7 @@
 import { chatLimits, type Message, participantsOf, type Reaction } from "@orbit/contract/api/chat";
 import { ApiError } from "@orbit/contract/errors";
 import { DAY } from "@orbit/contract/time";
-import { releasePhotos } from "#features/photos/uses";
+import { attachPhoto, releasePhotos } from "#features/photos/uses";
 import type { Tx } from "#platform/database/transaction";
 import type { Job } from "#platform/feature";
 import { conversationChanged, messageChanged } from "./events.ts";
@@ -59,13 +59,20 @@ export async function react(tx: Tx, target: Target, emoji: Reaction | null): Pro
   return show(tx, row[column] === emoji ? row : await amend(tx, row, { [column]: emoji }));
 }
 
+/** Takes a message's photo away, whether it is shown or held since an unsend. */
+export async function dropPhoto(tx: Tx, key: MessageKey): Promise<void> {
+  await updateMessage(tx, key, { photo: null });
+  for (const kind of ["message", "evidence"] as const)
+    await releasePhotos(tx, { kind, usedBy: placeOf(key) });
+}
+
 /** Erases what an unsent message held, once the time for a report has passed. */
 export const eraseUnsent: Job<MessageKey> = {
   name: "eraseUnsent",
   run: ({ write }, key) =>
     write(participantsOf(key.conversationId), async (tx) => {
-      await updateMessage(tx, key, { text: "", photo: null });
-      await releasePhotos(tx, { kind: "message", usedBy: placeOf(key) });
+      await updateMessage(tx, key, { text: "" });
+      await dropPhoto(tx, key);
     }),
 };
 
@@ -80,6 +87,11 @@ export async function unsend(tx: Tx, target: Target): Promise<Message> {
 
   const cleared = { unsentAt: tx.now, senderReaction: null, recipientReaction: null };
   const unsent = await amend(tx, row, cleared);
+  if (row.photo) {
+    // As evidence it is no longer its sender's, to export or to use again.
+    await attachPhoto(tx, row.photo, { kind: "evidence", usedBy: placeOf(row) });
+    await releasePhotos(tx, { kind: "message", usedBy: placeOf(row) });
+  }
   const erasedAt = tx.now + chatLimits.unsentKeptDays * DAY;
   tx.enqueue(eraseUnsent, { conversationId, seq: row.seq }, erasedAt);
 

@@ -1,11 +1,10 @@
-import { releasePhotos } from "#features/photos/uses";
 import type { Context } from "#platform/context";
 import type { Db } from "#platform/database/database";
 import type { Tx } from "#platform/database/transaction";
 import type { ExportedRecords } from "#platform/feature";
-import { updateMessage } from "./amend.ts";
+import { dropPhoto } from "./amend.ts";
 import { conversationChanged } from "./events.ts";
-import { placeOf, showRows } from "./messages.ts";
+import { showRows } from "./messages.ts";
 import { readSettings } from "./settings.ts";
 import { readThreads, type Side, sidesOf } from "./threads.ts";
 
@@ -19,10 +18,7 @@ async function dropSentPhotos(tx: Tx, userId: string): Promise<boolean> {
     .where("photo", "is not", null)
     .limit(20)
     .execute();
-  for (const key of sent) {
-    await updateMessage(tx, key, { photo: null });
-    await releasePhotos(tx, { kind: "message", usedBy: placeOf(key) });
-  }
+  for (const key of sent) await dropPhoto(tx, key);
   return sent.length > 0;
 }
 

@@ -31,7 +31,7 @@ const found = (places) =>
 const KEPT = {
   users: ["id"],
   conversations: ["id"],
-  messages: ["id", "message"],
+  messages: ["id", "message", "unsent"],
   blocks: ["id", "name"],
   pastTies: ["id", "name"],
   heldNotes: ["id", "private"],
@@ -48,6 +48,7 @@ const KEPT = {
   moderationActions: ["id"],
   events: ["id"],
   graphChanges: ["id"],
+  jobs: ["id"],
 };
 
 /** Tables that a living member need not be in. A new table belongs here, or in `liveFullLife`. */
@@ -58,7 +59,6 @@ const UNTOUCHED = [
   "counters",
   "formerIdentities",
   "heldNotes",
-  "jobs",
   "keptBlocks",
   "openSockets",
   "orphans",
@@ -86,7 +86,8 @@ test("nothing of a deleted member is left but what the privacy page lists, for a
     server.clock.advance(days * DAY);
     await server.jobs.drain();
   }
-  const { users, conversations, messages, blocks, hiddenHashes, contactHashes } = KEPT;
+  const { users, conversations, blocks, hiddenHashes, contactHashes } = KEPT;
+  const messages = ["id", "message"];
   const { graphChanges, ...left } = found(await tracesIn(server, traces));
   expect(left).toEqual({ users, conversations, messages, blocks, hiddenHashes, contactHashes });
 });

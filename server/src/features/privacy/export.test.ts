@@ -27,7 +27,13 @@ test("a suspended member gets their own words and photos, and nobody's secrets",
   const own = ["keeps bees", "a faith", "hello", "Hello back", "a note", "a device", "rude"];
   for (const words of [...own, "an appeal", "👍", "anastasia@example.com"])
     expect(text).toContain(words);
-  for (const secret of ["Ben's own words", moderator.id, "passwordHash", ...traces.identity])
+  for (const secret of [
+    "Ben's own words",
+    "a regret",
+    moderator.id,
+    "passwordHash",
+    ...traces.identity,
+  ])
     expect(text).not.toContain(secret);
   expect(Object.fromEntries(records)).toMatchObject({
     "contacts.json": [{ source: "phone", count: 2 }],
