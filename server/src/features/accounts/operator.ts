@@ -4,10 +4,10 @@ import type { Tx } from "#platform/database/transaction";
 import { meChanged } from "#platform/events/kinds";
 import { OperatorError } from "#platform/operator-error";
 import { codeChannels } from "./channels.ts";
-import { holderOf, IDENTITIES, identitiesOf } from "./identities.ts";
+import { holderOf, IDENTITIES } from "./identities.ts";
 import { orphanAwaiting } from "./orphans.ts";
 import { type Recipient, recipientTyped } from "./recipients.ts";
-import { freeNumber } from "./recycled-numbers.ts";
+import { freeNumber, opensByEmail } from "./recycled-numbers.ts";
 
 export async function setRole(
   context: Context,
@@ -28,7 +28,7 @@ export async function setRole(
 async function release(context: Context, tx: Tx, { address, identity }: Recipient): Promise<void> {
   const holderId = await holderOf(tx.db, identity.hash);
   if (!holderId) throw new OperatorError(`No account has ${address}.`);
-  if ((await identitiesOf(tx.db, holderId)).email)
+  if (await opensByEmail(context, tx, holderId))
     throw new OperatorError("That account has an email, so its owner can change the number.");
   await freeNumber(context, tx, holderId, identity.hash);
 }

@@ -4,9 +4,11 @@ import { expect, test } from "vitest";
 import { suspend } from "#features/moderation/suspensions";
 import { gridOf, verify } from "#testing/contacts";
 import { nextPhone } from "#testing/members";
+import { lastCode, startTwilio } from "#testing/senders";
 import { anotherCode, confirmed, enter, enterByCode, printedCode } from "#testing/sign-in";
 import { startTestServer } from "#testing/test-server";
 import { connect } from "#testing/ties";
+import { checkSignInSettings } from "./check-settings.ts";
 import { restoreAccount } from "./operator.ts";
 import { statusOf } from "./users.ts";
 
@@ -124,6 +126,31 @@ test("a member can take an idle account's number, and one with an email lives on
     phoneCountry: null,
     email,
   });
+});
+
+test("an email with no password and no mail sender is no way in", async () => {
+  await using twilio = await startTwilio();
+  const server = await startTestServer({ environment: twilio.env });
+  const [ana, ben] = await server.joinAll("Ana", "Ben");
+  await verify(ana, email);
+  await verify(ben, "ben@example.com");
+  async function enterByText(phone: string) {
+    await server.anonymous(accountRoutes.sendCode, { body: { phone } });
+    return enter(server, { phone, code: lastCode(twilio), notMine: true });
+  }
+  server.clock.advance(accountLimits.idleMs);
+  await enterByText(ana.phone);
+  expect(await statusOf(server.context.db, ana.id)).toBe("orphaned");
+  await expect(checkSignInSettings(server.context)).resolves.toBeUndefined();
+
+  for (const [member, stillHeld] of [
+    [ana, false],
+    [ben, true],
+  ] as const) {
+    const phone = nextPhone();
+    await restoreAccount(server.context, member.phone, phone, { stillHeld });
+    expect((await enterByText(phone)).id).toBe(member.id);
+  }
 });
 
 test("an idle account with no birth date to ask for is not opened", async () => {

@@ -3,6 +3,8 @@ import { ApiError } from "@orbit/contract/errors";
 import type { Context } from "#platform/context";
 import type { Tx } from "#platform/database/transaction";
 import { meChanged } from "#platform/events/kinds";
+import { codeChannels } from "./channels.ts";
+import { storedPassword } from "./check-password.ts";
 import { identitiesOf, releaseIdentity } from "./identities.ts";
 import { orphan } from "./orphans.ts";
 
@@ -40,14 +42,27 @@ export async function refusalToOpen(
     : new ApiError("birthDateLimit");
 }
 
-/** Takes a number from an idle account, which is orphaned unless it has an email. */
+/** An email is a way in only with a password, or with a sender for its codes. */
+export async function opensByEmail(
+  { settings }: Context,
+  { db }: Tx,
+  userId: string,
+): Promise<boolean> {
+  const { email } = await identitiesOf(db, userId);
+  if (!email) return false;
+  return codeChannels(settings).email !== "off" || (await storedPassword(db, email.hash)) !== null;
+}
+
+/** Takes a number from an idle account, which is orphaned unless its email opens it. */
 export async function freeNumber(
-  { features }: Context,
+  context: Context,
   tx: Tx,
   userId: string,
   hash: string,
 ): Promise<void> {
-  await releaseIdentity(tx, features, userId, hash);
-  if ((await identitiesOf(tx.db, userId)).email) tx.publish(meChanged, userId, null);
-  else await orphan(tx, userId, hash);
+  await releaseIdentity(tx, context.features, userId, hash);
+  if (await opensByEmail(context, tx, userId)) return tx.publish(meChanged, userId, null);
+  const { email } = await identitiesOf(tx.db, userId);
+  if (email) await releaseIdentity(tx, context.features, userId, email.hash);
+  await orphan(tx, userId, hash);
 }
