@@ -21,6 +21,7 @@ export const invitationErrors = {
     status: 403,
     message: "This community is only for people with an email at one of its domains.",
   },
+  emailTagged: { status: 403, message: "Use your email without the + and the tag after it." },
   ownInvitation: { status: 409, message: "This is your own invitation. Send it to a friend." },
   invitationLimit: {
     status: 409,

@@ -62,7 +62,8 @@ export async function sever(tx: Tx, userId: string, otherId: string): Promise<vo
     .returning(["userId", "otherId"])
     .execute();
   for (const side of ended) await rememberTie(tx, side.userId, side.otherId);
-  await closeIntroductions(tx, pair);
+  // Someone who is blocked keeps their own answer, as they do when the other declines or hides.
+  await closeIntroductions(tx, pair, ended.length > 0 ? pair : [userId]);
   await closeConversation(tx, userId, otherId);
   // Hiding and pausing send no event, so one that changed nothing in their inbox would name a block.
   const inboxChanged = ended.length > 0 || requests.some(({ toId }) => toId === otherId);

@@ -7,9 +7,10 @@ import { DAY } from "@orbit/contract/time";
 import { expect, test } from "vitest";
 import { hide } from "#testing/contacts";
 import type { TestMember } from "#testing/members";
-import { block } from "#testing/safety";
+import { block, unblock } from "#testing/safety";
 import { startTestServer } from "#testing/test-server";
 import { connect } from "#testing/ties";
+import { exportIntroductions } from "./member-data.ts";
 
 /** Cy is connected to Ana and to Ben. */
 async function trio() {
@@ -62,6 +63,25 @@ test("a decline changes nothing that the other two can see, until it expires", a
   server.clock.advance(DAY);
   expect(await seen()).toEqual([]);
 });
+
+test.each(["the blocked", "the blocker"])(
+  "a block after a yes from %s shows in no export, and once lifted looks like no answer",
+  async (first) => {
+    const { server, ana, ben, cy } = await trio();
+    const params = await introduce(cy, ana, ben);
+    await accept(first === "the blocked" ? ana : ben, params);
+    const exported = () =>
+      Array.fromAsync(exportIntroductions(server.context, ana.id)["introductions-answered"]!);
+    const [answers, offers] = [await exported(), await ana.call(routes.offered)];
+    await block(ben, ana);
+    expect(await exported()).toEqual(answers);
+
+    await unblock(ben, ana);
+    expect(await ana.call(routes.offered)).toEqual(offers);
+    expect(await accept(ana, params)).toEqual({ connected: false });
+    await expect(accept(ben, params)).rejects.toMatchObject({ code: "notFound" });
+  },
+);
 
 test("introductions have a daily limit, which a repeat does not meet", async () => {
   const { server, ana, ben, cy } = await trio();

@@ -8,8 +8,11 @@ export function checkDomain({ ORBIT_EMAIL_DOMAINS }: Settings, email: string | n
   const admitted = ORBIT_EMAIL_DOMAINS.map(
     (domain) => `@${domain.toLowerCase().replace(/^@/, "")}`,
   );
-  if (admitted.length > 0 && !admitted.some((ending) => email?.endsWith(ending)))
+  if (admitted.length === 0) return;
+  if (!admitted.some((ending) => email?.endsWith(ending)))
     throw new ApiError("domainNotAdmitted", { field: email ? "email" : "phone" });
+  // Each tag on one mailbox would be a new person, free of every block and suspension.
+  if (email?.includes("+")) throw new ApiError("emailTagged", { field: "email" });
 }
 
 /** Refuses a new account that the operator does not admit. It runs after the code, so only an address's owner hears. */

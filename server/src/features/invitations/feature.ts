@@ -1,6 +1,7 @@
 import { invitationRoutes } from "@orbit/contract/api/invitations";
 import { ApiError } from "@orbit/contract/errors";
 import { writeAs } from "#features/accounts/authenticate";
+import { refuseIfPaused } from "#features/connections/send-request";
 import type { Feature } from "#platform/feature";
 import { handle } from "#platform/http/handler";
 import { explainEmptyCommunity } from "./admission.ts";
@@ -34,6 +35,7 @@ export const invitations: Feature = {
     }),
     handle(invitationRoutes.accept, (context, { caller, params }) =>
       writeAs(context, caller, [invitationLock(params.code)], async (tx) => {
+        await refuseIfPaused(tx, caller.id);
         const refusal = await redeem(tx, caller.id, params.code);
         if (refusal) throw new ApiError(refusal);
       }),

@@ -1,17 +1,20 @@
 import { accountRoutes } from "@orbit/contract/api/accounts";
 import { connectionRoutes } from "@orbit/contract/api/connections";
 import { invitationLimits, invitationRoutes } from "@orbit/contract/api/invitations";
+import { privacyRoutes } from "@orbit/contract/api/privacy";
 import { profileRoutes } from "@orbit/contract/api/profiles";
 import { DAY } from "@orbit/contract/time";
 import { describe, expect, test } from "vitest";
 import { setStatus } from "#features/accounts/users";
 import { exportConnections } from "#features/connections/member-data";
 import { block } from "#features/safety/blocks";
-import { deleteMe, gridOf } from "#testing/contacts";
+import { deleteMe, gridOf, hashesOf } from "#testing/contacts";
 import { nextPhone, type TestMember } from "#testing/members";
 import { uploadSample } from "#testing/photos";
+import { report } from "#testing/safety";
 import { lastCode, startSmtp } from "#testing/senders";
 import { enter, enterByCode, PASSWORD, printedCode, type SignedIn } from "#testing/sign-in";
+import { listen } from "#testing/sockets";
 import { startTestServer, type TestServer } from "#testing/test-server";
 import { saveContact } from "#testing/ties";
 import { createInvitation } from "./invitations.ts";
@@ -103,11 +106,49 @@ describe("an invitation", () => {
     const code = await invite(ana);
     expect(await accept(blocked, code)).toEqual(await accept(welcome, code));
     expect(await requesters(server, ana)).toEqual(["Cleo"]);
+    const heardBy = async (guest: TestMember) =>
+      (await listen(guest, 0)).frames.map((frame) => frame.type);
+    expect(await heardBy(blocked)).toEqual(await heardBy(welcome));
     for (const guest of [blocked, welcome]) {
+      await expect(report(guest, ana)).rejects.toMatchObject({ code: "notFound" });
       expect((await guest.call(connectionRoutes.sent)).items).toEqual([]);
       const exported = exportConnections(server.context, guest.id)["requests-sent"];
       expect(await Array.fromAsync(exported!)).toEqual([]);
     }
+  });
+
+  test("shows nobody to an inviter whom they hide from", async () => {
+    const server = await startTestServer();
+    const [ben, member] = await server.joinAll("Ben", "Cleo");
+    const invitation = await invite(ben);
+    const newcomer = await enterByCode(server, { phone: nextPhone() }, { invitation });
+    const body = { hashes: hashesOf(ben, [ben.phone]) };
+    for (const guest of [newcomer, member]) await guest.call(privacyRoutes.hide, { body });
+    await onboard(newcomer, "Ana");
+    await accept(member, invitation);
+    expect(await requesters(server, ben)).toEqual([]);
+    expect(await gridOf(ben)).toEqual([]);
+  });
+
+  test("asks a paused member to resume, and still works once they have", async () => {
+    const server = await startTestServer();
+    const [ana, ben] = await server.joinAll("Ana", "Ben");
+    const code = await invite(ana, { maxUses: 1 });
+    await ben.call(privacyRoutes.update, { body: { paused: true } });
+    await expect(accept(ben, code)).rejects.toMatchObject({ code: "paused" });
+    await ben.call(privacyRoutes.update, { body: { paused: false } });
+    await accept(ben, code);
+    expect(await requesters(server, ana)).toEqual(["Ben"]);
+  });
+
+  test("waits for a paused member who signs in through it to resume", async () => {
+    const server = await startTestServer();
+    const [ana, ben] = await server.joinAll("Ana", "Ben");
+    await ben.call(privacyRoutes.update, { body: { paused: true } });
+    await enterByCode(server, { phone: ben.phone }, { invitation: await invite(ana) });
+    expect(await requesters(server, ana)).toEqual([]);
+    await ben.call(privacyRoutes.update, { body: { paused: false } });
+    expect(await requesters(server, ana)).toEqual(["Ben"]);
   });
 
   test("asks once, however often it is opened", async () => {
@@ -181,6 +222,15 @@ describe("admission", () => {
       await expect(join(email, await invite(ana))).rejects.toMatchObject(refused);
     const body = await proof("ana@example.com");
     await expect(ana.call(accountRoutes.setEmail, { body })).rejects.toMatchObject(refused);
+  });
+
+  test("by domain, a + tag makes no second address out of one mailbox", async () => {
+    const server = await startTestServer({ environment: { ORBIT_EMAIL_DOMAINS: "example.edu" } });
+    await expect(enterByCode(server, { email: "ben+2@example.edu" })).rejects.toMatchObject({
+      code: "emailTagged",
+      field: "email",
+    });
+    await enterByCode(await startTestServer(), { email: "ben+2@example.edu" });
   });
 
   test("by domain, a number alone admits nobody new", async () => {

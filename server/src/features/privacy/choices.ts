@@ -1,4 +1,5 @@
 import type { Findability } from "@orbit/contract/api/privacy";
+import { requestInviters } from "#features/invitations/request-inviters";
 import { rememberRequestsFrom } from "#features/safety/past-ties";
 import { flag } from "#platform/database/flag";
 import type { Tx } from "#platform/database/transaction";
@@ -11,6 +12,7 @@ export async function savePrivacyChoices(
 ): Promise<void> {
   if (findability === undefined && paused === undefined) return;
   if (paused) await rememberRequestsFrom(tx, userId);
+  if (paused === false) tx.enqueue(requestInviters, { userId });
   await tx.db
     .updateTable("users")
     .set({ findability, paused: paused === undefined ? undefined : flag(paused) })

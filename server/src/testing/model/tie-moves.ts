@@ -133,7 +133,7 @@ export const tieMoves: Record<string, Move> = {
     async (world, one, other) => {
       await one.call(safetyRoutes.block, { params: { personId: other.id } });
       const theirs = world.request(other, one);
-      world.part(one, other);
+      world.part(one, other, world.connection(one, other) ? [one, other] : [one]);
       if (theirs) world.untold.push(theirs);
       one.blocks.add(other);
     },
@@ -150,10 +150,12 @@ export const tieMoves: Record<string, Move> = {
   ),
   invite: between(
     6,
-    ["newcomer", "blocked", "sent", "crossing", "cooldown"],
+    ["newcomer", "paused", "blocked", "hiding", "sent", "crossing", "cooldown"],
     (world, inviter, guest) => {
       if (guest.status !== "active") return guest.status === "unfinished" && "newcomer";
+      if (guest.paused) return "paused";
       if (world.blocked(inviter, guest)) return "blocked";
+      if (guest.hidesFrom.has(inviter.phone)) return "hiding";
       return world.fateOfRequest(guest, inviter);
     },
     async (world, inviter, guest) => {
@@ -162,5 +164,6 @@ export const tieMoves: Record<string, Move> = {
       if (guest.status === "active") world.send(guest, inviter);
       else guest.invitedBy.push({ inviter, day: world.day });
     },
+    { paused: "paused" },
   ),
 };

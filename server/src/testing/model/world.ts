@@ -147,13 +147,17 @@ export class World {
     });
   }
 
-  /** Ends everything between two people. */
-  part(one: Person, other: Person): void {
+  /** Ends everything between two people. Their introductions close for `sides` alone. */
+  part(one: Person, other: Person, sides: Person[] = [one, other]): void {
     this.requests = this.requests.filter(({ from, to }) => !isPair([from, to], one, other));
     this.untold = this.untold.filter(({ from, to }) => !isPair([from, to], one, other));
     this.connections = this.connections.filter(({ pair }) => !isPair(pair, one, other));
-    for (const introduction of this.introductions)
-      if (isPair(introduction.pair, one, other)) introduction.closedTo = new Set([one, other]);
+    for (const { pair, closedTo, yes } of this.introductions) {
+      for (const side of isPair(pair, one, other) ? sides : []) {
+        closedTo.add(side);
+        yes.delete(side);
+      }
+    }
   }
 
   connect(one: Person, other: Person, quietBy: Person[] = []): void {
@@ -171,6 +175,7 @@ export class World {
 
   send(from: Person, to: Person, id?: string): void {
     if (to.status !== "active" || this.blocked(from, to)) return;
+    if (!id && from.hidesFrom.has(to.phone)) return;
     const fate = this.fateOfRequest(from, to);
     if (fate === "crossing") this.connect(from, to);
     if (fate === "sent") this.requests.push({ id, from, to, made: this.step, byInvitation: !id });

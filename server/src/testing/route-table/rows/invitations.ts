@@ -32,7 +32,7 @@ export const invitations: Row[] = [
     prepare: invite,
     input: named,
     // A refusal would tell a guest of the block.
-    statuses: unsuspended(200, { owner: 409 }),
+    statuses: unsuspended(200, { owner: 409, paused: 409 }),
     holds: () => ["{}"],
   }),
 ];
