@@ -56,8 +56,11 @@ function fetchNode(source) {
 
 /** @returns {void} */
 function relaunch() {
-  if (!existsSync(fetchedNode) && !sources.some(fetchNode)) {
-    console.error(`Could not get Node 24. Install Node ${oldestNode} or newer, and try again.`);
+  try {
+    if (!existsSync(fetchedNode) && !sources.some(fetchNode)) throw new Error("no download worked");
+  } catch (error) {
+    const reason = /** @type {Error} */ (error).message;
+    console.error(`Could not get Node 24 (${reason}). Install Node ${oldestNode} or newer.`);
     process.exit(1);
   }
   const child = spawn(fetchedNode, process.argv.slice(1), { stdio: [0, 1, 2, "ipc"] });

@@ -1,4 +1,12 @@
-import { existsSync, globSync, readdirSync, rmSync, statSync, truncateSync } from "node:fs";
+import {
+  existsSync,
+  globSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  truncateSync,
+} from "node:fs";
 import { join } from "node:path";
 import { photoRoutes } from "@orbit/contract/api/photos";
 import { profileRoutes } from "@orbit/contract/api/profiles";
@@ -14,7 +22,7 @@ import {
   through,
 } from "../support/members.ts";
 import { portrait } from "../support/photos.ts";
-import { Server } from "../support/server.ts";
+import { orbit, Server } from "../support/server.ts";
 
 async function twoConnected(server: Server) {
   const [ana, ben] = [await joinAs(server, "Ana"), await joinAs(server, "Ben")];
@@ -93,6 +101,16 @@ test("nothing is overwritten, and a damaged backup restores nothing", async () =
   await server.orbit("backup", backup);
   await expect(server.orbit("backup", backup)).rejects.toThrow(/is not empty/);
   await expect(server.orbit("restore", backup)).rejects.toThrow(/is not empty/);
+  for (const command of ["serve", "invite"]) {
+    expect((await orbit([command, "--port=0", "--data", backup])).stderr).toMatch(/is a backup/);
+  }
+
+  const key = readFileSync(join(backup, "contact.key"), "utf8");
+  rmSync(join(backup, "contact.key"));
+  await expect(target.orbit("restore", backup)).rejects.toThrow(/contact key is missing/);
+  expect(readdirSync(target.data)).toEqual([]);
+  await using keyed = new Server({ env: { ORBIT_CONTACT_KEY: key } });
+  expect(await keyed.orbit("restore", backup)).toMatch(/^Restored/);
 
   for (const size of [8192, 0]) {
     truncateSync(join(backup, "orbit.db"), size);

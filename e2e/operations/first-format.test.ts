@@ -1,4 +1,4 @@
-import { cpSync } from "node:fs";
+import { cpSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { conversationIdOf } from "@orbit/contract/api/chat";
 import { orbitRoutes } from "@orbit/contract/api/orbit";
@@ -44,6 +44,7 @@ test("a backup in the first format restores, with everything in it", async () =>
 test("a data folder in the first format migrates to the schema of a new one", async () => {
   await using old = new Server();
   cpSync(fixture, old.data, { recursive: true });
+  rmSync(join(old.data, "backup.json"));
   await old.start();
   await using fresh = await Server.start();
   expect(schemaOf(old), "A change to the schema needs a new migration").toEqual(schemaOf(fresh));

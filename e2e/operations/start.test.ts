@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { existsSync, rmSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { request } from "node:http";
 import { dirname, join } from "node:path";
 import { closeCodes } from "@orbit/contract/events";
@@ -44,6 +44,9 @@ test("a path of the wrong kind gets one line that names its flag", async () => {
     [["serve", "--data", server.data], /--data: .* is not a folder/],
     [["serve", "--data", join(server.data, "within")], /--data: .* is not a folder/],
     [["invite", "--data", server.data], /--data: .* is not a folder/],
+    [["backup", server.data], /backup: .* is not a folder/],
+    [["backup", ""], /backup: expected a folder/],
+    [["restore", server.data], /restore: .* is not a folder/],
     [["demo", "--graph", `${server.data}.txt`], /--graph: there is no file at .*\.txt/],
     [["demo", "--graph", join(server.data, "within")], /--graph: there is no file at/],
     [["demo", "--graph", dirname(server.data)], /--graph: there is no file at/],
@@ -69,7 +72,26 @@ test("a contact key that is not the database's own is refused", async () => {
   writeFileSync(join(server.data, "contact.key"), "");
   await expectRefusal(server, [], /contact.key is damaged/);
   rmSync(join(server.data, "contact.key"));
-  await expectRefusal(server, [], /another contact key/);
+  await expectRefusal(server, [], /contact key is missing/);
+  expect(existsSync(join(server.data, "contact.key"))).toBe(false);
+});
+
+test("a damaged database gets one line that names it", async () => {
+  await using server = new Server();
+  mkdirSync(server.data);
+  writeFileSync(join(server.data, "orbit.db"), "This is no database.");
+  await expectRefusal(server, [], /orbit.db: file is not a database/);
+  const { stderr } = await orbit(["backup", join(server.folder, "backup"), "--data", server.data]);
+  expect(stderr).toBe("error: orbit.db: file is not a database\n");
+});
+
+test("a misspelt setting gets a warning", async () => {
+  await using server = await Server.start({
+    env: { ORBIT_INVITEONLY: "true", ORBIT_OPERATOR_NAME: "Ana" },
+  });
+  await server.stop();
+  expect(server.output).toContain("warning: ORBIT_INVITEONLY is not a setting, and is ignored.");
+  expect(server.output.join()).not.toContain("ORBIT_OPERATOR_NAME");
 });
 
 test("SIGTERM finishes the request in flight, tells sockets to come back, and exits with 0", async () => {

@@ -1,18 +1,18 @@
+import type { DatabaseSync } from "node:sqlite";
 import { photoSize } from "@orbit/contract/api/photos";
-import type { Database } from "better-sqlite3";
 import { Command } from "commander";
 import { mediaKey } from "#features/photos/files";
 import { backUp, type NamedFiles } from "#platform/backup/back-up";
 import { restore } from "#platform/backup/restore";
 import { resetCursors } from "#platform/events/reset-cursors";
-import { dataOption, type Flags, settingsFrom } from "./options.ts";
+import { dataOption, type Flags, folderFrom, settingsFrom } from "./options.ts";
 import { printProgress } from "./progress.ts";
 import { withContext } from "./with-context.ts";
 
-function photoFilesIn(source: Database): ReturnType<NamedFiles> {
+function photoFilesIn(source: DatabaseSync): ReturnType<NamedFiles> {
   function keysOf(query: string): string[] {
-    const fileKeys = source.prepare<[], string>(query).pluck().all();
-    return fileKeys.flatMap((key) => photoSize.options.map((size) => mediaKey(key, size)));
+    const rows = source.prepare(query).all() as { fileKey: string }[];
+    return rows.flatMap(({ fileKey }) => photoSize.options.map((size) => mediaKey(fileKey, size)));
   }
   return {
     all: keysOf("select distinct fileKey from photos"),
@@ -23,7 +23,7 @@ function photoFilesIn(source: Database): ReturnType<NamedFiles> {
 
 export const backupCommand = new Command("backup")
   .description("Copy the database, photos and keys, while the server runs")
-  .argument("<to>", "a new or empty folder")
+  .argument("<to>", "a new or empty folder", (typed) => folderFrom(typed, "backup"))
   .addOption(dataOption)
   .action(async (to: string, flags: Flags) => {
     const { warnings } = await backUp(settingsFrom(flags), to, photoFilesIn, printProgress());
@@ -33,7 +33,7 @@ export const backupCommand = new Command("backup")
 
 export const restoreCommand = new Command("restore")
   .description("Bring a backup back into an empty data folder")
-  .argument("<from>", "a folder that `orbit backup` made")
+  .argument("<from>", "a folder that `orbit backup` made", (typed) => folderFrom(typed, "restore"))
   .addOption(dataOption)
   .action(async (from: string, flags: Flags) => {
     const settings = settingsFrom(flags);

@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { databaseFile } from "#platform/data-folder";
 import { OperatorError } from "#platform/operator-error";
 import manifest from "../../../package.json" with { type: "json" };
 import { backupCommand, restoreCommand, resyncCommand } from "./backup.ts";
@@ -23,12 +24,13 @@ const program = new Command("orbit")
   .addCommand(moveCommand);
 
 // A mistake gets one line.
-for (const command of program.commands) command.showSuggestionAfterError(false);
+for (const command of [program, ...program.commands, ...moderatorCommand.commands])
+  command.showSuggestionAfterError(false);
 
 /** The system's and SQLite's own words name the cause: a missing permission, a full disk, a damaged file. */
-function isForTheOperator(error: unknown): error is Error {
-  if (!(error instanceof Error)) return false;
-  return error instanceof OperatorError || "syscall" in error || error.name === "SqliteError";
+function lineFor(error: NodeJS.ErrnoException): string | undefined {
+  if (error instanceof OperatorError || error.syscall) return error.message;
+  if (String(error.code).includes("SQLITE_")) return `${databaseFile}: ${error.message}`;
 }
 
 // Whatever a command writes holds members' private data.
@@ -36,7 +38,8 @@ process.umask(0o077);
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!isForTheOperator(error)) throw error;
-  console.error(`error: ${error.message}`);
+  const line = error instanceof Error && lineFor(error);
+  if (!line) throw error;
+  console.error(`error: ${line}`);
   process.exit(1);
 }

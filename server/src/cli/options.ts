@@ -20,6 +20,14 @@ function checkFolder(path: string, label: string): void {
   } else if (dirname(path) !== path) checkFolder(dirname(path), label);
 }
 
+/** The full path of a folder as it was typed. An unset shell variable must not mean the current folder. */
+export function folderFrom(typed: string, label: string): string {
+  if (typed.trim() === "") throw new OperatorError(`${label}: expected a folder`);
+  const path = resolve(typed);
+  checkFolder(path, label);
+  return path;
+}
+
 /** A flag wins over its environment variable, and is named as it was typed when it is wrong. */
 export function settingsFrom(flags: Flags): Settings {
   const environment = { ...process.env };

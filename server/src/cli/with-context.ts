@@ -1,5 +1,5 @@
 import type { Context } from "#platform/context";
-import { existingDatabaseIn } from "#platform/data-folder";
+import { existingDatabaseIn, requireWritable } from "#platform/data-folder";
 import { openContext } from "../open-context.ts";
 import { type Flags, settingsFrom } from "./options.ts";
 
@@ -10,7 +10,10 @@ export async function withContext(
 ): Promise<void> {
   const settings = settingsFrom(flags);
   const folder = settings.ORBIT_DATA;
-  if (!settings.DATABASE_URL) existingDatabaseIn(folder);
+  if (!settings.DATABASE_URL) {
+    requireWritable(folder);
+    existingDatabaseIn(folder);
+  }
   await using opened = await openContext({ settings, folder });
   await work(opened.context);
 }

@@ -11,7 +11,7 @@ test("values are read as people leave them in a file", () => {
   const settings = readSettings({
     ORBIT_PORT: " ",
     ORBIT_TOKEN_KEY: `${"AB".repeat(32)}\r\n`,
-    ORBIT_PUBLIC_URL: "https://orbit.example.edu/",
+    ORBIT_PUBLIC_URL: "HTTPS://Orbit.example.edu/",
     ORBIT_EMAIL_DOMAINS: "example.edu, example.org,",
     ORBIT_INVITE_ONLY: "Yes",
   });
@@ -22,6 +22,16 @@ test("values are read as people leave them in a file", () => {
     ORBIT_EMAIL_DOMAINS: ["example.edu", "example.org"],
     ORBIT_INVITE_ONLY: true,
   });
+});
+
+test.for([
+  ["ORBIT_PUBLIC_URL", "https://example.edu/orbit", "an address with no path"],
+  ["ORBIT_EMAIL_DOMAINS", "*.example.edu", "whole domains"],
+  ["ORBIT_EMAIL_DOMAINS", "example.edu;example.org", "whole domains"],
+  ["SMTP_FROM", "Orbit", "an email address"],
+  ["SMTP_URL", "smtps://me:pass#word@mail.example.edu", "a valid address, with any #"],
+] as const)("%s=%s is refused, since it could never work", ([name, value, expected]) => {
+  expect(() => readSettings({ [name]: value })).toThrow(`${name}: expected ${expected}`);
 });
 
 test("machines that share a database and a bucket must be given their keys", () => {

@@ -15,14 +15,29 @@ function wholeNumber(min: number, max: number): z.ZodType<number> {
 }
 
 function address(...schemes: string[]): z.ZodURL {
+  const starts = schemes.map((name) => `${name}://`);
   return z.url({
     protocol: new RegExp(`^(${schemes.join("|")})$`),
-    error: `expected an address that starts with ${schemes.map((name) => `${name}://`).join(" or ")}`,
+    error: ({ input }) =>
+      starts.some((start) => String(input).startsWith(start))
+        ? "expected a valid address, with any # / ? in a password written as %23 %2F %3F"
+        : `expected an address that starts with ${starts.join(" or ")}`,
   });
 }
 
 const web = address("https", "http");
-const origin = web.transform((url) => url.replace(/\/+$/, ""));
+const base = web.transform((url) => url.replace(/\/+$/, ""));
+/** The web app works only at the top of a host. */
+const origin = web
+  .transform((url) => new URL(url))
+  .refine((url) => /^\/+$/.test(url.pathname), "expected an address with no path")
+  .transform((url) => url.origin);
+const domain = z
+  .string()
+  .refine(
+    (name) => z.regexes.domain.test(name.replace(/^@/, "")),
+    "expected whole domains, such as example.edu",
+  );
 
 /** Every setting, under the name of its environment variable. Each has a row in docs/settings.md. */
 const schema = z.object({
@@ -40,7 +55,7 @@ const schema = z.object({
   ORBIT_CONTACT_KEY: key.optional(),
 
   DATABASE_URL: address("postgres", "postgresql").optional(),
-  S3_BUCKET_URL: origin.optional(),
+  S3_BUCKET_URL: base.optional(),
   S3_REGION: z.string().default("us-east-1"),
   S3_ACCESS_KEY_ID: text,
   S3_SECRET_ACCESS_KEY: text,
@@ -50,16 +65,16 @@ const schema = z.object({
   ORBIT_TERMS_FILE: text,
   ORBIT_PRIVACY_FILE: text,
   ORBIT_INVITE_ONLY: yesOrNo,
-  ORBIT_EMAIL_DOMAINS: list,
+  ORBIT_EMAIL_DOMAINS: list.pipe(z.array(domain)),
 
   TWILIO_ACCOUNT_SID: text,
   TWILIO_AUTH_TOKEN: text,
   TWILIO_FROM: text,
-  TWILIO_URL: origin.default("https://api.twilio.com"),
+  TWILIO_URL: base.default("https://api.twilio.com"),
   ORBIT_SMS_COUNTRIES: list,
   ORBIT_CODES_PER_DAY: wholeNumber(1, 1_000_000_000).default(5000),
   SMTP_URL: address("smtps", "smtp").optional(),
-  SMTP_FROM: text,
+  SMTP_FROM: z.string().includes("@", "expected an email address").optional(),
 
   ORBIT_EXPO_PUSH: yesOrNo,
   EXPO_ACCESS_TOKEN: text,

@@ -1,16 +1,23 @@
 import { mkdtempDisposableSync, readFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import Sqlite from "better-sqlite3";
+import { DatabaseSync } from "node:sqlite";
 import { expect, onTestFinished, test } from "vitest";
 import { diskMediaStore } from "../media/disk-store.ts";
 import { readSettings } from "../settings.ts";
 import { backUp } from "./back-up.ts";
 
+function keysIn(db: DatabaseSync) {
+  return db
+    .prepare("select key from files")
+    .all()
+    .map(({ key }) => String(key));
+}
+
 /** A database that names one photo, and a backup that calls `meanwhile` after each look at it. */
 async function installation() {
   const { path, remove } = mkdtempDisposableSync(join(tmpdir(), "orbit-test-"));
-  const db = new Sqlite(join(path, "orbit.db"));
+  const db = new DatabaseSync(join(path, "orbit.db"));
   onTestFinished(() => {
     db.close();
     remove();
@@ -24,14 +31,14 @@ async function installation() {
 
   async function backUpWhile(meanwhile: (look: number) => void) {
     let looks = 0;
-    const namedFiles = (source: Sqlite.Database) => {
-      const all = source.prepare<[], string>("select key from files").pluck().all();
+    const namedFiles = (source: DatabaseSync) => {
+      const all = keysIn(source);
       meanwhile(looks++);
       return { all, stored: all };
     };
     const { warnings } = await backUp(readSettings({ ORBIT_DATA: path }), to, namedFiles, () => {});
-    const copy = new Sqlite(join(to, "orbit.db"));
-    const named = copy.prepare("select key from files").pluck().all();
+    const copy = new DatabaseSync(join(to, "orbit.db"));
+    const named = keysIn(copy);
     copy.close();
     const files = await Array.fromAsync(diskMediaStore(join(to, "photos")).keys());
     const counted = JSON.parse(readFileSync(join(to, "backup.json"), "utf8")).files;

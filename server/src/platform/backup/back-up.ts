@@ -1,22 +1,24 @@
 import { fdatasyncSync } from "node:fs";
 import { open, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import Sqlite from "better-sqlite3";
-import { databaseFile, existingDatabaseIn, photosFolder } from "../data-folder.ts";
+import { backup, DatabaseSync } from "node:sqlite";
+import { databaseFile, existingDatabaseIn, manifestFile, photosFolder } from "../data-folder.ts";
 import { diskMediaStore } from "../media/disk-store.ts";
 import type { MediaStore } from "../media/media-store.ts";
 import { openMedia } from "../media/open-media.ts";
 import { OperatorError } from "../operator-error.ts";
 import type { Settings } from "../settings.ts";
 import { copyMedia } from "./copy-media.ts";
-import { copyKeyFiles, fillEmptyFolder, type Manifest, manifestFile } from "./folder.ts";
+import { copyKeyFiles, fillEmptyFolder, type Manifest } from "./folder.ts";
 import type { Progress } from "./progress.ts";
 
 const PAGES_A_STEP = 500;
 const MAX_SNAPSHOTS = 20;
+/** A server that is starting or stopping locks the file for a moment. */
+const BUSY_MS = 5000;
 
 /** The media keys that a database names, and those of them that are sure to have been stored. */
-export type NamedFiles = (source: Sqlite.Database) => { all: string[]; stored: string[] };
+export type NamedFiles = (source: DatabaseSync) => { all: string[]; stored: string[] };
 
 /**
  * Leaves `source` in a read transaction whose photos are all in `to`. The server goes on writing, and
@@ -24,7 +26,7 @@ export type NamedFiles = (source: Sqlite.Database) => { all: string[]; stored: s
  * A file that two snapshots in a row miss was already lost.
  */
 async function snapshotWithPhotos(
-  source: Sqlite.Database,
+  source: DatabaseSync,
   from: MediaStore,
   to: MediaStore,
   namedFiles: NamedFiles,
@@ -57,18 +59,17 @@ async function snapshotWithPhotos(
   throw new OperatorError("Photos changed faster than they could be copied. Try again.");
 }
 
-/** Flushes each step, since one flush of the whole copy would hold up the server's commits for seconds. */
-async function copyDatabase(
-  source: Sqlite.Database,
-  file: string,
-  progress: Progress,
-): Promise<void> {
+/**
+ * Flushes each step, since the server's commits wait behind a large flush. This is Node's SQLite
+ * because better-sqlite3 keeps the copy's last 16 MB in a cache that cannot be set, and flushes it whole.
+ */
+async function copyDatabase(source: DatabaseSync, file: string, progress: Progress): Promise<void> {
   await using copy = await open(file, "w", 0o600);
-  await source.backup(file, {
-    progress({ totalPages, remainingPages }): number {
+  await backup(source, file, {
+    rate: PAGES_A_STEP,
+    progress({ totalPages, remainingPages }): void {
       fdatasyncSync(copy.fd);
       progress("Copying the database", totalPages - remainingPages, totalPages);
-      return PAGES_A_STEP;
     },
   });
   progress("Copying the database", 1, 1);
@@ -85,9 +86,7 @@ export async function backUp(
     throw new OperatorError("This backs up SQLite. Back up PostgreSQL with pg_dump instead.");
   }
   const folder = settings.ORBIT_DATA;
-  using stack = new DisposableStack();
-  const source = new Sqlite(existingDatabaseIn(folder), { readonly: true });
-  stack.defer(() => source.close());
+  using source = new DatabaseSync(existingDatabaseIn(folder), { readOnly: true, timeout: BUSY_MS });
   const media = await openMedia(settings, folder);
 
   const warnings: string[] = [];

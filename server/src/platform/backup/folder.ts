@@ -2,11 +2,9 @@ import { existsSync } from "node:fs";
 import { chmod, mkdir, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { z } from "zod";
+import { manifestFile } from "../data-folder.ts";
 import { keyFiles } from "../keys.ts";
 import { OperatorError } from "../operator-error.ts";
-
-/** Written last, so a backup that was cut short has none. */
-export const manifestFile = "backup.json";
 
 const manifest = z.object({ madeAt: z.iso.datetime(), files: z.number() });
 export type Manifest = z.infer<typeof manifest>;

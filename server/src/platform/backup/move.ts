@@ -2,14 +2,12 @@ import { join } from "node:path";
 import { type Kysely, sql } from "kysely";
 import { claimDataFolder, existingDatabaseIn, photosFolder } from "../data-folder.ts";
 import { migrate } from "../database/migrate.ts";
-import { requireSameContactKey } from "../database/same-key.ts";
 import { openSqlite } from "../database/sqlite.ts";
-import { loadKeys } from "../keys.ts";
 import { createLog } from "../log.ts";
 import { diskMediaStore } from "../media/disk-store.ts";
 import { OperatorError } from "../operator-error.ts";
 import type { Settings } from "../settings.ts";
-import { openStorage } from "../storage.ts";
+import { keysFor, openStorage } from "../storage.ts";
 import { copyMedia } from "./copy-media.ts";
 import type { Progress } from "./progress.ts";
 
@@ -66,7 +64,7 @@ export async function moveToCluster(
   using _claim = claimDataFolder(folder);
   await using source = openSqlite(file, log);
   await migrate(source.db);
-  await requireSameContactKey(source.db, await loadKeys(settings, folder));
+  await keysFor(source.db, settings, folder);
 
   await using target = await openStorage(settings, folder, log);
   const [from, to] = [

@@ -12,6 +12,7 @@ import { diskMediaStore } from "../media/disk-store.ts";
 import { openMedia } from "../media/open-media.ts";
 import { OperatorError } from "../operator-error.ts";
 import type { Settings } from "../settings.ts";
+import { keysFor } from "../storage.ts";
 import { copyMedia } from "./copy-media.ts";
 import { copyKeyFiles, fillEmptyFolder, readManifest } from "./folder.ts";
 import type { Progress } from "./progress.ts";
@@ -29,10 +30,11 @@ function isSound(file: string): boolean {
   }
 }
 
-async function makeReady(file: string): Promise<void> {
+async function makeReady(file: string, settings: Settings): Promise<void> {
   if (!isSound(file)) throw new OperatorError("The backup's database is damaged.");
   await using database = openSqlite(file, createLog("silent"));
   await migrate(database.db);
+  await keysFor(database.db, settings, settings.ORBIT_DATA);
   await resetCursors(database.db, Date.now());
 }
 
@@ -60,10 +62,10 @@ export async function restore(settings: Settings, from: string, progress: Progre
       createReadStream(join(from, databaseFile), { highWaterMark: 2 ** 21 }),
       createWriteStream(unfinished, { flags: "as", mode: 0o600 }),
     );
-    await makeReady(unfinished);
+    await copyKeyFiles(from, folder);
+    await makeReady(unfinished, settings);
     progress("Restoring the database", 1, 1);
     await copyMedia(photos, await openMedia(settings, folder), keys, progress);
-    await copyKeyFiles(from, folder);
     await rename(unfinished, join(folder, databaseFile));
   });
 }
