@@ -49,6 +49,12 @@ test("a member asks to connect through a link, until it is revoked", async ({ pe
 
   const page = await ana.open("/inbox?tab=requests");
   await expect(page.getByRole("button", { name: "Accept Ben's request" })).toBeVisible();
+  await guest.goto("/inbox?tab=requests");
+  await press(guest, "Sent requests");
+  await press(guest, "Cancel your request to Ana");
+  await press(guest, "Cancel request");
+  await expect(page.getByRole("button", { name: "Accept Ben's request" })).toBeHidden();
+
   await page.goto("/invitations");
   await page.getByRole("button", { name: "Used 1 of 10" }).click();
   await press(page, "Revoke");

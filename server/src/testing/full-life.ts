@@ -55,6 +55,7 @@ async function meetPeople(
   await ana.call(invitationRoutes.create, { body: {} });
   const { id: code } = await (await server.join("Gus")).call(invitationRoutes.create, { body: {} });
   await ana.call(invitationRoutes.accept, { params: { code } });
+  await server.jobs.drain();
   return asked;
 }
 

@@ -7,10 +7,7 @@ import { newestFirst } from "#platform/database/paging";
 import type { Tables } from "#platform/database/tables/all";
 import { shownPage } from "./shown-page.ts";
 
-/**
- * Someone out of sight is listed only for the sender, under the name that they knew. An inviter is
- * not, since a blocked guest's invitation makes no request and the missing row would reveal that.
- */
+/** Someone out of sight is listed only for the sender, under the name that they knew. */
 async function describe(
   context: Context,
   viewerId: string,
@@ -29,10 +26,9 @@ async function describe(
     const { id, fromId, toId, toName, note, createdAt } = row;
     const personId = otherIn(row);
     const sighting = sightings.get(personId);
-    const remembered = fromId === viewerId && toName !== "";
     const person = sighting
       ? faces.get(personId)
-      : remembered && { personId, firstName: toName, avatarUrl: null };
+      : fromId === viewerId && { personId, firstName: toName, avatarUrl: null };
     if (!person) return [];
     return {
       id,

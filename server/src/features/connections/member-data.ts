@@ -72,9 +72,7 @@ export function exportConnections({ db }: Context, userId: string): ExportedReco
   const sent = db
     .selectFrom("requests")
     .select(["toId as personId", "toName as firstName", "note", "createdAt"])
-    .where("fromId", "=", userId)
-    // A blocked guest's invitation makes no request, so those that it does make are left out too.
-    .where("toName", "!=", "");
+    .where("fromId", "=", userId);
   const answered = db
     .selectFrom("requests")
     .select(["fromId as personId", "note", "state", "createdAt", "respondedAt"])

@@ -1,7 +1,6 @@
 import { connectionLimits, type RequestOutcome } from "@orbit/contract/api/connections";
 import { ApiError } from "@orbit/contract/errors";
 import { DAY } from "@orbit/contract/time";
-import { directTies } from "#features/orbit/direct-ties";
 import { seeWithin } from "#features/orbit/see";
 import { flag } from "#platform/database/flag";
 import type { Tx } from "#platform/database/transaction";
@@ -11,6 +10,7 @@ import { checkDailyLimit, type DailyLimit } from "./daily-limit.ts";
 import { accepted, requested } from "./events.ts";
 import { standingOf } from "./standing.ts";
 import { connect } from "./ties.ts";
+import { dropUntold, findUntold } from "./untold.ts";
 
 const REQUESTS: DailyLimit = {
   table: "requests",
@@ -21,7 +21,8 @@ const REQUESTS: DailyLimit = {
 
 interface Extras {
   note?: string | null | undefined;
-  byInvitation?: boolean;
+  /** It must not reach its recipient, and its sender must not be able to tell. */
+  withheld?: boolean;
 }
 
 /** Nobody outside their connections sees a paused member, so whatever they asked could not be answered. */
@@ -38,7 +39,7 @@ async function storeRequest(
   tx: Tx,
   fromId: string,
   toId: string,
-  { note, byInvitation }: Extras,
+  { note, withheld }: Extras,
 ): Promise<string> {
   const { db, now } = tx;
   const recipient = await db
@@ -55,6 +56,7 @@ async function storeRequest(
     .where("notified", "=", 1)
     .where("createdAt", ">", now - DAY)
     .executeTakeFirst();
+  await dropUntold(tx, fromId, toId);
   const id = newId();
   await db
     .insertInto("requests")
@@ -62,16 +64,17 @@ async function storeRequest(
       id,
       fromId,
       toId,
-      toName: byInvitation ? "" : recipient.firstName,
-      state: "pending",
+      toName: recipient.firstName,
+      state: withheld ? "cancelled" : "pending",
       note: note || null,
-      notified: flag(!toldToday),
+      notified: flag(!toldToday && !withheld),
       hidden: 0,
       createdAt: now,
       respondedAt: null,
     })
     .execute();
   tx.publish(tiesChanged, fromId, null);
+  if (withheld) return id;
   tx.publish(tiesChanged, toId, null);
   if (!toldToday) tx.publish(requested, toId, { requestId: id });
   return id;
@@ -90,15 +93,15 @@ async function acceptedRequestId({ db }: Tx, pair: [string, string]): Promise<st
   return request?.id;
 }
 
-/** Asks to connect, whether or not the sender sees the person. A block still refuses it. */
+/** Asks to connect, whether or not the sender sees the person. The caller has ruled out a block, or withholds it. */
 export async function sendRequest(
   tx: Tx,
   fromId: string,
   toId: string,
   extras: Extras = {},
 ): Promise<RequestOutcome> {
-  const ties = await directTies(tx.db, fromId, toId);
-  if (fromId === toId || ties.some(({ tie }) => tie === "blocked")) throw new ApiError("notFound");
+  const earlierId = extras.withheld && (await findUntold(tx, fromId, toId));
+  if (earlierId) return { id: earlierId, state: "pending" };
   const standing = await standingOf(tx.db, fromId, toId, tx.now);
   switch (standing.state) {
     case "connected": {
@@ -106,6 +109,7 @@ export async function sendRequest(
       return { id: id ?? standing.conversationId, state: "accepted" };
     }
     case "incoming":
+      if (extras.withheld) return { id: standing.requestId, state: "pending" };
       await connect(tx, fromId, toId);
       tx.publish(accepted, toId, { personId: fromId });
       return { id: standing.requestId, state: "accepted" };

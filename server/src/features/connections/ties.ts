@@ -34,6 +34,8 @@ export async function connect(
   quiet = false,
 ): Promise<string> {
   await settleRequests(tx, [userId, otherId], "accepted");
+  await dropUntold(tx, userId, otherId);
+  await dropUntold(tx, otherId, userId);
   await closeIntroductions(tx, [userId, otherId]);
   await tx.db
     .insertInto("connections")

@@ -9,14 +9,25 @@ export async function leaveUntold({ db }: Tx, id: string): Promise<void> {
   await db.updateTable("requests").set({ respondedAt: null }).where("id", "=", id).execute();
 }
 
-export async function dropUntold(tx: Tx, fromId: string, toId: string): Promise<void> {
-  const { numUpdatedRows } = await tx.db
-    .updateTable("requests")
-    .set({ respondedAt: tx.now })
+export async function findUntold(
+  { db }: Tx,
+  fromId: string,
+  toId: string,
+): Promise<string | undefined> {
+  const request = await db
+    .selectFrom("requests")
+    .select("id")
     .where("fromId", "=", fromId)
     .where("toId", "=", toId)
     .where("state", "=", "cancelled")
     .where("respondedAt", "is", null)
     .executeTakeFirst();
-  if (numUpdatedRows > 0) tx.publish(tiesChanged, fromId, null);
+  return request?.id;
+}
+
+export async function dropUntold(tx: Tx, fromId: string, toId: string): Promise<void> {
+  const id = await findUntold(tx, fromId, toId);
+  if (!id) return;
+  await tx.db.updateTable("requests").set({ respondedAt: tx.now }).where("id", "=", id).execute();
+  tx.publish(tiesChanged, fromId, null);
 }

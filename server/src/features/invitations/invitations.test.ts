@@ -8,10 +8,9 @@ import { describe, expect, test } from "vitest";
 import { setStatus } from "#features/accounts/users";
 import { exportConnections } from "#features/connections/member-data";
 import { block } from "#features/safety/blocks";
-import { deleteMe, gridOf, hashesOf } from "#testing/contacts";
+import { deleteMe, gridOf, hashesOf, hide } from "#testing/contacts";
 import { nextPhone, type TestMember } from "#testing/members";
 import { uploadSample } from "#testing/photos";
-import { report } from "#testing/safety";
 import { lastCode, startSmtp } from "#testing/senders";
 import { enter, enterByCode, PASSWORD, printedCode, type SignedIn } from "#testing/sign-in";
 import { listen } from "#testing/sockets";
@@ -28,6 +27,11 @@ async function requesters(server: TestServer, member: SignedIn) {
   return (await member.call(connectionRoutes.incoming)).items.map(
     (request) => request.person.firstName,
   );
+}
+
+async function sentBy(server: TestServer, member: SignedIn) {
+  await server.jobs.drain();
+  return (await member.call(connectionRoutes.sent)).items;
 }
 
 async function onboard(member: SignedIn, firstName: string) {
@@ -110,11 +114,15 @@ describe("an invitation", () => {
       (await listen(guest, 0)).frames.map((frame) => frame.type);
     expect(await heardBy(blocked)).toEqual(await heardBy(welcome));
     for (const guest of [blocked, welcome]) {
-      await expect(report(guest, ana)).rejects.toMatchObject({ code: "notFound" });
-      expect((await guest.call(connectionRoutes.sent)).items).toEqual([]);
+      await accept(guest, await invite(ana));
+      const sent = await sentBy(server, guest);
+      expect(sent).toMatchObject([{ person: { firstName: "Ana", avatarUrl: null } }]);
       const exported = exportConnections(server.context, guest.id)["requests-sent"];
-      expect(await Array.fromAsync(exported!)).toEqual([]);
+      expect(await Array.fromAsync(exported!)).toMatchObject([{ firstName: "Ana" }]);
+      await guest.call(connectionRoutes.cancel, { params: { id: sent[0]!.id } });
+      expect(await sentBy(server, guest)).toEqual([]);
     }
+    expect(await gridOf(ana)).toEqual([]);
   });
 
   test("shows nobody to an inviter whom they hide from", async () => {
@@ -128,7 +136,29 @@ describe("an invitation", () => {
     await accept(member, invitation);
     expect(await requesters(server, ben)).toEqual([]);
     expect(await gridOf(ben)).toEqual([]);
+    expect(await sentBy(server, newcomer)).toMatchObject([{ person: { firstName: "Ben" } }]);
   });
+
+  test.each(["guest", "inviter"])(
+    "that is withheld gives way to the %s's own request",
+    async (by) => {
+      const server = await startTestServer();
+      const [ana, ben] = await server.joinAll("Ana", "Ben");
+      await hide(ana, ben.phone);
+      await accept(ana, await invite(ben));
+      await server.jobs.drain();
+      if (by === "guest") {
+        await saveContact(ana, ben);
+        const { id } = await ana.call(connectionRoutes.request, { body: { toId: ben.id } });
+        expect(await sentBy(server, ana)).toMatchObject([{ id }]);
+      } else {
+        await accept(ben, await invite(ana));
+        const [{ id }] = await sentBy(server, ben);
+        await ana.call(connectionRoutes.accept, { params: { id }, body: {} });
+        expect(await sentBy(server, ana)).toEqual([]);
+      }
+    },
+  );
 
   test("asks a paused member to resume, and still works once they have", async () => {
     const server = await startTestServer();

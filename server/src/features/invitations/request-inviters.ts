@@ -3,24 +3,18 @@ import { statusOf } from "#features/accounts/users";
 import { sendRequest } from "#features/connections/send-request";
 import { directTies } from "#features/orbit/direct-ties";
 import type { Tx } from "#platform/database/transaction";
-import { tiesChanged } from "#platform/events/kinds";
 import type { Job } from "#platform/feature";
 
-/** A link shows only a first name, so using it is no choice to stop hiding from its maker. */
-async function mayAsk({ db }: Tx, userId: string, inviterId: string): Promise<boolean> {
-  for (const id of [userId, inviterId]) if ((await statusOf(db, id)) !== "active") return false;
-  return !(await directTies(db, inviterId, userId)).some(({ tie }) => tie === "hidden");
-}
-
 async function request(tx: Tx, userId: string, inviterId: string): Promise<ApiError | undefined> {
+  for (const id of [userId, inviterId]) if ((await statusOf(tx.db, id)) !== "active") return;
+  // A link shows only a first name, so using it is no choice to stop hiding from its maker.
+  const ties = await directTies(tx.db, inviterId, userId);
+  const withheld = ties.some(({ tie }) => tie === "blocked" || tie === "hidden");
   try {
-    if (!(await mayAsk(tx, userId, inviterId))) throw new ApiError("notFound");
-    await sendRequest(tx, userId, inviterId, { byInvitation: true });
+    await sendRequest(tx, userId, inviterId, { withheld });
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    // A request that is made sends this too, so its absence would tell of a block.
-    tx.publish(tiesChanged, userId, null);
-    return error;
+    if (error instanceof ApiError) return error;
+    throw error;
   }
 }
 

@@ -41,7 +41,7 @@ test("a suspended member gets their own words and photos, and nobody's secrets",
     "invitations.json": [{ uses: 0 }],
     "introductions-made.json": [{ note: "private: a note" }],
     "introductions-asked-for.json": [{ note: "private: a note" }],
-    "requests-sent.json": [{ firstName: "Eli", note: "private: a note" }],
+    "requests-sent.json": [{ firstName: "Gus" }, { firstName: "Eli", note: "private: a note" }],
     "chat-settings.json": [{ typing: true }],
   });
 

@@ -13,13 +13,7 @@ async function everTied(db: Db, userId: string, otherId: string): Promise<boolea
       .select("id")
       .where("userId", "=", userId)
       .where("id", "=", conversationIdOf(userId, otherId)),
-    db
-      .selectFrom("requests")
-      .select("id")
-      .where("fromId", "in", pair)
-      .where("toId", "in", pair)
-      // A blocked guest's invitation makes no request, so one that it does make must not count.
-      .where((row) => row("toId", "=", userId).or("toName", "!=", "")),
+    db.selectFrom("requests").select("id").where("fromId", "in", pair).where("toId", "in", pair),
     db
       .selectFrom("pastTies")
       .select("otherId as id")

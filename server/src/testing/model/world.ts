@@ -24,7 +24,6 @@ export interface Request {
   from: Person;
   to: Person;
   made: number;
-  byInvitation: boolean;
 }
 
 export interface Connection {
@@ -58,7 +57,7 @@ export const isPair = (pair: Person[], one: Person, other: Person): boolean =>
 export class World {
   readonly people: Person[] = [];
   requests: Request[] = [];
-  /** Ended by the recipient's block, which their senders must not be able to tell. */
+  /** Ended by a block or withheld from an inviter, which their senders must not be able to tell. */
   untold: Request[] = [];
   connections: Connection[] = [];
   introductions: Introduction[] = [];
@@ -128,9 +127,7 @@ export class World {
   }
 
   sentBy(viewer: Person): Request[] {
-    return [...this.requests, ...this.untold].filter(
-      ({ from, to, byInvitation }) => from === viewer && (!byInvitation || this.kind(from, to)),
-    );
+    return [...this.requests, ...this.untold].filter(({ from }) => from === viewer);
   }
 
   canBeIntroduced(viewer: Person, person: Person, by: Person): boolean {
@@ -174,10 +171,12 @@ export class World {
   }
 
   send(from: Person, to: Person, id?: string): void {
-    if (to.status !== "active" || this.blocked(from, to)) return;
-    if (!id && from.hidesFrom.has(to.phone)) return;
+    if (to.status !== "active") return;
+    const withheld = !id && (this.blocked(from, to) || from.hidesFrom.has(to.phone));
     const fate = this.fateOfRequest(from, to);
-    if (fate === "crossing") this.connect(from, to);
-    if (fate === "sent") this.requests.push({ id, from, to, made: this.step, byInvitation: !id });
+    if (fate === "crossing" && !withheld) this.connect(from, to);
+    if (fate !== "sent") return;
+    this.untold = this.untold.filter((request) => request.from !== from || request.to !== to);
+    (withheld ? this.untold : this.requests).push({ id, from, to, made: this.step });
   }
 }
