@@ -5,7 +5,7 @@ import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, symlinkSync } f
 import { constants, homedir } from "node:os";
 import { delimiter, dirname, join } from "node:path";
 
-const oldestNode = "24.12.0";
+const oldestNode = "24.15.0";
 const npmNode = "node@24.24.0";
 const cache = join(process.env.XDG_CACHE_HOME || join(homedir(), ".cache"), "orbit");
 const fetchedNode = join(cache, `node-${oldestNode}-${process.arch}`);
