@@ -20,15 +20,8 @@ async function testBrowser(args: string[]): Promise<void> {
 
 // A task that needs packages is imported late, since set-up may only just have installed them.
 const tasks: Record<string, (args: string[]) => Promise<void>> = {
-  dev(args): Promise<void> {
-    const watched = ["contract", "server", "app"].map(
-      (name) => `--watch-path=${join(root, name, "src")}`,
-    );
-    // Through the launcher, so that each restart builds the web app again if it has changed.
-    return run(process.execPath, [...watched, join(root, "bin/orbit.js"), "demo", ...args], {
-      cwd: typedIn,
-    });
-  },
+  // Through the launcher, so that a restart builds the web app again if it has changed.
+  dev: (args) => run("nodemon", ["--", "bin/orbit.js", "demo", ...args]),
   "dev:phone": (args) => run("npm", ["start", "-w", "app", "--", ...args]),
   async test(): Promise<void> {
     for (const suite of [testNode, testPhones, testBrowser]) await suite([]);
