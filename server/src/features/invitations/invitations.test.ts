@@ -1,9 +1,9 @@
 import { accountRoutes } from "@orbit/contract/api/accounts";
-import { connectionRoutes } from "@orbit/contract/api/connections";
+import { connectionLimits, connectionRoutes } from "@orbit/contract/api/connections";
 import { invitationLimits, invitationRoutes } from "@orbit/contract/api/invitations";
 import { privacyRoutes } from "@orbit/contract/api/privacy";
 import { profileRoutes } from "@orbit/contract/api/profiles";
-import { DAY } from "@orbit/contract/time";
+import { DAY, MINUTE } from "@orbit/contract/time";
 import { describe, expect, test } from "vitest";
 import { setStatus } from "#features/accounts/users";
 import { exportConnections } from "#features/connections/member-data";
@@ -179,6 +179,27 @@ describe("an invitation", () => {
     expect(await requesters(server, ana)).toEqual([]);
     await ben.call(privacyRoutes.update, { body: { paused: false } });
     expect(await requesters(server, ana)).toEqual(["Ben"]);
+  });
+
+  test("waits out the daily request limit, with no more jobs than it began with", async () => {
+    const server = await startTestServer();
+    const [ana, ben, ...inviters] = await server.joinAll("Ana", "Ben", "Cleo", "Dev", "Eve");
+    await saveContact(ana, ben);
+    for (let count = 0; count < connectionLimits.requestsPerDay; count++) {
+      const { id } = await ana.call(connectionRoutes.request, { body: { toId: ben.id } });
+      await ana.call(connectionRoutes.cancel, { params: { id } });
+      server.clock.advance(MINUTE);
+    }
+    for (const inviter of inviters) await accept(ana, await invite(inviter));
+    await server.jobs.drain();
+    server.clock.advance(DAY - connectionLimits.requestsPerDay * MINUTE);
+
+    const jobs = server.context.db.selectFrom("jobs").where("name", "=", "requestInviters");
+    for (let sent = 1; sent <= inviters.length; sent++) {
+      expect(await sentBy(server, ana)).toHaveLength(sent);
+      expect((await jobs.select("id").execute()).length).toBeLessThanOrEqual(inviters.length);
+      server.clock.advance(MINUTE);
+    }
   });
 
   test("asks once, however often it is opened", async () => {

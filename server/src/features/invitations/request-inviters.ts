@@ -36,19 +36,24 @@ export const requestInviters: Job<{ userId: string }> = {
       .$narrowType<{ inviterId: string }>()
       .execute();
     for (const { invitationId, inviterId } of waiting) {
-      await write([userId, inviterId], async (tx) => {
+      const settled = await write([userId, inviterId], async (tx) => {
         const refusal = await request(tx, userId, inviterId);
         // Resuming runs this job again.
-        if (refusal?.code === "paused") return;
-        if (refusal?.code === "requestLimit")
-          return tx.enqueue(requestInviters, { userId }, refusal.retryAt);
+        if (refusal?.code === "paused") return false;
+        if (refusal?.code === "requestLimit") {
+          tx.enqueue(requestInviters, { userId }, refusal.retryAt);
+          return false;
+        }
         await tx.db
           .updateTable("invitationUses")
           .set({ pending: 0 })
           .where("userId", "=", userId)
           .where("invitationId", "=", invitationId)
           .execute();
+        return true;
       });
+      // The next run takes the rest. A retry for each would multiply with every run.
+      if (!settled) return;
     }
   },
 };
