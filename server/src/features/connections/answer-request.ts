@@ -10,7 +10,7 @@ import type { Tx } from "#platform/database/transaction";
 import { tiesChanged } from "#platform/events/kinds";
 import { accepted } from "./events.ts";
 import { connect } from "./ties.ts";
-import { dropUntold } from "./untold.ts";
+import { dropUntold, findUntold } from "./untold.ts";
 
 type Request = Pick<Tables["requests"], "id" | "fromId" | "toId" | "state">;
 
@@ -84,7 +84,7 @@ export async function answerRequest(
     } else if (request.state !== leaves) {
       // A block cancels a request too, so a cancelled one is simply gone.
       throw new ApiError(request.state === "cancelled" ? "notFound" : "requestAnswered");
-    } else if (leaves === "cancelled") await dropUntold(tx, fromId, toId);
+    } else if (id === (await findUntold(tx, fromId, toId))) await dropUntold(tx, fromId, toId);
     return { id, state: leaves };
   });
 }

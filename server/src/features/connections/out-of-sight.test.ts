@@ -46,6 +46,19 @@ test.each(ways)(
   },
 );
 
+test.each(ways)(
+  "cancelling an earlier request to someone who %s changes nothing",
+  async (_, go) => {
+    const cast = await asked();
+    const { ana, ben, id } = cast;
+    await ana.call(routes.cancel, { params: { id } });
+    const again = await ana.call(routes.request, { body: { toId: ben.id } });
+    await go(cast);
+    await ana.call(routes.cancel, { params: { id } });
+    expect(await sentBy(ana)).toMatchObject([{ id: again.id }]);
+  },
+);
+
 test.each(ways)("blocking someone who %s takes the request off the list", async (_, go) => {
   const cast = await asked();
   await go(cast);
