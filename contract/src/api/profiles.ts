@@ -32,13 +32,20 @@ export const profileErrors = {
 } as const satisfies Record<string, ErrorDefinition>;
 
 const detail = line(profileLimits.detail).nullish();
-const tags = z.array(required(line(profileLimits.tag))).overwrite((all) => [...new Set(all)]);
+
+/** The limit comes first, so that an overlong list is refused without being read. */
+function tags(max: number): z.ZodArray<z.ZodString> {
+  return z
+    .array(required(line(profileLimits.tag)))
+    .max(max)
+    .overwrite((all) => [...new Set(all)]);
+}
 
 export const details = z.object({
   bio: paragraph(profileLimits.bio).nullish(),
   status: line(profileLimits.status).nullish(),
-  activities: tags.max(profileLimits.activities).nullish(),
-  interests: tags.max(profileLimits.interests).nullish(),
+  activities: tags(profileLimits.activities).nullish(),
+  interests: tags(profileLimits.interests).nullish(),
   pronouns: detail,
   gender: detail,
   sexuality: detail,

@@ -40,6 +40,13 @@ async function newcomer(server) {
   return { call, firstName: "Nia", photos: uploads.map((photo) => photo.handle) };
 }
 
+test("an overlong list is refused as a whole, before its items are read", async () => {
+  const [ana] = await (await startTestServer()).joinAll("Ana");
+  await expect(save(ana, { interests: Array(50_000).fill("") })).rejects.toMatchObject({
+    field: "interests",
+  });
+});
+
 test("a repeated interest is kept once", async () => {
   const [ana] = await (await startTestServer()).joinAll("Ana");
   const { interests } = await save(ana, { interests: ["Jazz", "Chess", " Jazz "] });
