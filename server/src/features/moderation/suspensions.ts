@@ -44,7 +44,7 @@ async function impose(tx: Tx, userId: string, terms: Terms, inherited: boolean):
 }
 
 export async function suspend(tx: Tx, targetId: string, terms: Terms): Promise<void> {
-  for (const userId of await withHeirs(tx.db, targetId))
+  for (const userId of await withHeirs(tx.db, [targetId]))
     await impose(tx, userId, terms, userId !== targetId);
 }
 

@@ -28,7 +28,7 @@ export async function storeBlock(
   tx: Tx,
   entry: Omit<Tables["blocks"], "blockedId">,
 ): Promise<void> {
-  for (const blockedId of await withHeirs(tx.db, entry.listedId))
+  for (const blockedId of await withHeirs(tx.db, [entry.listedId]))
     await carryBlock(tx, {
       ...entry,
       blockedId,

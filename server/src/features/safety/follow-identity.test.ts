@@ -3,11 +3,13 @@ import { moderationRoutes } from "@orbit/contract/api/moderation";
 import { safetyRoutes } from "@orbit/contract/api/safety";
 import { DAY } from "@orbit/contract/time";
 import { expect, test } from "vitest";
+import { identityHash } from "#features/accounts/identities";
 import { deleteMe, gridOf, share, verify } from "#testing/contacts";
 import { nextPhone, type TestMember } from "#testing/members";
 import { block, report, returnAs, startCase, suspend, unblock } from "#testing/safety";
 import { enterByCode } from "#testing/sign-in";
 import { connect } from "#testing/ties";
+import { accountsKnownBy } from "./lineage.ts";
 
 async function findEachOther(one: TestMember, other: TestMember) {
   await share(one, other.phone);
@@ -173,4 +175,15 @@ test("disowning an idle account escapes no later suspension", async () => {
   const returned = await enterByCode(server, { phone: ben.phone }, { notMine: true });
   await suspend(mo, await report(ana, ben));
   expect(await statusOf(returned)).toBe("suspended");
+});
+
+test("a number's earlier accounts are each visited once, however often it returned", async () => {
+  const { server, ben } = await startCase();
+  await deleteMe(ben);
+  const second = await returnAs(server, "Bea", ben.phone);
+  await deleteMe(second);
+  const third = await returnAs(server, "Bo", ben.phone);
+  const { db, keys } = server.context;
+  const known = await accountsKnownBy(db, [identityHash(keys, ben.phone)]);
+  expect(known.sort()).toEqual([ben.id, second.id, third.id].sort());
 });

@@ -43,11 +43,11 @@ export async function inherit(
 }
 
 /**
- * An account and, if it is deleted or disowned, those that took over its number or email, so that
+ * Each account and, if it is deleted or disowned, those that took over its number or email, so that
  * leaving and coming back before anyone has acted escapes nothing.
  */
-export async function withHeirs(db: Db, personId: string): Promise<string[]> {
-  const accounts = new Set([personId]);
+export async function withHeirs(db: Db, personIds: string[]): Promise<string[]> {
+  const accounts = new Set(personIds);
   for (const userId of accounts) {
     const heirs = await db
       .selectFrom("formerIdentities")
@@ -70,7 +70,8 @@ export async function accountsKnownBy(db: Db, hashes: string[]): Promise<string[
     .where(named)
     .union(db.selectFrom("formerIdentities").select("userId").where(named))
     .execute();
-  const accounts: string[] = [];
-  for (const { userId } of holders) accounts.push(...(await withHeirs(db, userId)));
-  return accounts;
+  return withHeirs(
+    db,
+    holders.map(({ userId }) => userId),
+  );
 }
