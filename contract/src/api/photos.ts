@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { apiPrefix, type ErrorDefinition, id, type Route } from "../route.ts";
 import { DAY } from "../time.ts";
+import { chatLimits } from "./chat.ts";
 
 export const photoLimits = {
   bytes: 15 * 1024 * 1024,
@@ -28,7 +29,7 @@ export const photoErrors = {
   },
   photoQuota: {
     status: 429,
-    message: `You can keep up to ${photoLimits.perMember} photos. Unsend some to add more.`,
+    message: `You can keep up to ${photoLimits.perMember} photos. One that you unsend stops counting after ${chatLimits.unsentKeptDays} days.`,
   },
   tooManyUploads: {
     status: 429,

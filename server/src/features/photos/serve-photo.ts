@@ -9,7 +9,9 @@ const photoWithUses = prepared((db, argument: Argument<{ handle: string }>) =>
     .selectFrom("photos")
     .leftJoin("photoUses", "photoUses.handle", "photos.handle")
     .select(["ownerId", "fileKey", "kind", "usedBy"])
-    .where("photos.handle", "=", argument("handle")),
+    .where("photos.handle", "=", argument("handle"))
+    // The profile comes first, so that a much reported photo is no slower to show.
+    .orderBy("kind", "desc"),
 );
 
 /** The photo's file key, if one of its uses shows it to the viewer. Before its first use, only its owner sees it. */
