@@ -56,6 +56,17 @@ test("a path of the wrong kind gets one line that names its flag", async () => {
   }
 });
 
+test("the demo reads no database or sender from the environment", async () => {
+  await using graph = new Server();
+  writeFileSync(graph.data, "1 2");
+  await using demo = await Server.start({
+    command: "demo",
+    args: ["--graph", graph.data],
+    env: { DATABASE_URL: "mysql://localhost/shop", SMTP_URL: "not an address" },
+  });
+  expect((await fetch(`${demo.url}/v1/config`)).status).toBe(200);
+});
+
 test("a database from a newer release is refused", async () => {
   await using server = await Server.start();
   await server.stop();

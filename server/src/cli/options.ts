@@ -29,8 +29,8 @@ export function folderFrom(typed: string, label: string): string {
 }
 
 /** A flag wins over its environment variable, and is named as it was typed when it is wrong. */
-export function settingsFrom(flags: Flags): Settings {
-  const environment = { ...process.env };
+export function settingsFrom(flags: Flags, variables: NodeJS.ProcessEnv = process.env): Settings {
+  const environment = { ...variables };
   const labels: Record<string, string> = {};
   for (const [flag, setting] of Object.entries(settingOfFlag)) {
     const value = flags[flag as keyof Flags];

@@ -14,7 +14,7 @@ export interface ConnectionTables {
     id: string;
     fromId: string;
     toId: string;
-    /** The name that the sender knew, for their export. Empty if an invitation sent the request. */
+    /** The name that the sender knew, for their list and their export. */
     toName: string;
     state: RequestState;
     note: string | null;
