@@ -9,6 +9,8 @@ export const photoLimits = {
   longSide: 1600,
   /** Kept for one member, in their profile and their chats together. */
   perMember: 2000,
+  /** Messages that one upload may be in. Fetching it checks each of them. */
+  sends: 100,
   /** Uploaded by one member and not yet in a profile or a message. */
   unattached: 50,
   unattachedKeptMs: DAY,

@@ -1,6 +1,6 @@
 import { type Message, type NewMessage, participantsOf } from "@orbit/contract/api/chat";
 import { ApiError } from "@orbit/contract/errors";
-import { attachPhoto, ownsPhoto } from "#features/photos/uses";
+import { attachPhoto, maySendPhoto } from "#features/photos/uses";
 import type { Context } from "#platform/context";
 import type { Tx } from "#platform/database/transaction";
 import { messageEvents, messageSent, type Readable } from "./events.ts";
@@ -43,7 +43,7 @@ class Batch {
     if (thread.otherStatus !== "active") return new ApiError("conversationClosed");
     if (replyTo && (facts.replyToSeq ?? 0) < thread.firstSeq)
       return new ApiError("invalid", { field: "replyTo" });
-    if (photo && !(await ownsPhoto(db, userId, photo)))
+    if (photo && !(await maySendPhoto(db, userId, photo)))
       return new ApiError("unknownPhoto", { field: "photo" });
 
     const seq = (this.#lastSeqs.get(conversationId) ?? thread.lastSeq) + 1;

@@ -4,6 +4,7 @@ import { safetyRoutes } from "@orbit/contract/api/safety";
 import { HOUR } from "@orbit/contract/time";
 import { expect, test, vi } from "vitest";
 import { insertAll } from "#platform/database/insert-all";
+import { say } from "#testing/chat";
 import { deleteMe } from "#testing/contacts";
 import { sampleJpeg, uploadSample } from "#testing/photos";
 import { startTestServer } from "#testing/test-server";
@@ -166,6 +167,20 @@ test.each([
   ]);
   expect(outcomes.flatMap((outcome) => outcome.reason?.code ?? [])).toEqual([code, code]);
   await uploadSample(ben);
+});
+
+test("one upload goes in a limited number of messages, even when they race", async () => {
+  const [ana, ben] = await (await startTestServer()).joinAll("Ana", "Ben");
+  await connect(ana, ben);
+  const outcomes = await Promise.allSettled(
+    Array.from({ length: photoLimits.sends + 1 }, () =>
+      say(ana, ben, "", { photo: ana.photos[0] }),
+    ),
+  );
+  expect(outcomes.flatMap((outcome) => outcome.reason ?? [])).toMatchObject([
+    { code: "unknownPhoto", field: "photo" },
+  ]);
+  await setPhotos(ana, ana.photos);
 });
 
 test("15 MB is the largest upload", async () => {

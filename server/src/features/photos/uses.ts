@@ -1,3 +1,4 @@
+import { photoLimits } from "@orbit/contract/api/photos";
 import { ApiError } from "@orbit/contract/errors";
 import type { Db } from "#platform/database/database";
 import { chunksOf, oneOf } from "#platform/database/sql";
@@ -25,6 +26,17 @@ export async function ownsPhoto(db: Db, userId: string, handle: string): Promise
     .limit(1)
     .executeTakeFirst();
   return owned !== undefined;
+}
+
+export async function maySendPhoto(db: Db, userId: string, handle: string): Promise<boolean> {
+  if (!(await ownsPhoto(db, userId, handle))) return false;
+  const { sends } = await db
+    .selectFrom("photoUses")
+    .select(({ fn }) => fn.countAll<number>().as("sends"))
+    .where("handle", "=", handle)
+    .where("kind", "=", "message")
+    .executeTakeFirstOrThrow();
+  return sends < photoLimits.sends;
 }
 
 /** Keeps a photo for as long as this use lasts. The write must name the photo's owner. */
