@@ -15,7 +15,7 @@ export interface Notifier {
   /** Shows the system's prompt. A browser allows that only after a tap. */
   ask(): Promise<Permission>;
   show(notification: LocalNotification): Promise<void>;
-  /** Takes back those whose path fits. */
+  /** Takes back those whose path fits, or is unknown. */
   dismiss(fits: (path: string) => boolean): Promise<void>;
   /** Hears the path of each tapped notification, the one that started the app included. */
   onOpen(listener: (path: string) => void): () => void;

@@ -34,8 +34,8 @@ function permissionOf({ granted, canAskAgain }: Notifications.PermissionResponse
   return canAskAgain ? "unasked" : "denied";
 }
 
-function pathOf({ request }: Notifications.Notification): string {
-  return String(request.content.data?.path ?? "/");
+function pathOf({ request }: Notifications.Notification): string | undefined {
+  return request.content.data?.path?.toString();
 }
 
 export const notifier: Notifier = {
@@ -60,7 +60,9 @@ export const notifier: Notifier = {
 
   async dismiss(fits: (path: string) => boolean): Promise<void> {
     for (const shown of await Notifications.getPresentedNotificationsAsync()) {
-      if (fits(pathOf(shown)))
+      const path = pathOf(shown);
+      // Android lists a push that came in the background without its data. The inbox's count takes over.
+      if (!path || fits(path))
         await Notifications.dismissNotificationAsync(shown.request.identifier);
     }
   },
@@ -69,7 +71,7 @@ export const notifier: Notifier = {
     function open(response: Notifications.NotificationResponse | null): void {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      listener(pathOf(response.notification));
+      listener(pathOf(response.notification) ?? "/");
     }
     open(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(open);

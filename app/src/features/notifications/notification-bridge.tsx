@@ -8,6 +8,7 @@ import { useRoute } from "@/data/use-route";
 import { notifier } from "@/device/notifier";
 import { watchForeground } from "@/device/presence";
 import { useUnreadWarnings } from "@/features/safety/notices";
+import { leadsTo } from "./leads-to";
 import { askOnFirstArrival } from "./use-permission";
 import { usePush } from "./use-push";
 import { notificationsFor } from "./wording";
@@ -17,10 +18,6 @@ const BURST_MS = 400;
 
 /** Nothing depends on a notification, so one that the system refuses is let go. */
 function ignore(): void {}
-
-function leadsTo(path: string, pathname: string): boolean {
-  return path.split("?")[0] === pathname;
-}
 
 /** Turns events into notifications. */
 export function NotificationBridge(): null {

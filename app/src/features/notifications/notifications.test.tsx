@@ -56,3 +56,32 @@ test("after a refusal, the screen leads to the phone's settings and still saves 
   await screen.findByRole("switch", { name: /^Requests/, checked: false });
   expect(await ana.call(notificationRoutes.choices)).toMatchObject({ requests: false });
 });
+
+test("opening a chat clears its notification and one whose screen is unknown, and no other", async () => {
+  const [ana, ben] = [await members.join(server, "Ana"), await members.join(server, "Ben")];
+  const path = `/chat/${await members.connect(ana, ben)}`;
+  phone.notifications.push(
+    { identifier: "this chat", data: { path } },
+    { identifier: "drawn by Android", data: { "android.title": "New message" } },
+    { identifier: "a request", data: { path: "/inbox?tab=requests" } },
+  );
+  await openLive(ana, path);
+
+  await waitFor(() => expect(phone.notifications).toMatchObject([{ identifier: "a request" }]));
+});
+
+test.each(["/me", "/settings"])(
+  "from %s, a tap opens the inbox in the one set of tabs",
+  async (from) => {
+    await openLive(await members.join(server, "Ana"), from);
+
+    await act(async () =>
+      tapNotification({ identifier: "a request", data: { path: "/inbox?tab=requests" } }),
+    );
+
+    expect(await screen.findByText("No requests")).toBeOnTheScreen();
+    expect(screen.getAllByRole("tab", { name: "Orbit", includeHiddenElements: true })).toHaveLength(
+      1,
+    );
+  },
+);

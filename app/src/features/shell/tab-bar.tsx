@@ -10,13 +10,7 @@ import { Text } from "@/ui/text";
 import { themedStyles } from "@/ui/theme";
 import { layout, radius, space } from "@/ui/tokens";
 import { Touchable } from "@/ui/touchable";
-
-const tabs = [
-  { route: "index", href: "/", name: "orbit", icon: "orbit" },
-  { route: "inbox", href: "/inbox", name: "inbox", icon: "messageCircle" },
-  { route: "me", href: "/me", name: "profile", icon: "circleUserRound" },
-  { route: "moderation", href: "/moderation", name: "moderation", icon: "shield" },
-] as const;
+import { tabs } from "./tabs";
 
 export function TabBar({
   current,
