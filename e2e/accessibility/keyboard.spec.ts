@@ -175,3 +175,29 @@ test("Tab follows the grid's order, down and up again, though its cells are reus
   await walk("Tab", grid);
   await walk("Shift+Tab", grid.toReversed());
 });
+
+test("pressing Enter twice does not confirm what cannot be undone", async ({ people }) => {
+  const { ana, ben } = await pair(people);
+  const page = await ana.open(`/people/${ben.id}`);
+
+  await button(page, "More options for Ben").press("Enter");
+  await button(page, "Disconnect").press("Enter");
+
+  await expect(button(dialog(page, "Disconnect from Ben?"), "Cancel")).toBeFocused();
+});
+
+for (const [hasTouch, next] of [
+  [true, "Day"],
+  [false, "Month"],
+] as const) {
+  test(`a full month leaves the caret in ${next} ${hasTouch ? "on a touch screen" : "where there is a Tab key"}`, async ({
+    people,
+  }) => {
+    const page = await (await people.signIn(newNumber())).open("/", { hasTouch });
+
+    await field(page, "Month").pressSequentially("06");
+
+    await expect(field(page, "Month")).toHaveValue("06");
+    await expect(field(page, next)).toBeFocused();
+  });
+}

@@ -48,16 +48,16 @@ export function DialogHost(): ReactNode {
           </Text>
           {question.message ? <Text color="textMuted">{question.message}</Text> : null}
         </Column>
-        <Column gap="xs">
-          <Button
-            label={question.confirmLabel}
-            variant={question.danger ? "danger" : "primary"}
-            onPress={() => answer(true)}
-          />
+        <Column gap="sm" style={styles.answers}>
           <Button
             label={question.cancelLabel ?? t("common.cancel")}
             variant="ghost"
             onPress={() => answer(false)}
+          />
+          <Button
+            label={question.confirmLabel}
+            variant={question.danger ? "danger" : "primary"}
+            onPress={() => answer(true)}
           />
         </Column>
       </ScrollView>
@@ -77,4 +77,6 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: shadow,
   },
   content: { padding: space.xl, paddingBottom: space.md, gap: space.xl },
+  // The first button takes the focus, and a second press of Enter must not destroy anything.
+  answers: { flexDirection: "column-reverse" },
 }));

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { press } from "../../testing/actions";
 import { openApp, openAppAs, setNetwork } from "../../testing/open-app";
 import { members, server } from "../../testing/outside";
@@ -52,4 +52,14 @@ test("a photo that failed offline is loaded again when the network returns", asy
 
   await setNetwork(true);
   expect(image() === failed).toBe(false);
+});
+
+test("a screen reader hears once that the network has gone, however many screens are open", async () => {
+  await openAppAs(await members.join(server, "Dee"), "/settings");
+  await press("Chat");
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility").mockClear();
+
+  await setNetwork(false);
+
+  expect(announce.mock.calls).toEqual([["Offline"]]);
 });

@@ -13,6 +13,9 @@ interface SegmentedTabsProps<Value> {
   onChange(value: NoInfer<Value>): unknown;
 }
 
+/** Tabs touch each other and the window's edges. Only an inline offset outranks the page's focus ring. */
+const RING_INSIDE = -space.xs;
+
 export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Value>): ReactNode {
   const styles = useStyles();
   // Equal shares, until large text makes a tab need more.
@@ -28,7 +31,11 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
             aria-selected={selected}
             aria-label={withCount(label, count)}
             onPress={() => props.onChange(value)}
-            style={[styles.tab, { minWidth }, selected && styles.selected]}
+            style={[
+              styles.tab,
+              { minWidth, outlineOffset: RING_INSIDE },
+              selected && styles.selected,
+            ]}
           >
             <Text strong centered color={selected ? "text" : "textMuted"} style={styles.label}>
               {label}

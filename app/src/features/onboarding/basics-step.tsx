@@ -61,6 +61,7 @@ export function BasicsStep({ onboarding }: { onboarding: Onboarding }): ReactNod
         <FirstNameField />
       </FormProvider>
       <BirthDateField
+        hint={t("profiles.birthDate.hint")}
         value={birthDate.field.value}
         onChange={birthDate.field.onChange}
         onSubmit={submit}

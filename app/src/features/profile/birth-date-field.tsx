@@ -1,6 +1,7 @@
 import { ageOn } from "@orbit/contract/birth-date";
 import { type ReactNode, useRef } from "react";
 import { Platform, View } from "react-native";
+import { hasMouse } from "@/device/pointer";
 import { locale, t } from "@/i18n";
 import { FieldError } from "@/ui/field-error";
 import { Column, Row } from "@/ui/stack";
@@ -19,6 +20,7 @@ interface BirthDateFieldProps {
   onChange(value: TypedDate): void;
   onSubmit(): unknown;
   error: string | undefined;
+  hint?: string;
 }
 
 const order = dateOrder(locale);
@@ -32,16 +34,25 @@ export function BirthDateField({
   onChange,
   onSubmit,
   error,
+  hint,
 }: BirthDateFieldProps): ReactNode {
   const boxes = useRef<(TextFieldHandle | null)[]>([]);
   const now = Date.now();
   const { birthDate } = readTypedDate(value, now);
-  const note = birthDate
-    ? t("profiles.birthDate.reading", {
-        date: formatBirthDate(birthDate, locale),
-        age: ageOn(birthDate, now),
-      })
-    : t("profiles.birthDate.hint");
+  const reading =
+    birthDate &&
+    t("profiles.birthDate.reading", {
+      date: formatBirthDate(birthDate, locale),
+      age: ageOn(birthDate, now),
+    });
+
+  function type(part: DatePart, text: string): void {
+    onChange({ ...value, [part]: text });
+    // An iPhone's number pad has no Next key. With a real keyboard, Tab would then skip a box.
+    if (text.length === digits[part] && !hasMouse())
+      boxes.current[order.indexOf(part) + 1]?.focus();
+  }
+
   return (
     <Column gap="sm" role="group" aria-label={t("profiles.birthDate.label")}>
       <Text variant="label" strong>
@@ -61,7 +72,7 @@ export function BirthDateField({
               autoComplete={`${AUTOFILL}-${part}` as const}
               maxLength={digits[part]}
               value={value[part]}
-              onChangeText={(text) => onChange({ ...value, [part]: text })}
+              onChangeText={(text) => type(part, text)}
               onSubmitEditing={() => (index < 2 ? boxes.current[index + 1]?.focus() : onSubmit())}
             />
             <View aria-hidden>
@@ -75,7 +86,7 @@ export function BirthDateField({
       <FieldError error={error} />
       {!error && (
         <Text variant="label" color="textMuted" aria-live="polite">
-          {note}
+          {[reading, hint].filter(Boolean).join(" ")}
         </Text>
       )}
     </Column>

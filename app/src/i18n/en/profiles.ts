@@ -8,8 +8,7 @@ export const profiles = {
     year: "Year",
     pattern: { day: "DD", month: "MM", year: "YYYY" },
     hint: "Others see only your age. It can't be changed later.",
-    reading:
-      "{{date}}, so you are {{age, number}}. Others see only your age, and it can't be changed later.",
+    reading: "{{date}}, so you are {{age, number}}.",
     incomplete: "Enter the day, the month and all four digits of the year.",
     fixed: "Others see only your age. It can't be changed.",
   },
@@ -72,7 +71,7 @@ export const profiles = {
     replaceAt: "Replace photo {{position, number}}",
     remove: "Remove",
     needed: "A profile needs {{min, number}} photos. Add another first, or replace this one.",
-    hint: "Hold and drag to reorder, or tap a photo to move or change it.",
+    hint: "Hold and drag to reorder. Tap to move or change.",
     stage: { waiting: "Waiting", preparing: "Preparing", sending: "Uploading" },
     progress: "Uploading photo {{position, number}}",
     retry: "Retry photo {{position, number}}",
