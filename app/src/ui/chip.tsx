@@ -10,33 +10,28 @@ import { Touchable } from "./touchable";
 interface ChipProps {
   label: string;
   icon?: IconName;
-  /** With `onPress`, makes the chip a checkbox. Alone, tints it. */
   selected?: boolean;
-  onPress?(): unknown;
   /** Makes the chip a button named "Remove …". */
   onRemove?(): unknown;
 }
 
-export function Chip({ label, icon, selected, onPress, onRemove }: ChipProps): ReactNode {
+export function Chip({ label, icon, selected, onRemove }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = selected ? "accent" : "text";
-  const toggles = onPress !== undefined && selected !== undefined;
-  const shownIcon = icon ?? (toggles && selected ? "check" : undefined);
   const chip = (
     <View style={[styles.chip, selected && styles.selected]}>
-      {shownIcon && <Icon name={shownIcon} size={16} color={color} />}
+      {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>
       {onRemove && <Icon name="x" size={16} color="textMuted" />}
     </View>
   );
-  if (!onPress && !onRemove) return chip;
+  if (!onRemove) return chip;
   return (
     <Touchable
-      {...(toggles && { role: "checkbox", "aria-checked": selected })}
-      aria-label={onRemove ? t("common.remove", { name: label }) : label}
-      onPress={onRemove ?? onPress}
+      aria-label={t("common.remove", { name: label })}
+      onPress={onRemove}
       style={styles.target}
     >
       {chip}

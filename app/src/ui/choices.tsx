@@ -5,7 +5,8 @@ import { Icon, type IconName } from "./icon";
 import { ListRow, type ListRowProps } from "./list";
 import { Text } from "./text";
 import { themedStyles } from "./theme";
-import { radius } from "./tokens";
+import { layout, radius, space } from "./tokens";
+import { Touchable } from "./touchable";
 
 interface ToggleProps
   extends Pick<ListRowProps, "icon" | "leading" | "disabled" | "disabledReason"> {
@@ -56,6 +57,45 @@ export interface Option<Value> {
   label: string;
   hint?: string;
   icon?: IconName;
+  leading?: ReactNode;
+}
+
+interface RadioProps extends Omit<Option<unknown>, "value"> {
+  chosen: boolean;
+  disabled?: boolean;
+  onPress(): unknown;
+}
+
+function RadioRow({ label, hint, chosen, ...row }: RadioProps): ReactNode {
+  const styles = useStyles();
+  const dot = <View style={[styles.box, styles.radio, chosen && styles.radioOn]} />;
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={chosen}
+      title={label}
+      subtitle={hint}
+      trailing={dot}
+      {...row}
+    />
+  );
+}
+
+function RadioPill({ label, chosen, disabled, onPress }: RadioProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.pill, chosen && styles.pillOn]}
+    >
+      <Text variant="label" color={chosen ? "background" : "text"} strong>
+        {label}
+      </Text>
+    </Touchable>
+  );
 }
 
 interface RadioGroupProps<Value> {
@@ -63,6 +103,8 @@ interface RadioGroupProps<Value> {
   ref?: Ref<ComponentRef<typeof View>>;
   label: string;
   hideLabel?: boolean;
+  /** Sets the options side by side, for those that are only a word or two. */
+  pills?: boolean;
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange(value: NoInfer<Value>): unknown;
@@ -74,6 +116,7 @@ export function RadioGroup<Value extends string | number>(
   props: RadioGroupProps<Value>,
 ): ReactNode {
   const styles = useStyles();
+  const Radio = props.pills ? RadioPill : RadioRow;
   return (
     <View ref={props.ref} tabIndex={props.ref ? -1 : undefined}>
       {!props.hideLabel && (
@@ -81,20 +124,14 @@ export function RadioGroup<Value extends string | number>(
           {props.label}
         </Text>
       )}
-      <View role="radiogroup" aria-label={props.label}>
-        {props.options.map(({ value, label, hint, icon }) => (
-          <ListRow
+      <View role="radiogroup" aria-label={props.label} style={props.pills && styles.pills}>
+        {props.options.map(({ value, ...option }) => (
+          <Radio
             key={value}
-            role="radio"
-            aria-checked={value === props.value}
-            title={label}
-            subtitle={hint}
-            icon={icon}
+            {...option}
+            chosen={value === props.value}
             disabled={props.disabled}
             onPress={() => props.onChange(value)}
-            trailing={
-              <View style={[styles.box, styles.radio, value === props.value && styles.radioOn]} />
-            }
           />
         ))}
       </View>
@@ -119,4 +156,16 @@ const useStyles = themedStyles((colors) => ({
   chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
   radio: { borderRadius: radius.pill },
   radioOn: { borderWidth: 7, borderColor: colors.accent },
+  pills: { flexDirection: "row", flexWrap: "wrap", gap: space.sm, paddingVertical: space.sm },
+  pill: {
+    minHeight: layout.target,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  pillOn: { borderColor: colors.text, backgroundColor: colors.text },
 }));

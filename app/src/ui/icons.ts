@@ -92,7 +92,6 @@ import userRoundMinus from "lucide-react-native/icons/user-round-minus";
 import userRoundPlus from "lucide-react-native/icons/user-round-plus";
 import userRoundX from "lucide-react-native/icons/user-round-x";
 import usersRound from "lucide-react-native/icons/users-round";
-import waypoints from "lucide-react-native/icons/waypoints";
 import wifiOff from "lucide-react-native/icons/wifi-off";
 import x from "lucide-react-native/icons/x";
 
@@ -190,7 +189,6 @@ export const icons = {
   userRoundPlus,
   userRoundX,
   usersRound,
-  waypoints,
   wifiOff,
   x,
 };

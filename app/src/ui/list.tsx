@@ -3,7 +3,7 @@ import { PixelRatio, View } from "react-native";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { themedStyles } from "./theme";
-import { space } from "./tokens";
+import { disabledOpacity, space } from "./tokens";
 import { Touchable, type TouchableProps } from "./touchable";
 
 export interface ListRowProps
@@ -38,9 +38,10 @@ export function ListRow(props: ListRowProps): ReactNode {
     ...control
   } = props;
   const styles = useStyles();
-  const color = danger ? "danger" : "text";
+  const color = disabledReason ? "outline" : danger ? "danger" : "text";
   const note = disabledReason ?? subtitle;
   const chevron = control.onPress && <Icon name="chevronRight" color="outline" />;
+  const end = trailing === undefined ? chevron : trailing;
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} size={22} color={color} />)}
@@ -57,12 +58,17 @@ export function ListRow(props: ListRowProps): ReactNode {
           {value}
         </Text>
       ) : null}
-      {trailing === undefined ? chevron : trailing}
+      {disabledReason && end ? <View style={styles.faded}>{end}</View> : end}
     </>
   );
   if (!control.onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable {...control} disabled={disabled || Boolean(disabledReason)} style={styles.row}>
+    <Touchable
+      {...control}
+      disabled={disabled || Boolean(disabledReason)}
+      style={styles.row}
+      faded={Boolean(disabled && !disabledReason)}
+    >
       {content}
     </Touchable>
   );
@@ -108,12 +114,14 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 56,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     gap: space.md,
     paddingVertical: space.md,
   },
   // With large text, a button drops beneath the words before they are broken.
   words: { flex: 1, minWidth: 80 * PixelRatio.getFontScale(), alignItems: "flex-start" },
+  faded: { opacity: disabledOpacity },
   value: { maxWidth: "45%" },
   divider: { height: 1, backgroundColor: colors.border },
   title: { paddingTop: space.sm, paddingBottom: space.xs },

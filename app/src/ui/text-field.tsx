@@ -8,8 +8,9 @@ import { SheetTextInput } from "./phone-parts";
 import { InSheet } from "./sheet";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
-import { themedStyles, useColors } from "./theme";
+import { themedStyles } from "./theme";
 import { radius, space, typeScale } from "./tokens";
+import { useInputColors } from "./use-input-colors";
 
 export type TextFieldHandle = ComponentRef<typeof TextInput>;
 
@@ -30,7 +31,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, hideLabel, hint, error, limit, icon, trailing, style, ...input } = props;
   const styles = useStyles();
-  const colors = useColors();
+  const inputColors = useInputColors();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   // The sheet's own input lifts it above the keyboard.
@@ -64,8 +65,7 @@ export function TextField(props: TextFieldProps): ReactNode {
             "aria-describedby": error || hint ? noteId : undefined,
           }}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
+          {...inputColors}
           maxFontSizeMultiplier={2}
           {...input}
           onFocus={(event) => {
@@ -96,8 +96,8 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     borderRadius: radius.field,
-    borderWidth: 1.5,
-    borderColor: colors.border,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.text, backgroundColor: colors.background },

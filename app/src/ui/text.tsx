@@ -1,5 +1,10 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  Platform,
+  StyleSheet,
+} from "react-native";
 import { themedStyles } from "./theme";
 import { type ColorRole, fonts, largestText, typeScale } from "./tokens";
 
@@ -47,7 +52,7 @@ const styles = StyleSheet.create({
   // Without these bounds, a browser lets a long word push past the edge of its row.
   text: { minWidth: 0, maxWidth: "100%" },
   strong: { fontFamily: fonts.strong },
-  centered: { textAlign: "center" },
+  centered: { textAlign: "center", ...Platform.select<object>({ web: { textWrap: "balance" } }) },
 });
 
 const useInks = themedStyles((colors) =>

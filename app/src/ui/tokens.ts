@@ -13,6 +13,7 @@ const light = {
   accent: "#C8381B",
   onAccent: "#FFFFFF",
   accentSoft: "#FFF0EA",
+  selection: "#FFCDBD",
   danger: "#B0123B",
 };
 
@@ -32,6 +33,7 @@ const dark: Colors = {
   accent: "#FF8663",
   onAccent: "#2A0E05",
   accentSoft: "#3A1D14",
+  selection: "#7A3420",
   danger: "#FF8FA3",
 };
 
@@ -58,6 +60,8 @@ export const typeScale = {
 export const largestText = { multiple: 2, fontSize: 40 } as const;
 
 export const motion = { quick: 150, normal: 220 } as const;
+
+export const disabledOpacity = 0.45;
 
 export const shadow = "0 8px 40px rgba(0, 0, 0, 0.24)";
 

@@ -6,9 +6,12 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import { disabledOpacity } from "./tokens";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
   onPress?(): unknown;
+  /** False for a disabled control that holds its reason, which must stay easy to read. */
+  faded?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -27,7 +30,8 @@ function missingKey(role: PressableProps["role"], onPress: () => unknown): objec
 }
 
 /** The base of every control: a button unless given another role, dimmed while pressed. */
-export function Touchable({ role = "button", style, onPress, ...rest }: TouchableProps): ReactNode {
+export function Touchable(props: TouchableProps): ReactNode {
+  const { role = "button", faded = props.disabled, style, onPress, ...rest } = props;
   return (
     <Pressable
       role={role}
@@ -35,7 +39,7 @@ export function Touchable({ role = "button", style, onPress, ...rest }: Touchabl
       style={({ pressed }) => [
         style,
         pressed && { opacity: 0.6 },
-        rest.disabled && { opacity: 0.45 },
+        faded && { opacity: disabledOpacity },
       ]}
       {...(onPress && !rest.disabled && missingKey(role, onPress))}
       {...rest}

@@ -11,8 +11,9 @@ import { IconButton } from "@/ui/icon-button";
 import { Photo } from "@/ui/photo";
 import { Row } from "@/ui/stack";
 import type { TextFieldHandle } from "@/ui/text-field";
-import { themedStyles, useColors } from "@/ui/theme";
+import { themedStyles } from "@/ui/theme";
 import { layout, radius, space, typeScale } from "@/ui/tokens";
+import { useInputColors } from "@/ui/use-input-colors";
 import { describeMessage } from "./describe-message";
 import { quoteOf } from "./entries";
 import { Quote } from "./quote";
@@ -25,7 +26,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const { id, personId, firstName: name } = conversation;
   const { draft, excess, sendable, uploading, edit, type, addPhoto, send } = useComposer(id);
   const styles = useStyles();
-  const colors = useColors();
+  const inputColors = useInputColors();
   const offlineReason = useOfflineReason();
   const input = useRef<TextFieldHandle>(null);
   const [focused, setFocused] = useState(false);
@@ -100,8 +101,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
             {...(Platform.OS === "web" && { rows: 1 })}
             aria-label={t("chat.composer.label")}
             placeholder={t("chat.composer.placeholder")}
-            placeholderTextColor={colors.textMuted}
-            selectionColor={colors.accent}
+            {...inputColors}
             maxFontSizeMultiplier={2}
             value={draft.text}
             onChangeText={type}

@@ -1,4 +1,5 @@
 import { chatLimits, type Reaction, reaction } from "@orbit/contract/api/chat";
+import { previewOf } from "@orbit/contract/message-preview";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { Linking, Platform } from "react-native";
@@ -15,8 +16,10 @@ import { Text } from "@/ui/text";
 import { themedStyles } from "@/ui/theme";
 import { layout, radius } from "@/ui/tokens";
 import { Touchable } from "@/ui/touchable";
+import { describeMessage } from "./describe-message";
 import type { Entry } from "./entries";
 import { linksIn } from "./links";
+import { Quote } from "./quote";
 import { useThreadScope } from "./thread-context";
 
 interface MessageActionsProps {
@@ -109,10 +112,15 @@ function useItems(entry: Entry, open: boolean): (MenuItem | false)[] {
 }
 
 export function MessageActions({ entry, onClose }: MessageActionsProps): ReactNode {
-  const open = !useThreadScope().deleted && !entry.outgoing;
+  const { userId, name, deleted } = useThreadScope();
+  const open = !deleted && !entry.outgoing;
   const items = useItems(entry, open);
   return (
     <Menu open items={items} title={t("chat.actions.title")} onClose={onClose}>
+      <Quote
+        title={entry.senderId === userId ? t("chat.you") : name}
+        text={describeMessage(previewOf(entry))}
+      />
       {open && <ReactionPicker entry={entry} onClose={onClose} />}
     </Menu>
   );

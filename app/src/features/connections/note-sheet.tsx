@@ -35,6 +35,7 @@ export function NoteSheet(props: NoteSheetProps): ReactNode {
       message: t("connections.note.discardMessage"),
       confirmLabel: t("connections.note.discard"),
       cancelLabel: t("connections.note.keep"),
+      danger: true,
     };
     if (!written || (await confirm(question))) onClose();
   }

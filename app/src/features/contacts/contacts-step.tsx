@@ -11,7 +11,6 @@ import { t } from "@/i18n";
 import { Button } from "@/ui/button";
 import { Divider, ListRow } from "@/ui/list";
 import { Column } from "@/ui/stack";
-import { Text } from "@/ui/text";
 import { Explanation, SharedSources } from "./explanation";
 import { ShareButton } from "./share-button";
 import { useAddressBook } from "./use-address-book";
@@ -26,12 +25,6 @@ export function ContactsStep({ onDone }: { onDone(): unknown }): ReactNode {
   const shared = sources.length > 0;
   return (
     <Column gap="lg">
-      <Column gap="sm">
-        <Text variant="title" heading={1}>
-          {t("contacts.step.title")}
-        </Text>
-        <Text color="textMuted">{t("contacts.intro")}</Text>
-      </Column>
       {shared ? <SharedSources sources={sources} /> : <Explanation />}
       <ShareButton book={book} again={shared} variant={shared ? "secondary" : "primary"} />
       <Divider />
@@ -46,6 +39,7 @@ export function ContactsStep({ onDone }: { onDone(): unknown }): ReactNode {
         />
         <HiddenRows hides={hides} />
       </Column>
+      {/* Not pinned, so that nobody joins without passing the privacy choices. */}
       <Button
         variant={shared ? "primary" : "secondary"}
         label={t(shared ? "common.continue" : "contacts.step.skip")}

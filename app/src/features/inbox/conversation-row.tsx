@@ -2,7 +2,7 @@ import type { Conversation, NewMessage } from "@orbit/contract/api/chat";
 import { excerpt } from "@orbit/contract/message-preview";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { typingIn } from "@/data/live";
 import { unreadIn } from "@/data/sync/chats";
@@ -17,6 +17,9 @@ import { Text } from "@/ui/text";
 import { themedStyles } from "@/ui/theme";
 import { type ColorRole, radius, space } from "@/ui/tokens";
 import { Touchable } from "@/ui/touchable";
+
+/** Past this text size, the time would leave only a letter or two of the name beside it. */
+const CROWDED_FROM = 1.5;
 
 function describeOwn({ text }: NewMessage): string {
   return describeMessage({ text: excerpt(text), hasPhoto: false, unsent: false });
@@ -52,6 +55,7 @@ export const ConversationRow = memo(function ConversationRow({
 }): ReactNode {
   const { id, lastMessageAt: at, muted } = conversation;
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const unread = useChats((chats) => unreadIn(chats, conversation));
   const [summary, color] = useSummary(conversation, unread);
   const name = nameIn(conversation);
@@ -71,7 +75,7 @@ export const ConversationRow = memo(function ConversationRow({
     >
       <Avatar url={conversation.avatarUrl} size={56} />
       <Column gap="xs" style={styles.fill}>
-        <Row gap="sm">
+        <Row gap="sm" wrap={fontScale > CROWDED_FROM}>
           <Text variant="heading" numberOfLines={1} style={styles.shrink}>
             {name}
           </Text>

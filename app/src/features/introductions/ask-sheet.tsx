@@ -6,6 +6,7 @@ import { NoteSheet } from "@/features/connections/note-sheet";
 import { useTieAction } from "@/features/connections/use-tie-action";
 import { t } from "@/i18n";
 import { RadioGroup } from "@/ui/choices";
+import { Avatar } from "@/ui/photo";
 
 export function AskSheet({ person, onClose }: { person: Person; onClose(): void }): ReactNode {
   const { personId, firstName: name, mutuals } = person;
@@ -29,7 +30,11 @@ export function AskSheet({ person, onClose }: { person: Person; onClose(): void 
       {mutuals.length > 1 && (
         <RadioGroup
           label={t("introductions.ask.who")}
-          options={mutuals.map((face) => ({ value: face.personId, label: face.firstName }))}
+          options={mutuals.map((face) => ({
+            value: face.personId,
+            label: face.firstName,
+            leading: <Avatar url={face.avatarUrl} size={32} />,
+          }))}
           value={chosen.personId}
           onChange={setChosenId}
         />

@@ -27,6 +27,7 @@ export function InvitationForm({
   return (
     <Column gap="lg">
       <RadioGroup
+        pills
         label={t("invitations.form.who")}
         options={USES.map((count) => ({
           value: count,
@@ -36,6 +37,7 @@ export function InvitationForm({
         onChange={setMaxUses}
       />
       <RadioGroup
+        pills
         label={t("invitations.form.howLong")}
         options={DAYS.map((count) => ({
           value: count,

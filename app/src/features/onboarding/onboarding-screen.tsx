@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from "react";
 import { ContactsStep } from "@/features/contacts/contacts-step";
+import { t } from "@/i18n";
 import { Screen } from "@/ui/screen";
 import { Loading, Skeleton } from "@/ui/skeleton";
 import { space } from "@/ui/tokens";
@@ -16,7 +17,10 @@ const screens: Record<Step, ComponentType<{ onboarding: Onboarding }>> = {
   photos: PhotosStep,
   details: DetailsStep,
   contacts: ({ onboarding }) => (
-    <StepScreen onboarding={onboarding}>
+    <StepScreen
+      onboarding={onboarding}
+      heading={{ title: t("contacts.step.title"), lead: t("contacts.intro") }}
+    >
       <ContactsStep onDone={() => onboarding.send({ type: "next", from: "contacts" })} />
     </StepScreen>
   ),

@@ -13,8 +13,7 @@ import type { Onboarding } from "./use-onboarding";
 
 interface StepScreenProps {
   onboarding: Onboarding;
-  /** Left out by a step that brings its own. */
-  heading?: { title: string; lead: string };
+  heading: { title: string; lead: string };
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -50,14 +49,12 @@ export function StepScreen({
       }
       footer={footer}
     >
-      {heading && (
-        <Column gap="sm" style={styles.heading}>
-          <Text variant="display" heading={1}>
-            {heading.title}
-          </Text>
-          <Text color="textMuted">{heading.lead}</Text>
-        </Column>
-      )}
+      <Column gap="sm" style={styles.heading}>
+        <Text variant="display" heading={1}>
+          {heading.title}
+        </Text>
+        <Text color="textMuted">{heading.lead}</Text>
+      </Column>
       {children}
     </Screen>
   );

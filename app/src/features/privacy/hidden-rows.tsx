@@ -28,7 +28,9 @@ export function HiddenRow({ hide: { id, createdAt } }: { hide: Hide }): ReactNod
   async function askToUnhide(): Promise<void> {
     const sure = await confirm({
       title: t("privacy.unhide.title"),
-      message: t("privacy.unhide.message", { name }),
+      message: known?.name
+        ? t("privacy.unhide.message", { name })
+        : t("privacy.unhide.unnamedMessage"),
       confirmLabel: t("privacy.unhide.confirm"),
     });
     if (sure) await unhide.run({ params: { id } });

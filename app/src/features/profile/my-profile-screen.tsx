@@ -7,6 +7,7 @@ import { useMe, useRoute } from "@/data/use-route";
 import { t } from "@/i18n";
 import { Button } from "@/ui/button";
 import { Loaded } from "@/ui/error-state";
+import { Icon } from "@/ui/icon";
 import { IconButton } from "@/ui/icon-button";
 import { Notice } from "@/ui/notice";
 import { Photo } from "@/ui/photo";
@@ -15,7 +16,10 @@ import { Skeleton } from "@/ui/skeleton";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { radius, space } from "@/ui/tokens";
+import { Touchable } from "@/ui/touchable";
 import { ProfileDetails } from "./profile-details";
+
+const edit = (): void => router.push("/profile/edit");
 
 export function MyProfileScreen(): ReactNode {
   const profile = useRoute(profileRoutes.own);
@@ -64,12 +68,7 @@ function MyProfile({ profile }: { profile: OwnProfile }): ReactNode {
         {t("profiles.nameAndAge", { name: firstName, age: ageOn(birthDate, Date.now()) })}
       </Text>
       <Row wrap>
-        <Button
-          icon="pencil"
-          label={t("common.edit")}
-          style={styles.action}
-          onPress={() => router.push("/profile/edit")}
-        />
+        <Button icon="pencil" label={t("common.edit")} style={styles.action} onPress={edit} />
         <Button
           icon="eye"
           variant="secondary"
@@ -90,6 +89,18 @@ function MyProfile({ profile }: { profile: OwnProfile }): ReactNode {
   );
 }
 
+function AddTile(): ReactNode {
+  return (
+    <Touchable aria-label={t("profiles.photos.add")} onPress={edit} style={styles.fill}>
+      <Photo
+        url={null}
+        placeholder={<Icon name="imagePlus" size={22} color="textMuted" />}
+        style={styles.fill}
+      />
+    </Touchable>
+  );
+}
+
 /** The main photo large, and the others in two rows beside it. */
 function Mosaic({ photos }: Pick<OwnProfile, "photos">): ReactNode {
   const [main, ...others] = photos.map(({ url }, index) => (
@@ -100,6 +111,8 @@ function Mosaic({ photos }: Pick<OwnProfile, "photos">): ReactNode {
       style={styles.fill}
     />
   ));
+  // Three would leave one of them a wide slot, which cuts off a face.
+  if (others.length === 3) others.push(<AddTile key="add" />);
   const split = Math.floor(others.length / 2);
   return (
     <View style={[styles.mosaic, styles.row]}>

@@ -40,6 +40,7 @@ export function ReportSheet({ personId, name, onBlock, ...sheet }: ReportSheetPr
         {t("safety.report.intro", { count: moderationLimits.evidenceMessages })}
       </Text>
       <RadioGroup
+        pills
         label={t("safety.report.reason")}
         options={reportReason.options.map((value) => ({
           value,

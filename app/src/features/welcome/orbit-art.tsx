@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
+import { badgeIcons } from "@/features/orbit/badge";
 import { t } from "@/i18n";
 import { Icon, type IconName } from "@/ui/icon";
 import { rider } from "@/ui/mark-shape";
@@ -107,12 +108,12 @@ export function OrbitArt(): ReactNode {
         {size >= BADGES_FROM && (
           <>
             <Badge
-              icon="bookUser"
+              icon={badgeIcons.contact}
               label={t("accounts.welcome.friend")}
               style={{ left: scaled(2), top: scaled(66) }}
             />
             <Badge
-              icon="waypoints"
+              icon={badgeIcons.secondDegree}
               label={t("accounts.welcome.friendOfFriend")}
               style={{ right: scaled(-2), top: scaled(32) }}
             />

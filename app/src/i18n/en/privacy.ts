@@ -5,11 +5,11 @@ export const privacy = {
     anyone: "Anyone who saved it",
     mutual: "Only people I saved too",
     nobody: "Nobody",
-    note: "Your connections' connections can see you whichever you choose.",
+    note: "Whichever you choose, friends of your connections can see you.",
   },
   pause: {
     label: "Pause my profile",
-    hint: "Leave every orbit but your connections'. Your chats carry on.",
+    hint: "Only your connections see you. Your chats carry on.",
   },
   hidden: {
     title: "Hidden from",
@@ -42,7 +42,8 @@ export const privacy = {
     label: "Unhide",
     named: "Unhide: {{name}}",
     title: "Stop hiding?",
-    message: "This person will be able to see you again: {{name}}.",
+    message: "{{name}} will be able to see you again.",
+    unnamedMessage: "This person will be able to see you again.",
     confirm: "Stop hiding",
   },
   export: {
