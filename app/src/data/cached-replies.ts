@@ -1,7 +1,7 @@
 import type { CallArguments, RawInput } from "@orbit/contract/client";
 import type { Page, Reply, Route } from "@orbit/contract/route";
 import type { QueryKey } from "@tanstack/react-query";
-import { keyOf } from "./query-cache";
+import { keyOf, readAgain } from "./query-cache";
 import { queryClient, session } from "./session";
 
 export type ItemOf<R extends Route> = Reply<R> extends Page<infer Item> ? Item : never;
@@ -14,9 +14,7 @@ export function replyKey(route: Route, shape: "one" | "pages", input: unknown): 
 /** Fetches again whatever is on screen from these routes, and marks the rest of them stale. */
 export async function invalidate(...routes: Route[]): Promise<void> {
   const { owner } = session.getState();
-  await Promise.all(
-    routes.map((route) => queryClient.invalidateQueries({ queryKey: keyOf(owner, route) })),
-  );
+  await Promise.all(routes.map((route) => readAgain(queryClient, keyOf(owner, route))));
 }
 
 /** Changes what `useRoute` shows, without a fetch. */

@@ -1,6 +1,8 @@
 import { chatLimits } from "@orbit/contract/api/chat";
 import type { MemberEvent, ServerFrame } from "@orbit/contract/events";
 import { createStore } from "zustand/vanilla";
+import { isTransient } from "./api";
+import { readAgain } from "./query-cache";
 import { queryClient, session } from "./session";
 import type { Account } from "./session-store";
 import { without } from "./sync/chats";
@@ -34,7 +36,7 @@ function refreshReplies(): void {
   refreshDue = true;
   setTimeout(() => {
     refreshDue = false;
-    void queryClient.invalidateQueries({ queryKey: [session.getState().owner] });
+    void readAgain(queryClient, [session.getState().owner]);
   }, REFRESH_DELAY_MS);
 }
 
@@ -45,6 +47,8 @@ function onFrame(frame: ServerFrame): void {
       return;
     case "ready":
       connections.setState((count) => count + 1);
+      // The server is back, which the device's own network state does not show.
+      void queryClient.invalidateQueries({ predicate: ({ state }) => isTransient(state.error) });
       return;
     case "typing":
       setTyping(frame.conversationId, true);

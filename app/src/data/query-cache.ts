@@ -1,3 +1,5 @@
+import { orbitRoutes } from "@orbit/contract/api/orbit";
+import { profileRoutes } from "@orbit/contract/api/profiles";
 import type { Route } from "@orbit/contract/route";
 import { DAY } from "@orbit/contract/time";
 import {
@@ -5,6 +7,7 @@ import {
   dehydrate,
   hydrate,
   type Query,
+  QueryCache,
   QueryClient,
   type QueryKey,
 } from "@tanstack/react-query";
@@ -19,7 +22,14 @@ const SAVE_DELAY_MS = 250;
 const STORAGE_KEY = "replies/2";
 
 export function createQueryClient(): QueryClient {
-  const queryClient = new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({
+      // No event says that a contact or a friend's friend has gone, but their refused profile does.
+      onError(error, { queryKey: [owner, path] }): void {
+        if (path === profileRoutes.person.path && !isTransient(error))
+          void readAgain(queryClient, keyOf(String(owner), orbitRoutes.list));
+      },
+    }),
     defaultOptions: {
       queries: {
         gcTime: KEEP_MS,
@@ -40,6 +50,18 @@ export function createQueryClient(): QueryClient {
 /** Every key starts with its owner, so one account's replies can never be shown to another. */
 export function keyOf(owner: string, route: Route, ...rest: unknown[]): QueryKey {
   return [owner, route.path, ...rest];
+}
+
+/** Fetches again what is on screen under this key, and marks the rest stale. */
+export async function readAgain(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // TanStack Query lets a first load finish instead of restarting it, and its reply may predate the change.
+  const firstLoads = queryClient.getQueryCache().findAll({
+    queryKey,
+    fetchStatus: "fetching",
+    predicate: ({ state }) => state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
 }
 
 /** A reply is kept through a failed refresh, but not once the server has refused it. */

@@ -4,6 +4,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
 import { type ItemOf, replyKey } from "./cached-replies";
 import { type HeldPage, type HeldPages, isNear, type Place } from "./held-pages";
+import { showFailure } from "./show-failure";
 import { type ReadArguments, type ReadOptions, useRead } from "./use-route";
 
 export interface Pages<Item> {
@@ -17,6 +18,9 @@ export interface Pages<Item> {
   /** Says where the member is in the list. Until it is called, a refresh reads every page held. */
   reportInView?(item: Item): void;
 }
+
+/** How many are under way. One pull can refresh several lists, and a failure is said once. */
+let refreshes = 0;
 
 /** An item's `id`, or else its `personId`. */
 export function itemKey(item: unknown): string {
@@ -82,7 +86,13 @@ export function usePages<R extends Route>(
           if (onlyRefreshed && hasNextPage) void fetchNextPage({ cancelRefetch: false });
         });
     },
-    refetch,
+    async refetch(): Promise<void> {
+      refreshes++;
+      const { error, isRefetchError } = await refetch();
+      refreshes--;
+      // The list stays on screen, so nothing else would say that it is out of date.
+      if (isRefetchError && refreshes === 0) showFailure(error);
+    },
     reportInView(item): void {
       const index = pageOf.get(itemKey(item));
       if (index !== undefined) setInView(index);
