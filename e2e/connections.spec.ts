@@ -192,3 +192,24 @@ test("a connection's open profile goes the moment they block the viewer", async 
   await button(page, "Back to Orbit").click();
   await expect.poll(() => namesOnGrid(page)).toEqual(["Cy"]);
 });
+
+test("the second half of a double tap misses the request that slides up", async ({ people }) => {
+  const ana = await people.join("Ana");
+  for (const name of ["Ben", "Cy"]) await request(await people.join(name), ana);
+  const page = await ana.open("/inbox?tab=requests");
+  const accept = (name: string) => row(page, name).getByRole("button", { name: /^Accept/ });
+  const watched = await accept("Ben").evaluateHandle((element) => {
+    const seen = new Set<string>();
+    new MutationObserver(() => seen.add(getComputedStyle(element).pointerEvents)).observe(
+      document.body,
+      { subtree: true, attributes: true },
+    );
+    return seen;
+  });
+
+  await accept("Cy").click();
+
+  await expect.poll(() => watched.evaluate((seen) => seen.has("none"))).toBe(true);
+  await accept("Ben").click();
+  await expect(page.getByText("No requests")).toBeVisible();
+});

@@ -5,15 +5,24 @@ import { t } from "@/i18n";
 import { EmptyState } from "@/ui/empty-state";
 import { Divider, ListRow } from "@/ui/list";
 import { PagedList } from "@/ui/paged-list";
+import { Steady } from "@/ui/steady";
 import { AskRow, OfferRow } from "./introduction-rows";
 import { RequestRow } from "./request-row";
 import { type Received, useReceived } from "./use-requests";
 
+function rowFor(item: Received): ReactElement {
+  if ("asker" in item) return <AskRow ask={item} />;
+  if ("introducer" in item) return <OfferRow offer={item} />;
+  return <RequestRow request={item} />;
+}
+
 // The list reuses rows, so the key keeps one person's spinner or swipe from passing to the next.
-function renderRow(item: Received): ReactElement {
-  if ("asker" in item) return <AskRow key={item.id} ask={item} />;
-  if ("introducer" in item) return <OfferRow key={item.id} offer={item} />;
-  return <RequestRow key={item.id} request={item} />;
+function renderRow(item: Received, index: number): ReactElement {
+  return (
+    <Steady key={item.id} place={index}>
+      {rowFor(item)}
+    </Steady>
+  );
 }
 
 export function RequestsTab(): ReactNode {

@@ -4,14 +4,23 @@ import { EmptyState } from "@/ui/empty-state";
 import { Divider } from "@/ui/list";
 import { PagedList } from "@/ui/paged-list";
 import { Screen } from "@/ui/screen";
+import { Steady } from "@/ui/steady";
 import { AcceptedOfferRow, MadeRow, SentAskRow, SentRequestRow } from "./sent-rows";
 import { type Sent, useSent } from "./use-requests";
 
-function renderRow(item: Sent): ReactElement {
+function rowFor(item: Sent): ReactElement {
   if ("people" in item) return <MadeRow made={item} />;
-  if ("asker" in item) return <SentAskRow key={item.id} ask={item} />;
-  if ("introducer" in item) return <AcceptedOfferRow key={item.id} offer={item} />;
-  return <SentRequestRow key={item.id} request={item} />;
+  if ("asker" in item) return <SentAskRow ask={item} />;
+  if ("introducer" in item) return <AcceptedOfferRow offer={item} />;
+  return <SentRequestRow request={item} />;
+}
+
+function renderRow(item: Sent, index: number): ReactElement {
+  return (
+    <Steady key={item.id} place={index}>
+      {rowFor(item)}
+    </Steady>
+  );
 }
 
 export function SentScreen(): ReactNode {

@@ -3,6 +3,7 @@ import { ContactsStep } from "@/features/contacts/contacts-step";
 import { t } from "@/i18n";
 import { Screen } from "@/ui/screen";
 import { Loading, Skeleton } from "@/ui/skeleton";
+import { Steady } from "@/ui/steady";
 import { space } from "@/ui/tokens";
 import { BasicsStep } from "./basics-step";
 import { CityStep } from "./city-step";
@@ -46,5 +47,9 @@ export function OnboardingScreen(): ReactNode {
 function CurrentStep({ stored }: { stored: Draft }): ReactNode {
   const onboarding = useOnboarding(stored);
   const Current = screens[onboarding.draft.step];
-  return <Current onboarding={onboarding} />;
+  return (
+    <Steady place={onboarding.draft.step} style={{ flex: 1 }}>
+      <Current onboarding={onboarding} />
+    </Steady>
+  );
 }

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
 
 export function openPerson(personId: string): void {
-  router.push(`/people/${personId}`);
+  router.navigate(`/people/${personId}`);
 }

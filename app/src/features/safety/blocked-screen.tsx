@@ -10,6 +10,7 @@ import { PagedList } from "@/ui/paged-list";
 import { Screen } from "@/ui/screen";
 import { SkeletonRows } from "@/ui/skeleton";
 import { Row } from "@/ui/stack";
+import { Steady } from "@/ui/steady";
 import { ListIntro } from "./list-intro";
 import { PersonMenu } from "./person-menu";
 import { useBlocking } from "./use-blocking";
@@ -48,7 +49,11 @@ export function BlockedScreen(): ReactNode {
         header={blocked.items?.length ? <ListIntro>{t("safety.blocked.intro")}</ListIntro> : null}
         skeleton={<SkeletonRows avatar={false} />}
         ItemSeparatorComponent={Divider}
-        renderItem={(person) => <BlockedRow key={person.personId} {...person} />}
+        renderItem={(person, index) => (
+          <Steady key={person.personId} place={index}>
+            <BlockedRow {...person} />
+          </Steady>
+        )}
         empty={
           <EmptyState
             icon="ban"
