@@ -232,3 +232,18 @@ test("one tap enters the demo", async ({ privateServer }) => {
   await press(page, "Explore the demo");
   await expect(page.getByText("Connected").first()).toBeVisible();
 });
+
+test("a code outlives a reload, and is found in a pasted line", async ({ people, server }) => {
+  const phone = newNumber();
+  const page = await people.visit("/sign-in/phone");
+  await field(page, "Phone number").fill(phone);
+  const code = await server.codeFor(phone, () => press(page, "Send code"));
+  await field(page, "Code").waitFor();
+
+  await page.reload();
+  await field(page, "Phone number").fill(phone);
+  await press(page, "Send code");
+  await field(page, "Code").fill(`Code for ${phone}: ${code}. It lasts 10 minutes.`);
+
+  await expect(page).toHaveURL(/onboarding/);
+});

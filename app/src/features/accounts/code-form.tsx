@@ -13,6 +13,12 @@ import { useSubmit } from "./use-submit";
 
 const { codeDigits } = accountLimits;
 
+/** A whole pasted message is cut down to its code, whatever other digits it holds. */
+function codeIn(text: string): string {
+  const whole = text.match(/\d+/g)?.findLast((digits) => digits.length === codeDigits);
+  return whole ?? text.replace(/\D/g, "").slice(0, codeDigits);
+}
+
 export interface TypedCode {
   code: string;
   /** Empty unless the form asks for one. */
@@ -34,9 +40,8 @@ export function CodeForm({ withPassword, onSubmit }: CodeFormProps): ReactNode {
   );
   const submit = useSubmit(form, { label: t("common.continue"), field: "code", action: onSubmit });
 
-  /** A whole pasted message is cut down to its code. */
   function type(text: string): void {
-    const code = asciiDigits(text).replace(/\D/g, "").slice(0, codeDigits);
+    const code = codeIn(asciiDigits(text));
     const changed = code !== form.getValues("code");
     form.setValue("code", code);
     form.clearErrors("code");

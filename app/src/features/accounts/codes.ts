@@ -1,6 +1,7 @@
 import { accountLimits, accountRoutes } from "@orbit/contract/api/accounts";
 import { ApiError } from "@orbit/contract/errors";
 import { session } from "@/data/session";
+import { deviceStorage } from "@/device/storage";
 import { deviceVerifier } from "./verifier";
 
 export type AddressKind = "phone" | "email";
@@ -21,22 +22,24 @@ export interface SentCode {
   membersOnly?: boolean | undefined;
 }
 
-let last: SentCode | undefined;
+/** When this device last asked for a code, and not for which address. */
+const LAST_SENT_KEY = "lastCodeSent";
 
 export async function sendCode(to: Address): Promise<SentCode> {
-  const earlier = last?.to.value === to.value ? last : undefined;
   const verifier = await deviceVerifier();
   const named = to.kind === "phone" ? { phone: to.value } : { email: to.value };
   try {
     const reply = await session
       .getState()
       .api(accountRoutes.sendCode, { body: { ...named, verifier } });
-    last = { ...reply, to, verifier, sentAt: Date.now() };
-    return last;
+    const sent = { ...reply, sentAt: Date.now() };
+    await deviceStorage.set(LAST_SENT_KEY, JSON.stringify(sent));
+    return { ...sent, to, verifier };
   } catch (error) {
-    // Someone who steps back and then forward again still has the code from a moment ago.
-    const tooSoon = error instanceof ApiError && error.code === "codeTooSoon";
-    if (tooSoon && earlier && Date.now() - earlier.sentAt < accountLimits.codeGapMs) return earlier;
+    if (!(error instanceof ApiError && error.code === "codeTooSoon")) throw error;
+    // Someone who steps back, or whose app restarts while they fetch the code, still has that code.
+    const earlier = JSON.parse((await deviceStorage.get(LAST_SENT_KEY)) ?? "{}");
+    if (Date.now() - earlier.sentAt < accountLimits.codeGapMs) return { ...earlier, to, verifier };
     throw error;
   }
 }
