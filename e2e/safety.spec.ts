@@ -2,6 +2,7 @@ import { safetyRoutes } from "@orbit/contract/api/safety";
 import { pair } from "./support/chat-screen.ts";
 import { button, chooseFromMenu } from "./support/orbit.ts";
 import { openSetting } from "./support/safety.ts";
+import { field } from "./support/sign-in.ts";
 import { expect, screenshot, test } from "./support/test.ts";
 
 test("someone who blocked first is reported and blocked from Past connections", async ({
@@ -65,4 +66,17 @@ test("the terms and privacy notice open signed out, with the operator's contact"
     await expect(page.getByText("help@example.com", { exact: true })).toBeVisible();
     await screenshot(page, name);
   }
+});
+
+test("a report that is being written in a chat outlasts a block", async ({ people }) => {
+  const { ana, ben, chat } = await pair(people);
+  const page = await ana.open(chat);
+  await chooseFromMenu(page, "Ben", "Report");
+  const note = field(page, "Anything to add? (optional)");
+  await note.fill("He threatened me");
+
+  await ben.call(safetyRoutes.block, { params: { personId: ana.id } });
+
+  await expect(page.getByText("This chat isn't available")).toBeAttached();
+  await expect(note).toHaveValue("He threatened me");
 });

@@ -1,6 +1,6 @@
 import type { Conversation } from "@orbit/contract/api/chat";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { showFailure } from "@/data/show-failure";
 import { useOfflineReason } from "@/data/use-online";
@@ -42,23 +42,28 @@ export function ChatTitle({ conversation }: { conversation: Conversation }): Rea
   );
 }
 
-export function ChatMenu({ conversation }: { conversation: Conversation }): ReactNode {
-  const { id, personId, firstName, deleted, muted } = conversation;
+/** It outlasts the conversation, so that a block cannot end a report that is being written. */
+export function ChatMenu({ conversation }: { conversation: Conversation | undefined }): ReactNode {
   const { calls } = useSync();
   const disabledReason = useOfflineReason();
+  const [last, setLast] = useState(conversation);
+  if (conversation && conversation !== last) setLast(conversation);
+  if (!last) return null;
+  const { id, personId, firstName, deleted, muted } = last;
   return (
     <PersonMenu
       personId={personId}
       firstName={deleted ? null : firstName}
       onGone={() => router.dismissTo(INBOX)}
       extraItems={[
-        !deleted && {
-          label: t(muted ? "chat.unmute" : "chat.mute"),
-          hint: muted ? undefined : t("chat.muteHint"),
-          icon: muted ? "bell" : "bellOff",
-          disabledReason,
-          onPress: () => calls.choose(id, { muted: !muted }).catch(showFailure),
-        },
+        conversation &&
+          !deleted && {
+            label: t(muted ? "chat.unmute" : "chat.mute"),
+            hint: muted ? undefined : t("chat.muteHint"),
+            icon: muted ? "bell" : "bellOff",
+            disabledReason,
+            onPress: () => calls.choose(id, { muted: !muted }).catch(showFailure),
+          },
       ]}
     />
   );

@@ -75,7 +75,7 @@ function Chat({ id }: { id: string }): ReactNode {
   const { title, menu, composer } = useMemo(
     () => ({
       title: conversation && <ChatTitle conversation={conversation} />,
-      menu: conversation && <ChatMenu conversation={conversation} />,
+      menu: <ChatMenu conversation={conversation} />,
       composer: conversation && !conversation.deleted && <Composer conversation={conversation} />,
     }),
     [conversation],
