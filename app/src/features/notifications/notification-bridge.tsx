@@ -11,7 +11,7 @@ import { useUnreadWarnings } from "@/features/safety/notices";
 import { leadsTo } from "./leads-to";
 import { askOnFirstArrival } from "./use-permission";
 import { usePush } from "./use-push";
-import { notificationsFor } from "./wording";
+import { notificationsFor, withdrawnBy } from "./wording";
 
 /** Events that arrive this close together, as they do in catching up, are weighed as one burst. */
 const BURST_MS = 400;
@@ -39,6 +39,8 @@ export function NotificationBridge(): null {
     const burst: MemberEvent[] = [];
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stop = onMemberEvent((event) => {
+      const withdrawn = withdrawnBy(event);
+      if (withdrawn) notifier.dismiss((path) => path === withdrawn).catch(ignore);
       if (burst.push(event) === 1) timer = setTimeout(() => announce(burst.splice(0)), BURST_MS);
     });
     const stopCatchUps = connections.subscribe(() => caughtUp(burst));

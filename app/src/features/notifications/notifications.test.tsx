@@ -31,6 +31,18 @@ test("a message shows a notification, and a tap opens its chat", async () => {
   expect(await screen.findByLabelText("Message")).toBeOnTheScreen();
 });
 
+test("unsending a message takes its notification back", async () => {
+  const [ana, ben] = [await members.join(server, "Ana"), await members.join(server, "Ben")];
+  const params = { id: await members.connect(ana, ben), uuid: crypto.randomUUID() };
+  await openLive(ana);
+  await ben.call(chatRoutes.send, { params, body: { text: "Wrong chat" } });
+  await waitFor(() => expect(phone.notifications).toMatchObject([{ body: "Wrong chat" }]));
+
+  await ben.call(chatRoutes.unsend, { params });
+
+  await waitFor(() => expect(phone.notifications).toEqual([]));
+});
+
 test("a burst that was missed becomes one summary", async () => {
   const ana = await members.join(server, "Ana");
   await openLive(ana);

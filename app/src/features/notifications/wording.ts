@@ -28,15 +28,24 @@ function wordsFor(event: MemberEvent): Omit<LocalNotification, "path"> | undefin
   }
 }
 
+/** The screen whose notification this event takes back: a chat that has gone, or had a message unsent. */
+export function withdrawnBy(event: MemberEvent): string | undefined {
+  if (event.type === "messageChanged" && event.message.unsent)
+    return `/chat/${event.message.conversationId}`;
+  if (event.type === "conversation" && !event.conversation) return `/chat/${event.conversationId}`;
+}
+
 /** The latest for each screen. Past a few, those that the inbox lists become one summary. */
 export function notificationsFor(
   events: MemberEvent[],
   choices: NotificationChoices,
   isInView: (path: string) => boolean,
 ): LocalNotification[] {
-  const wanted = events.flatMap((event) => {
+  const withdrawnAt = new Map(events.map((event, index) => [withdrawnBy(event), index]));
+  const wanted = events.flatMap((event, index) => {
     const cue = cueOf(event);
-    const words = cue && isWanted(cue, choices) && !isInView(cue.path) && wordsFor(event);
+    if (!cue || index < (withdrawnAt.get(cue.path) ?? 0)) return [];
+    const words = isWanted(cue, choices) && !isInView(cue.path) && wordsFor(event);
     return words ? { ...words, path: cue.path } : [];
   });
   const latest = [...new Map(wanted.map((one) => [one.path, one])).values()];
