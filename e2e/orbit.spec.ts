@@ -1,4 +1,5 @@
 import { button, cards, namesOnGrid } from "./support/orbit.ts";
+import { field } from "./support/sign-in.ts";
 import { connect, expect, request, screenshot, shareContacts, test } from "./support/test.ts";
 
 async function anaWithEveryBadge(people) {
@@ -114,4 +115,17 @@ test("a grid that fails to load can be tried again", async ({ people }) => {
   await page.unrouteAll();
   await button(page, "Try again").click();
   await expect(cards(page, "Ben")).toBeVisible();
+});
+
+test("offline, a name is found among the cards that the device holds", async ({ people }) => {
+  const ana = await people.join("Ana");
+  await shareContacts(ana, await people.join("Ben"), await people.join("Zoë"));
+  const page = await ana.open();
+  await expect(cards(page)).toHaveCount(2);
+
+  await page.context().setOffline(true);
+  await button(page, "Find by name").click();
+  await field(page, "First name").fill("zoe");
+
+  await expect.poll(() => namesOnGrid(page)).toEqual(["Zoë"]);
 });

@@ -1,6 +1,7 @@
 import type { CallArguments, RawInput } from "@orbit/contract/client";
 import type { Page, Reply, Route } from "@orbit/contract/route";
 import type { QueryKey } from "@tanstack/react-query";
+import type { HeldPages } from "./held-pages";
 import { keyOf, readAgain } from "./query-cache";
 import { queryClient, session } from "./session";
 
@@ -15,6 +16,12 @@ export function replyKey(route: Route, shape: "one" | "pages", input: unknown): 
 export async function invalidate(...routes: Route[]): Promise<void> {
   const { owner } = session.getState();
   await Promise.all(routes.map((route) => readAgain(queryClient, keyOf(owner, route))));
+}
+
+/** What the device holds of a list, without a fetch. */
+export function heldItems<R extends Route>(route: R, ...[input]: CallArguments<R>): ItemOf<R>[] {
+  const held = queryClient.getQueryData<HeldPages<ItemOf<R>>>(replyKey(route, "pages", input));
+  return held?.pages.flatMap((page) => page.items) ?? [];
 }
 
 /** Changes what `useRoute` shows, without a fetch. */
