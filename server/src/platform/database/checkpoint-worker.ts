@@ -1,17 +1,43 @@
+import { fdatasyncSync } from "node:fs";
 import { parentPort, workerData } from "node:worker_threads";
 import Sqlite from "better-sqlite3";
 
-const RESTART_AT_PAGES = 12_000;
+const LOOK_EVERY_MS = 100;
+const BURST_PAGES = 1500;
+const RESTART_AT_PAGES = 16_000;
 const INSIST_AT_PAGES = 100_000;
 const FEW_PAGES = 400;
 const MAX_PASSES = 8;
 
-const connection = new Sqlite(workerData as string);
+/** How long the log is, and how much of it is in the database, in pages. */
+interface LogState {
+  log: number;
+  checkpointed: number;
+}
+
+const { file, descriptor } = workerData as { file: string; descriptor: number };
+const connection = new Sqlite(file);
 connection.pragma("synchronous = FULL");
 
-/** How long the log is, and how much of it is now in the database. */
-function copyLog(): { log: number; checkpointed: number } {
-  return (connection.pragma("wal_checkpoint(PASSIVE)") as [ReturnType<typeof copyLog>])[0];
+function runCheckpoint(mode: "NOOP" | "PASSIVE"): LogState {
+  return (connection.pragma(`wal_checkpoint(${mode})`) as [LogState])[0];
+}
+
+/** SQLite flushes only the copy that reaches the log's end, which would leave every flush to the writer. */
+function copyLog(): LogState {
+  const state = runCheckpoint("PASSIVE");
+  fdatasyncSync(descriptor);
+  return state;
+}
+
+let lastLength = 0;
+
+/** Steady, light writing changes the same few pages again and again, so its log is left to grow. */
+function isDue(): boolean {
+  const { log, checkpointed } = runCheckpoint("NOOP");
+  const added = log < lastLength ? log : log - lastLength;
+  lastLength = log;
+  return checkpointed < log && (added === 0 || added >= BURST_PAGES || log >= RESTART_AT_PAGES);
 }
 
 /**
@@ -35,11 +61,11 @@ function checkpoint(): void {
 
 const timer = setInterval(() => {
   try {
-    checkpoint();
+    if (isDue()) checkpoint();
   } catch {
     // The log keeps what could not be copied, and a full disk is reported by the writes that meet it.
   }
-}, 200);
+}, LOOK_EVERY_MS);
 
 parentPort?.once("message", () => {
   clearInterval(timer);

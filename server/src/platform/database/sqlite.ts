@@ -1,8 +1,8 @@
-import { Worker } from "node:worker_threads";
 import Sqlite from "better-sqlite3";
-import { Kysely, type SqliteDatabase, SqliteDialect, sql } from "kysely";
+import { Kysely, type SqliteDatabase, SqliteDialect } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Log } from "../log.ts";
+import { startCheckpoints } from "./checkpoints.ts";
 import type { Database } from "./database.ts";
 
 function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
@@ -33,32 +33,19 @@ export function openSqlite(file: string | undefined, log: Log): Database {
   connection.pragma("temp_store = MEMORY");
   // The worker keeps the log short; this bounds it at a gigabyte if the worker stops.
   connection.pragma("wal_autocheckpoint = 250000");
-  // The file keeps its usual size, since a commit that must grow it costs a second flush.
-  connection.pragma("journal_size_limit = 100000000");
-
-  const checkpoints = file
-    ? new Worker(new URL("./checkpoint-worker.ts", import.meta.url), { workerData: file })
-    : undefined;
-  checkpoints?.on("error", (err) => log.error({ err }, "checkpoints stopped"));
-  const checkpointsEnded = new Promise((resolve) =>
-    checkpoints ? checkpoints.once("exit", resolve) : resolve(0),
-  );
+  // Growing the file costs a commit a second flush, and cutting it stalls one, so it is seldom cut.
+  connection.pragma("journal_size_limit = 500000000");
 
   const db: Database["db"] = new Kysely({
     dialect: new SqliteDialect({ database: withStatementCache(connection) }),
   });
-  checkpoints?.on("message", () => {
-    sql`pragma wal_checkpoint(PASSIVE)`
-      .execute(db)
-      .catch((err: Error) => log.warn({ err }, "could not finish a checkpoint"));
-  });
+  const stopCheckpoints = file ? startCheckpoints(file, db, log) : undefined;
   return {
     db,
     notifyOthers: () => {},
     onNotified: () => {},
     async [Symbol.asyncDispose](): Promise<void> {
-      checkpoints?.postMessage("stop");
-      await checkpointsEnded;
+      using _file = await stopCheckpoints?.();
       await db.destroy();
     },
   };
