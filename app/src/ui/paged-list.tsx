@@ -9,6 +9,7 @@ import { ErrorState } from "./error-state";
 import { ListCell } from "./list-cell";
 import { Loading, SkeletonRows } from "./skeleton";
 import { Spinner } from "./spinner";
+import { Steady } from "./steady";
 import { useColors } from "./theme";
 import { layout, space } from "./tokens";
 
@@ -25,11 +26,22 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, "data" | "rend
   header?: ReactElement | null;
   /** The padding at each side. */
   gutter?: number;
+  /** Rows act on one tap. Then neither a spinner, a swipe nor a double tap passes from one row to the next. */
+  rowsAct?: boolean;
 }
 
 /** A list with pull to refresh, endless scroll, and its loading, empty, error and offline states. */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
-  const { pages, renderItem, empty, skeleton, header, gutter = layout.gutter, ...list } = props;
+  const {
+    pages,
+    renderItem,
+    empty,
+    skeleton,
+    header,
+    gutter = layout.gutter,
+    rowsAct,
+    ...list
+  } = props;
   const { items, error } = pages;
   const colors = useColors();
   const online = useOnline();
@@ -37,8 +49,15 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
   const padding = { paddingHorizontal: gutter, paddingBottom: space.lg };
 
   const renderCell = useCallback(
-    ({ item, index }: { item: Item; index: number }) => renderItem(item, index),
-    [renderItem],
+    ({ item, index }: { item: Item; index: number }) =>
+      rowsAct ? (
+        <Steady key={itemKey(item)} place={index}>
+          {renderItem(item, index)}
+        </Steady>
+      ) : (
+        renderItem(item, index)
+      ),
+    [renderItem, rowsAct],
   );
 
   async function refresh(): Promise<void> {

@@ -5,24 +5,14 @@ import { t } from "@/i18n";
 import { EmptyState } from "@/ui/empty-state";
 import { Divider, ListRow } from "@/ui/list";
 import { PagedList } from "@/ui/paged-list";
-import { Steady } from "@/ui/steady";
 import { AskRow, OfferRow } from "./introduction-rows";
 import { RequestRow } from "./request-row";
 import { type Received, useReceived } from "./use-requests";
 
-function rowFor(item: Received): ReactElement {
+function renderRow(item: Received): ReactElement {
   if ("asker" in item) return <AskRow ask={item} />;
   if ("introducer" in item) return <OfferRow offer={item} />;
   return <RequestRow request={item} />;
-}
-
-// The list reuses rows, so the key keeps one person's spinner or swipe from passing to the next.
-function renderRow(item: Received, index: number): ReactElement {
-  return (
-    <Steady key={item.id} place={index}>
-      {rowFor(item)}
-    </Steady>
-  );
 }
 
 export function RequestsTab(): ReactNode {
@@ -30,6 +20,7 @@ export function RequestsTab(): ReactNode {
     <PagedList
       pages={useReceived()}
       renderItem={renderRow}
+      rowsAct
       ItemSeparatorComponent={Divider}
       header={
         <View>

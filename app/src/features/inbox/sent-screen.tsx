@@ -4,23 +4,14 @@ import { EmptyState } from "@/ui/empty-state";
 import { Divider } from "@/ui/list";
 import { PagedList } from "@/ui/paged-list";
 import { Screen } from "@/ui/screen";
-import { Steady } from "@/ui/steady";
 import { AcceptedOfferRow, MadeRow, SentAskRow, SentRequestRow } from "./sent-rows";
 import { type Sent, useSent } from "./use-requests";
 
-function rowFor(item: Sent): ReactElement {
+function renderRow(item: Sent): ReactElement {
   if ("people" in item) return <MadeRow made={item} />;
   if ("asker" in item) return <SentAskRow ask={item} />;
   if ("introducer" in item) return <AcceptedOfferRow offer={item} />;
   return <SentRequestRow request={item} />;
-}
-
-function renderRow(item: Sent, index: number): ReactElement {
-  return (
-    <Steady key={item.id} place={index}>
-      {rowFor(item)}
-    </Steady>
-  );
 }
 
 export function SentScreen(): ReactNode {
@@ -29,6 +20,7 @@ export function SentScreen(): ReactNode {
       <PagedList
         pages={useSent()}
         renderItem={renderRow}
+        rowsAct
         ItemSeparatorComponent={Divider}
         empty={
           <EmptyState

@@ -10,7 +10,6 @@ import { PagedList } from "@/ui/paged-list";
 import { Screen } from "@/ui/screen";
 import { SkeletonRows } from "@/ui/skeleton";
 import { Row } from "@/ui/stack";
-import { Steady } from "@/ui/steady";
 import { ListIntro } from "./list-intro";
 import { PersonMenu } from "./person-menu";
 import { useBlocking } from "./use-blocking";
@@ -49,11 +48,8 @@ export function BlockedScreen(): ReactNode {
         header={blocked.items?.length ? <ListIntro>{t("safety.blocked.intro")}</ListIntro> : null}
         skeleton={<SkeletonRows avatar={false} />}
         ItemSeparatorComponent={Divider}
-        renderItem={(person, index) => (
-          <Steady key={person.personId} place={index}>
-            <BlockedRow {...person} />
-          </Steady>
-        )}
+        renderItem={(person) => <BlockedRow {...person} />}
+        rowsAct
         empty={
           <EmptyState
             icon="ban"
