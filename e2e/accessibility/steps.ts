@@ -17,10 +17,12 @@ export function controlOf(page: Page, step: Step, translate = (words: string) =>
 }
 
 /** Takes the step by keyboard. */
-export function perform(step: Step, control: Locator): Promise<void> {
+export async function perform(step: Step, control: Locator): Promise<void> {
   const press = () => control.press("Enter");
   if (typeof step === "string") return press();
-  return "type" in step
-    ? control.fill(step.type)
-    : answerFileChooser(control.page(), step.file, press);
+  if ("type" in step) return control.fill(step.type);
+  const page = control.page();
+  await answerFileChooser(page, step.file, press);
+  // A file is read with no request to wait for, and ends in its contacts or in a problem.
+  await page.getByRole("checkbox").or(page.getByRole("main").getByRole("alert")).first().waitFor();
 }
