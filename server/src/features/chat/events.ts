@@ -8,7 +8,7 @@ import { findConversation } from "./inbox.ts";
 import { type MessageKey, placeOf, readRows, showRows } from "./messages.ts";
 import { readThreads, type Thread } from "./threads.ts";
 
-export interface Readable {
+interface Readable {
   userId: string;
   thread: Pick<Thread, "readSeq" | "unread" | "muted" | "otherStatus">;
   message: Message;
@@ -51,28 +51,25 @@ const firstNames = prepared((db, argument: Argument<{ ids: string }>) =>
     .where(oneOf(db, "userId", argument("ids"))),
 );
 
-export async function messageEvents(
-  db: Db,
-  items: (Readable | undefined)[],
-): Promise<(ChatEvent | undefined)[]> {
-  const senders = items.flatMap((item) =>
-    item && shouldNotify(item) ? item.message.senderId : [],
-  );
-  const rows = await firstNames(db, { ids: JSON.stringify(senders) });
-  const names = new Map(rows.map(({ userId, firstName }) => [userId, firstName]));
-  return items.map((item) => {
-    if (!item) return undefined;
-    const { message, thread } = item;
-    const notify = shouldNotify(item);
-    const title = (notify && names.get(message.senderId)) || "";
-    const body = notify ? excerpt(message.text) || "Photo" : "";
-    return { type: "message", message, unread: thread.unread, notify, title, body };
-  });
+export function messageEvent(item: Readable, senderName: string | null | undefined): ChatEvent {
+  const { message, thread } = item;
+  const notify = shouldNotify(item);
+  const title = (notify && senderName) || "";
+  const body = notify ? excerpt(message.text) || "Photo" : "";
+  return { type: "message", message, unread: thread.unread, notify, title, body };
 }
 
 export const messageSent: EventKind<MessageKey> = {
   name: "message",
-  render: async ({ db }, events) => messageEvents(db, await readable(db, events)),
+  async render({ db }, events): Promise<(ChatEvent | undefined)[]> {
+    const items = await readable(db, events);
+    const senders = items.flatMap((item) =>
+      item && shouldNotify(item) ? item.message.senderId : [],
+    );
+    const rows = await firstNames(db, { ids: JSON.stringify(senders) });
+    const names = new Map(rows.map(({ userId, firstName }) => [userId, firstName]));
+    return items.map((item) => item && messageEvent(item, names.get(item.message.senderId)));
+  },
 };
 
 export const messageChanged: EventKind<MessageKey> = {

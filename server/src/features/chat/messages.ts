@@ -22,9 +22,11 @@ export function placeOf({ conversationId, seq }: MessageKey): string {
   return `${conversationId}:${seq}`;
 }
 
+const messageKeys = jsonRows({ conversationId: "text", seq: "bigint" });
+
 const rowsAt = prepared((db, argument: Argument<{ keys: string }>) =>
   db
-    .selectFrom(jsonRows(db, argument("keys"), { conversationId: "text", seq: "bigint" }).as("key"))
+    .selectFrom(messageKeys.table(db, argument("keys")).as("key"))
     .crossJoin("messages")
     .whereRef("messages.conversationId", "=", "key.conversationId")
     .whereRef("messages.seq", "=", "key.seq")
@@ -32,7 +34,7 @@ const rowsAt = prepared((db, argument: Argument<{ keys: string }>) =>
 );
 
 export async function readRows(db: Db, keys: MessageKey[]): Promise<MessageRow[]> {
-  return keys.length > 0 ? rowsAt(db, { keys: JSON.stringify(keys) }) : [];
+  return keys.length > 0 ? rowsAt(db, { keys: messageKeys.encode(keys) }) : [];
 }
 
 function reactionsTo(row: MessageRow): Message["reactions"] {

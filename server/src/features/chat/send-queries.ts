@@ -1,4 +1,3 @@
-import { participantsOf } from "@orbit/contract/api/chat";
 import { sql } from "kysely";
 import type { Db } from "#platform/database/database";
 import { jsonRows } from "#platform/database/json-rows";
@@ -10,22 +9,23 @@ import type { MessageRow } from "./messages.ts";
 export interface SendFacts {
   /** Of the sender's account, or null if their sign-in has ended. */
   status: Tables["users"]["status"] | null;
+  firstName: string | null;
   /** Where the message with this id is, if this send is a repeat. */
   storedSeq: number | null;
   replyToSeq: number | null;
 }
 
+const askedSends = jsonRows({
+  userId: "text",
+  signInId: "text",
+  conversationId: "text",
+  id: "text",
+  replyTo: "text",
+});
+
 const factsOf = prepared((db, argument: Argument<{ sends: string }>) =>
   db
-    .selectFrom(
-      jsonRows(db, argument("sends"), {
-        at: "bigint",
-        signInId: "text",
-        conversationId: "text",
-        id: "text",
-        replyTo: "text",
-      }).as("send"),
-    )
+    .selectFrom(askedSends.table(db, argument("sends")).as("send"))
     .select((send) => {
       const inThread = send
         .selectFrom("messages")
@@ -38,6 +38,11 @@ const factsOf = prepared((db, argument: Argument<{ sends: string }>) =>
           .select("status")
           .whereRef("signIns.id", "=", "send.signInId")
           .as("status"),
+        send
+          .selectFrom("profiles")
+          .select("firstName")
+          .whereRef("profiles.userId", "=", "send.userId")
+          .as("firstName"),
         inThread.whereRef("messages.id", "=", "send.id").as("storedSeq"),
         inThread.whereRef("messages.id", "=", "send.replyTo").as("replyToSeq"),
       ];
@@ -47,19 +52,12 @@ const factsOf = prepared((db, argument: Argument<{ sends: string }>) =>
 
 export function readFacts(
   db: Db,
-  sends: { signInId: string; conversationId: string; id: string; replyTo?: string | null }[],
+  sends: Parameters<typeof askedSends.encode>[0],
 ): Promise<SendFacts[]> {
-  const asked = sends.map(({ signInId, conversationId, id, replyTo }, at) => ({
-    at,
-    signInId,
-    conversationId,
-    id,
-    replyTo,
-  }));
-  return factsOf(db, { sends: JSON.stringify(asked) });
+  return factsOf(db, { sends: askedSends.encode(sends) });
 }
 
-const newColumns = {
+const newMessages = jsonRows({
   conversationId: "text",
   seq: "bigint",
   id: "text",
@@ -68,28 +66,36 @@ const newColumns = {
   photo: "text",
   replyToSeq: "bigint",
   createdAt: "bigint",
-} as const;
+});
 
 const insertMessages = prepared((db, argument: Argument<{ rows: string }>) =>
   db
     .insertInto("messages")
-    .columns(Object.keys(newColumns) as (keyof typeof newColumns)[])
-    .expression(db.selectFrom(jsonRows(db, argument("rows"), newColumns).as("sent")).selectAll()),
+    .columns(newMessages.columns)
+    .expression(
+      db.selectFrom(newMessages.table(db, argument("rows")).as("sent")).select(newMessages.columns),
+    ),
 );
 
-const sideColumns = { userId: "text", id: "text", lastSeq: "bigint", received: "bigint" } as const;
+/** What a conversation gained: `sent` messages from `senderId`, and `answered` from the other person. */
+const advances = jsonRows({
+  id: "text",
+  lastSeq: "bigint",
+  senderId: "text",
+  sent: "bigint",
+  answered: "bigint",
+});
 
-const advanceSides = prepared((db, argument: Argument<{ sides: string; now: number }>) =>
+const advanceSides = prepared((db, argument: Argument<{ added: string; now: number }>) =>
   db
     .updateTable("conversations")
-    .from(jsonRows(db, argument("sides"), sideColumns).as("side"))
+    .from(advances.table(db, argument("added")).as("added"))
     .set((row) => ({
-      lastSeq: row.ref("side.lastSeq"),
-      unread: sql`unread + side.received`,
+      lastSeq: row.ref("added.lastSeq"),
+      unread: sql`unread + case "userId" when added."senderId" then added.answered else added.sent end`,
       lastMessageAt: argument("now"),
     }))
-    .whereRef("conversations.userId", "=", "side.userId")
-    .whereRef("conversations.id", "=", "side.id")
+    .whereRef("conversations.id", "=", "added.id")
     .returning(["conversations.userId", "conversations.id", "readSeq", "unread", "muted"]),
 );
 
@@ -98,14 +104,14 @@ type AdvancedSide = Awaited<ReturnType<typeof advanceSides>>[number];
 /** Adds the messages, given in order, and moves both inboxes on. */
 export async function storeMessages({ db, now }: Tx, rows: MessageRow[]): Promise<AdvancedSide[]> {
   if (rows.length === 0) return [];
-  const sides = [...Map.groupBy(rows, (row) => row.conversationId)].flatMap(([id, added]) =>
-    participantsOf(id).map((userId) => ({
-      userId,
-      id,
-      lastSeq: added.at(-1)?.seq,
-      received: added.filter((row) => row.senderId !== userId).length,
-    })),
+  const added = Array.from(
+    Map.groupBy(rows, (row) => row.conversationId),
+    ([id, inThread]) => {
+      const { seq: lastSeq, senderId } = inThread.at(-1) as MessageRow;
+      const sent = inThread.filter((row) => row.senderId === senderId).length;
+      return { id, lastSeq, senderId, sent, answered: inThread.length - sent };
+    },
   );
-  await insertMessages(db, { rows: JSON.stringify(rows) });
-  return advanceSides(db, { sides: JSON.stringify(sides), now });
+  await insertMessages(db, { rows: newMessages.encode(rows) });
+  return advanceSides(db, { added: advances.encode(added), now });
 }

@@ -3,7 +3,7 @@ import { ApiError } from "@orbit/contract/errors";
 import { attachPhoto, maySendPhoto } from "#features/photos/uses";
 import type { Context } from "#platform/context";
 import type { Tx } from "#platform/database/transaction";
-import { messageEvents, messageSent, type Readable } from "./events.ts";
+import { messageEvent, messageSent } from "./events.ts";
 import { type MessageRow, placeOf, readRows, showRows } from "./messages.ts";
 import { readFacts, type SendFacts, storeMessages } from "./send-queries.ts";
 import { readThreads, type Thread } from "./threads.ts";
@@ -18,6 +18,7 @@ export interface Send extends NewMessage {
 /** The sends of one commit. It remembers what it has accepted, since none of that is stored yet. */
 class Batch {
   readonly accepted = new Map<string, MessageRow>();
+  readonly senderNames = new Map<string, string | null>();
   readonly #lastSeqs = new Map<string, number>();
   readonly #tx: Tx;
 
@@ -61,6 +62,7 @@ class Batch {
       createdAt: now,
     };
     this.#lastSeqs.set(conversationId, seq);
+    this.senderNames.set(userId, facts.firstName);
     this.accepted.set(conversationId + id, row);
     if (photo) await attachPhoto(this.#tx, photo, { kind: "message", usedBy: placeOf(row) });
     return row;
@@ -68,29 +70,24 @@ class Batch {
 }
 
 /** Stores new messages and tells both people of each, from what is already at hand. */
-async function deliver(tx: Tx, rows: MessageRow[], messages: Message[]): Promise<void> {
+async function deliver(
+  tx: Tx,
+  batch: Batch,
+  messageOf: (row: MessageRow) => Message,
+): Promise<void> {
+  const rows = [...batch.accepted.values()];
   const sides = Map.groupBy(await storeMessages(tx, rows), (side) => side.id);
-  const items = messages.flatMap((message) =>
-    (sides.get(message.conversationId) ?? []).map(
-      ({ userId, readSeq, unread, muted }): Readable => ({
-        userId,
-        message,
-        thread: { readSeq, unread, muted, otherStatus: "active" },
-      }),
-    ),
-  );
-  const events = await messageEvents(tx.db, items);
-  for (const [
-    index,
-    {
-      userId,
-      message: { conversationId, seq },
-    },
-  ] of items.entries())
-    tx.publish(messageSent, userId, { conversationId, seq }, events[index]);
+  for (const message of rows.map(messageOf)) {
+    const { conversationId, seq, senderId } = message;
+    for (const { userId, readSeq, unread, muted } of sides.get(conversationId) ?? []) {
+      const thread = { readSeq, unread, muted, otherStatus: "active" } as const;
+      const event = messageEvent({ userId, message, thread }, batch.senderNames.get(senderId));
+      tx.publish(messageSent, userId, { conversationId, seq }, event);
+    }
+  }
 }
 
-/** Text messages take five statements a batch, however many there are. */
+/** Text messages take four statements a batch, however many there are. */
 async function sendAll(tx: Tx, sends: Send[]): Promise<(Message | Error)[]> {
   const facts = await readFacts(tx.db, sends);
   const threads = await readThreads(tx.db, sends);
@@ -104,8 +101,7 @@ async function sendAll(tx: Tx, sends: Send[]): Promise<(Message | Error)[]> {
     (await showRows(tx.db, rows)).map((message, index) => [rows[index], message]),
   );
   const messageOf = (row: MessageRow): Message => shown.get(row) as Message;
-  const accepted = [...batch.accepted.values()];
-  await deliver(tx, accepted, accepted.map(messageOf));
+  await deliver(tx, batch, messageOf);
   return outcomes.map((outcome) => (outcome instanceof Error ? outcome : messageOf(outcome)));
 }
 

@@ -20,15 +20,15 @@ export type Thread = Pick<
 /** A suspended person's thread is hidden like the rest of them, and comes back with them. */
 export const READABLE_STATUSES: readonly Thread["otherStatus"][] = ["active", "deleted"];
 
+const threadKeys = jsonRows({ userId: "text", conversationId: "text" });
+
 const threadsAt = prepared((db, argument: Argument<{ keys: string }>) =>
   db
-    .selectFrom(
-      jsonRows(db, argument("keys"), { at: "bigint", userId: "text", id: "text" }).as("key"),
-    )
+    .selectFrom(threadKeys.table(db, argument("keys")).as("key"))
     .crossJoin("conversations")
     .crossJoin("users as other")
     .whereRef("conversations.userId", "=", "key.userId")
-    .whereRef("conversations.id", "=", "key.id")
+    .whereRef("conversations.id", "=", "key.conversationId")
     .whereRef("other.id", "=", "conversations.otherId")
     .where("open", "=", 1)
     .where("other.status", "in", READABLE_STATUSES)
@@ -38,9 +38,8 @@ const threadsAt = prepared((db, argument: Argument<{ keys: string }>) =>
 
 /** In the keys' order. Undefined covers blocked, disconnected and missing conversations alike. */
 export async function readThreads(db: Db, keys: ThreadKey[]): Promise<(Thread | undefined)[]> {
-  const asked = keys.map(({ userId, conversationId }, at) => ({ at, userId, id: conversationId }));
   const threads = new Array<Thread | undefined>(keys.length);
-  for (const row of await threadsAt(db, { keys: JSON.stringify(asked) })) threads[row.at] = row;
+  for (const row of await threadsAt(db, { keys: threadKeys.encode(keys) })) threads[row.at] = row;
   return threads;
 }
 

@@ -7,20 +7,27 @@ type RowOf<Shape extends Columns> = {
   [Name in keyof Shape]: Shape[Name] extends "text" ? string : number;
 };
 
-/**
- * A table of the objects in one JSON parameter, so that a batch of any size shares one `prepared`
- * statement. Put it first and use left joins: SQLite then looks each row up by its key.
- */
-export function jsonRows<const Shape extends Columns>(
-  db: Db,
-  json: Expression<string>,
-  shape: Shape,
-): RawBuilder<RowOf<Shape>> {
-  const columns = Object.entries(shape);
-  if (isPostgres(db)) {
-    const typed = columns.map(([name, type]) => sql`${sql.id(name)} ${sql.raw(type)}`);
-    return sql`(select * from json_to_recordset(${json}::json) as r(${sql.join(typed)}))`;
-  }
-  const read = columns.map(([name]) => sql`value ->> ${sql.lit(name)} as ${sql.id(name)}`);
-  return sql`(select ${sql.join(read)} from jsonb_each(${json}))`;
+/** Rows passed as one JSON parameter, so that a batch of any size shares one `prepared` statement. */
+export interface JsonRows<Shape extends Columns> {
+  readonly columns: (keyof Shape & string)[];
+  encode(rows: readonly { [Name in keyof Shape]?: RowOf<Shape>[Name] | null }[]): string;
+  /** `at` is a row's index. Put this table first and use cross joins: SQLite then looks each row up by its key. */
+  table(db: Db, json: Expression<string>): RawBuilder<RowOf<Shape> & { at: number }>;
+}
+
+export function jsonRows<const Shape extends Columns>(shape: Shape): JsonRows<Shape> {
+  const columns: (keyof Shape & string)[] = Object.keys(shape);
+  return {
+    columns,
+    encode: (rows) => JSON.stringify(rows.map((row) => columns.map((name) => row[name]))),
+    table(db, json): RawBuilder<RowOf<Shape> & { at: number }> {
+      const read = Object.entries(shape).map(([name, type], index) => {
+        const cast = sql.raw(isPostgres(db) ? `::${type}` : "");
+        return sql`(value ->> ${sql.lit(index)})${cast} as ${sql.id(name)}`;
+      });
+      return isPostgres(db)
+        ? sql`(select ordinality - 1 as at, ${sql.join(read)} from jsonb_array_elements(${json}::jsonb) with ordinality)`
+        : sql`(select key as at, ${sql.join(read)} from jsonb_each(${json}))`;
+    },
+  };
 }

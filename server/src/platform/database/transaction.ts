@@ -2,7 +2,6 @@ import type { MemberEvent } from "@orbit/contract/events";
 import { newId } from "../ids.ts";
 import { reserveNumbers } from "./counters.ts";
 import type { Db } from "./database.ts";
-import { fileEventsIfDue } from "./file-events.ts";
 import { insertAll } from "./insert-all.ts";
 
 /** An event or job, as far as storing one needs: its name, and the type of what it carries. */
@@ -11,9 +10,16 @@ export interface Named<Payload> {
   readonly payloadType?: Payload;
 }
 
-/** The events of one commit, up to `lastSeq`. Those that their rule has rendered are here by `seq`. */
+export interface StoredEvent {
+  seq: number;
+  userId: string;
+  name: string;
+  payload: string;
+}
+
+/** The events of one commit, in order. Those that their rule has rendered are also here by `seq`. */
 export interface CommittedEvents {
-  readonly lastSeq: number;
+  readonly stored: readonly StoredEvent[];
   readonly rendered: ReadonlyMap<number, MemberEvent>;
 }
 
@@ -92,23 +98,19 @@ export class Tx {
     if (events.length === 0) return undefined;
     const first = await reserveNumbers(db, "events", events.length);
     const lastSeq = first + events.length - 1;
-    await insertAll(
-      db,
-      "events",
-      events.map(({ userId, name, payload }, index) => ({
-        seq: first + index,
-        createdAt: now,
-        userId,
-        name,
-        payload,
-      })),
-    );
-    await fileEventsIfDue(db, first, lastSeq);
+    const stored = events.map(({ userId, name, payload }, index) => ({
+      seq: first + index,
+      createdAt: now,
+      userId,
+      name,
+      payload,
+    }));
+    await insertAll(db, "events", stored);
     const rendered = new Map<number, MemberEvent>();
     // Only the last rule's, since a later one, such as a block, may change what an earlier one saw.
     const latest = (batch.at(-1) as Tx).#events;
     for (const [index, event] of latest.entries())
       if (event.rendered) rendered.set(lastSeq - latest.length + 1 + index, event.rendered);
-    return { lastSeq, rendered };
+    return { stored, rendered };
   }
 }

@@ -4,6 +4,7 @@ import { setImmediate } from "node:timers/promises";
 import { CompiledQuery, sql } from "kysely";
 import type { Clock } from "../clock.ts";
 import { type Db, isPostgres } from "./database.ts";
+import { EventFiler } from "./file-events.ts";
 import { type CommittedEvents, Tx } from "./transaction.ts";
 
 const MAX_BATCH = 500;
@@ -23,8 +24,9 @@ interface Write {
   promise: PromiseWithResolvers<unknown>;
 }
 
-async function lock(db: Db, names: string[]): Promise<void> {
-  if (!isPostgres(db) || names.length === 0) return;
+async function lockTouched(db: Db, batch: Write[]): Promise<void> {
+  const names = batch.flatMap((write) => write.touched);
+  if (names.length === 0) return;
   const keys = new Set(names.map((name) => hash("md5", name, "buffer").readIntBE(0, 6)));
   const inOrder = [...keys].sort((one, other) => one - other);
   await sql`select pg_advisory_xact_lock(key) from unnest(${inOrder}::bigint[]) as key`.execute(db);
@@ -38,6 +40,7 @@ export class Writer extends EventEmitter<{ events: [CommittedEvents]; jobs: [] }
   readonly #db: Db;
   readonly #clock: Clock;
   readonly #queue: Write[] = [];
+  readonly #filer = new EventFiler();
   #running: Promise<void> | undefined;
 
   constructor(db: Db, clock: Clock) {
@@ -96,10 +99,7 @@ export class Writer extends EventEmitter<{ events: [CommittedEvents]; jobs: [] }
   }
 
   async #apply(db: Db, batch: Write[]): ReturnType<typeof Tx.flush> {
-    await lock(
-      db,
-      batch.flatMap((write) => write.touched),
-    );
+    if (isPostgres(db)) await lockTouched(db, batch);
     const now = this.#clock.now();
     const applied: Tx[] = [];
     const groups = [...Map.groupBy(batch, (write) => write.rule)];
@@ -121,6 +121,8 @@ export class Writer extends EventEmitter<{ events: [CommittedEvents]; jobs: [] }
       }
       await db.executeQuery(RELEASE);
     }
-    return Tx.flush(db, now, applied);
+    const queued = await Tx.flush(db, now, applied);
+    if (queued.events) await this.#filer.fileIfDue(db, queued.events.stored);
+    return queued;
   }
 }

@@ -2,18 +2,12 @@ import type { MemberEvent } from "@orbit/contract/events";
 import { sql } from "kysely";
 import type { Context } from "../context.ts";
 import { type Argument, prepared } from "../database/sql.ts";
+import type { StoredEvent } from "../database/transaction.ts";
 import { commonEvents } from "./kinds.ts";
 
 export const EVENTS_PER_READ = 500;
 /** Few enough that even the longest messages stay within one socket's backlog. */
 export const EVENTS_PER_CATCH_UP = 32;
-
-export interface StoredEvent {
-  seq: number;
-  userId: string;
-  name: string;
-  payload: string;
-}
 
 const columns = ["seq", "userId", "name", "payload"] as const;
 

@@ -3,7 +3,7 @@ import { ApiError } from "@orbit/contract/errors";
 import { closeCodes, realtimeLimits, type ServerFrame } from "@orbit/contract/events";
 import type { Authenticate, Caller, Context } from "../context.ts";
 import { readCounter } from "../database/counters.ts";
-import type { CommittedEvents } from "../database/transaction.ts";
+import type { CommittedEvents, StoredEvent } from "../database/transaction.ts";
 import { singleFlight } from "../single-flight.ts";
 import {
   EVENTS_PER_CATCH_UP,
@@ -11,7 +11,6 @@ import {
   eventsAfter,
   memberEventsBetween,
   renderEvents,
-  type StoredEvent,
 } from "./event-log.ts";
 import { accessChanged } from "./kinds.ts";
 
@@ -55,12 +54,17 @@ export class Hub extends EventEmitter<{ joined: [Subscriber]; left: [Subscriber]
   readonly pump = singleFlight(async () => {
     this.#head ??= await readCounter(this.#context.db, "events");
     for (let more = true; more; ) {
-      const events: StoredEvent[] = await eventsAfter(this.#context.db, { after: this.#head });
+      const own = this.#latestCommit?.stored ?? [];
+      const known: readonly StoredEvent[] = own[0]?.seq === this.#head + 1 ? own : [];
+      const read: StoredEvent[] = await eventsAfter(this.#context.db, {
+        after: this.#head + known.length,
+      });
+      const events = known.concat(read);
       this.#head = events.at(-1)?.seq ?? this.#head;
       const awaited = events.filter((event) => this.#live.has(event.userId));
-      more = events.length === EVENTS_PER_READ;
+      more = read.length === EVENTS_PER_READ;
       const commit = this.#latestCommit;
-      const isNewest = !more && commit?.lastSeq === this.#head;
+      const isNewest = !more && commit?.stored.at(-1)?.seq === this.#head;
       await this.#deliver(
         awaited,
         (userId) => this.subscribersOf(userId),
