@@ -12,6 +12,8 @@ import type { Settings } from "#platform/settings";
 import { openStorage } from "#platform/storage";
 
 export interface ContextOptions {
+  /** Unset for a command, which may run beside the server. */
+  isServer?: boolean;
   settings: Settings;
   /** The data folder. Without one, nothing is written to disk. */
   folder?: string;
@@ -40,7 +42,7 @@ export async function openContext(options: ContextOptions): Promise<OpenContext>
   const { settings, folder, demo, clock = systemClock, print = console.log } = options;
   const log = options.log ?? createLog(settings.ORBIT_LOG_LEVEL);
   const opened = new AsyncDisposableStack();
-  const { database, media, keys } = opened.use(await openStorage(settings, folder, log));
+  const { database, media, keys } = opened.use(await openStorage(settings, folder, log, options));
   const writer = opened.use(new Writer(database.db, clock));
 
   const wakeups: Wakeups = new EventEmitter();

@@ -39,7 +39,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await using started = new AsyncDisposableStack();
   if (options.folder && !options.settings.DATABASE_URL)
     started.use(claimDataFolder(options.folder));
-  const { context, wakeups } = started.use(await openContext(options));
+  const { context, wakeups } = started.use(await openContext({ ...options, isServer: true }));
   for (const feature of context.features) await feature.checkAtStart?.(context);
   await options.seed?.(context);
   await context.graph.current();

@@ -44,13 +44,14 @@ export async function openStorage(
   settings: Settings,
   folder: string | undefined,
   log: Log,
+  role: { isServer?: boolean } = {},
 ): Promise<Storage> {
   await using opened = new AsyncDisposableStack();
   if (folder) refuseUnfinishedRestore(folder);
   const database = opened.use(
     settings.DATABASE_URL
       ? await openPostgres(settings.DATABASE_URL, log)
-      : openSqlite(folder && join(folder, databaseFile), log),
+      : openSqlite(folder && join(folder, databaseFile), log, role),
   );
   await migrate(database.db);
   const keys = await keysFor(database.db, settings, folder);

@@ -15,11 +15,14 @@ export function startCheckpoints(file: string, db: Db, log: Log): () => Promise<
   });
   const ended = new Promise((resolve) => worker.once("exit", resolve));
   worker.on("error", (err) => log.error({ err }, "checkpoints stopped"));
-  worker.on("message", () => {
+  function finishCheckpoint(): void {
     sql`pragma wal_checkpoint(PASSIVE)`
       .execute(db)
       .catch((err: Error) => log.warn({ err }, "could not finish a checkpoint"));
-  });
+  }
+  worker.on("message", finishCheckpoint);
+  // If a failed flush ended the last run, its log may be whole only in memory, so no commit should extend it.
+  finishCheckpoint();
   return async () => {
     worker.postMessage("stop");
     await ended;

@@ -47,15 +47,22 @@ test.each([
   expect(flush).toHaveBeenCalledOnce();
 });
 
-test("a write flushes the database's log, also when the database is behind a link", async () => {
+test("the server flushes its log, also behind a link, and a command leaves that to SQLite", async () => {
   using folder = mkdtempDisposableSync(join(tmpdir(), "orbit-test-"));
   symlinkSync("elsewhere.db", join(folder.path, "orbit.db"));
-  await using database = openSqlite(join(folder.path, "orbit.db"), createLog("silent"));
+  await using database = openSqlite(join(folder.path, "orbit.db"), createLog("silent"), {
+    isServer: true,
+  });
+  await using command = openSqlite(join(folder.path, "orbit.db"), createLog("silent"));
+  // Lets the checkpoint at the start finish.
+  await sql`select 1`.execute(database.db);
+  const flush = vi.mocked(startFlusher).mock.results.at(-1)?.value.flush.mockClear();
 
   await sql`create table notes (text)`.execute(database.db);
 
   expect(startFlusher).toHaveBeenLastCalledWith(expect.stringMatching(/elsewhere\.db-wal$/));
-  expect(vi.mocked(startFlusher).mock.results.at(-1)?.value.flush).toHaveBeenCalledOnce();
+  expect(flush).toHaveBeenCalledOnce();
+  expect((await sql`pragma synchronous`.execute(command.db)).rows).toEqual([{ synchronous: 2 }]);
 });
 
 test("a flush that fails ends the process unanswered", () => {
