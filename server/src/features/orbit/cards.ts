@@ -1,18 +1,18 @@
 import type { Face, OrbitEntry } from "@orbit/contract/api/orbit";
 import { photoUrl } from "@orbit/contract/api/photos";
 import { isShownTo } from "@orbit/contract/audiences";
-import { ageOn } from "@orbit/contract/birth-date";
-import { LRUCache } from "lru-cache";
+import { agesOn } from "@orbit/contract/birth-date";
 import type { Context } from "#platform/context";
 import type { Db } from "#platform/database/database";
 import { type Argument, oneOf, prepared } from "#platform/database/sql";
-import type { Network, Node } from "#platform/graph/network";
+import type { Network } from "#platform/graph/network";
+import { CardCache, type CardFields, cardColumns } from "./card-cache.ts";
 import type { Ranked } from "./ranking.ts";
 
 const cardFields = prepared((db, argument: Argument<{ ids: string }>) =>
   db
     .selectFrom("profiles")
-    .select(["userId", "firstName", "birthDate", "avatar", "city", "cityAudience"])
+    .select(cardColumns)
     .where(oneOf(db, "userId", argument("ids"))),
 );
 
@@ -27,32 +27,28 @@ export async function facesOf(db: Db, personIds: readonly string[]): Promise<Map
   );
 }
 
-type CardFields = Awaited<ReturnType<typeof cardFields>>[number];
-
-/** About 30 MB when full. A change to a profile is a change to the graph, which ends its copy here. */
-const CACHED_CARDS = 100_000;
-const caches = new WeakMap<Network, LRUCache<Node, { revision: number; fields?: CardFields }>>();
+/** A change to a profile is a change to the graph, which ends its copy here. */
+const caches = new WeakMap<Network, CardCache>();
 
 async function fieldsFor(
   db: Db,
   network: Network,
   ranks: Ranked[],
 ): Promise<(CardFields | undefined)[]> {
-  const cache = caches.get(network) ?? new LRUCache({ max: CACHED_CARDS });
+  const cache = caches.get(network) ?? new CardCache();
   caches.set(network, cache);
-  const copies = ranks.map(({ node }) => {
-    const copy = cache.get(node);
-    const revision = network.revisionOf(node);
-    return copy?.revision === revision ? copy : { revision };
-  });
-  const missing = ranks.filter((_, index) => !copies[index]?.fields).map((rank) => rank.personId);
-  const rows = missing.length > 0 ? await cardFields(db, { ids: JSON.stringify(missing) }) : [];
+  // Taken before the read, so that a change meanwhile leaves the copy marked as stale.
+  const revisions = ranks.map(({ node }) => network.revisionOf(node));
+  const copies = ranks.map(({ node }, index) => cache.get(node, revisions[index] as number));
+  const missing = ranks.filter((_, index) => !copies[index]).map((rank) => rank.personId);
+  if (missing.length === 0) return copies;
+  const rows = await cardFields(db, { ids: JSON.stringify(missing) });
   const read = new Map(rows.map((row) => [row.userId, row]));
-  return copies.map(({ revision, fields }, index) => {
-    if (fields) return fields;
-    const { node, personId } = ranks[index] as Ranked;
-    cache.set(node, { revision, fields: read.get(personId) });
-    return read.get(personId);
+  return ranks.map((rank, index) => {
+    if (copies[index]) return copies[index];
+    const fields = read.get(rank.personId);
+    if (fields) cache.set(rank.node, revisions[index] as number, fields);
+    return fields;
   });
 }
 
@@ -62,17 +58,17 @@ export async function cardsFor(
   ranks: Ranked[],
 ): Promise<OrbitEntry[]> {
   const profiles = await fieldsFor(db, network, ranks);
-  const now = clock.now();
+  const ageOf = agesOn(clock.now());
   const cards: OrbitEntry[] = [];
-  for (const [index, { personId, kind, mutualCount }] of ranks.entries()) {
+  for (const [index, { kind, mutualCount }] of ranks.entries()) {
     const profile = profiles[index];
     if (!profile) continue;
     cards.push({
-      personId,
+      personId: profile.userId,
       kind,
       mutualCount,
       firstName: profile.firstName,
-      age: ageOn(profile.birthDate, now),
+      age: ageOf(profile.birthDate),
       city: isShownTo(profile.cityAudience, kind) ? profile.city : null,
       avatarUrl: profile.avatar && photoUrl(profile.avatar, "card"),
     });

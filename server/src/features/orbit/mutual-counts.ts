@@ -7,6 +7,8 @@ let scratch = { isBridge: new Uint8Array(), counts: new Int32Array(), reached: n
 export class MutualCounts implements Disposable {
   readonly #network: Network;
   readonly #bridges: Node[];
+  /** How many people are two steps away, once `countAll` has run. */
+  #reached: number | undefined;
 
   constructor(network: Network, bridges: Node[]) {
     this.#network = network;
@@ -23,8 +25,19 @@ export class MutualCounts implements Disposable {
     for (const bridge of bridges) scratch.isBridge[edgeTo(bridge, false)] = 1;
   }
 
+  /** Counts for everyone in one pass, after which `with` only looks its answer up. */
+  countAll(): number {
+    const { counts, reached } = scratch;
+    this.#reached ??= this.#bridges.reduce(
+      (listed, bridge) => tally(this.#network.edgesOf(bridge), counts, reached, listed),
+      0,
+    );
+    return this.#reached;
+  }
+
   with(person: Node): number {
-    const { isBridge } = scratch;
+    const { isBridge, counts } = scratch;
+    if (this.#reached !== undefined) return counts[person] as number;
     const edges = this.#network.edgesOf(person);
     let count = 0;
     for (let index = 0; index < edges.length; index++)
@@ -35,20 +48,20 @@ export class MutualCounts implements Disposable {
   /** Visits everyone two steps away. `visit` returns the least count that is still of interest. */
   forEachReached(visit: (person: Node, count: number) => number): void {
     const { counts, reached } = scratch;
-    let total = 0;
-    for (const bridge of this.#bridges)
-      total = tally(this.#network.edgesOf(bridge), counts, reached, total);
+    const total = this.countAll();
     let least = 1;
     for (let index = 0; index < total; index++) {
       const person = reached[index] as Node;
       const count = counts[person] as number;
-      counts[person] = 0;
       if (count >= least) least = visit(person, count);
     }
   }
 
   [Symbol.dispose](): void {
     for (const bridge of this.#bridges) scratch.isBridge[edgeTo(bridge, false)] = 0;
+    const { counts, reached } = scratch;
+    const total = this.#reached ?? 0;
+    for (let index = 0; index < total; index++) counts[reached[index] as Node] = 0;
   }
 }
 

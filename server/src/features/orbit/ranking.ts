@@ -1,6 +1,6 @@
 import type { OrbitKind } from "@orbit/contract/api/orbit";
 import { orbitKinds } from "@orbit/contract/api/orbit";
-import { type Node, nodeAt } from "#platform/graph/network";
+import { type Network, type Node, nodeAt } from "#platform/graph/network";
 import { MutualCounts } from "./mutual-counts.ts";
 import type { Sight } from "./sight.ts";
 
@@ -13,8 +13,29 @@ export interface Rank {
   personId: string;
 }
 
-export interface Ranked extends Rank {
-  node: Node;
+export class Ranked implements Rank {
+  readonly #network: Network;
+  readonly node: Node;
+  readonly kind: OrbitKind;
+  readonly mutualCount: number;
+  readonly recency: number;
+
+  constructor(
+    network: Network,
+    node: Node,
+    { kind, mutualCount, recency }: Omit<Rank, "personId">,
+  ) {
+    this.#network = network;
+    this.node = node;
+    this.kind = kind;
+    this.mutualCount = mutualCount;
+    this.recency = recency;
+  }
+
+  /** Spelled out only when asked for, which few ranks are. */
+  get personId(): string {
+    return this.#network.idOf(this.node);
+  }
 }
 
 export interface Wanted {
@@ -78,12 +99,14 @@ export function closest(sight: Sight, { count, after, kinds, searchName }: Wante
     if (toBeat && network.degreeOf(person) < toBeat.mutualCount) return;
     const mutualCount = counted ?? mutuals.with(person);
     if (toBeat && (mutualCount - toBeat.mutualCount || recency - toBeat.recency) < 0) return;
-    const rank = { kind, mutualCount, recency, personId: network.idOf(person), node: person };
+    const rank = new Ranked(network, person, { kind, mutualCount, recency });
     if (!after || compare(rank, after) > 0) shortlist.offer(rank);
   }
 
   const placed = new Set<Node>();
   const edges = network.edgesOf(viewer);
+  const wantsSecondDegree = kinds.includes("secondDegree");
+  if (wantsSecondDegree && edges.length + ties.size < count) mutuals.countAll();
   for (let index = 0; index < edges.length; index++) {
     const person = nodeAt(edges[index] as number);
     if (!isNamed(person)) continue;
@@ -101,16 +124,15 @@ export function closest(sight: Sight, { count, after, kinds, searchName }: Wante
     );
     placed.add(person);
   }
-  if (shortlist.last || !kinds.includes("secondDegree")) return shortlist.ranks;
+  if (shortlist.last || !wantsSecondDegree) return shortlist.ranks;
 
   mutuals.forEachReached((person, mutualCount) => {
+    const { last } = shortlist;
+    const joinedAt = network.joinedAt(person);
+    // Thousands tie on their count, so they are turned away before anything else is read.
+    if (last?.mutualCount === mutualCount && joinedAt < last.recency) return mutualCount;
     if (isNamed(person) && !placed.has(person))
-      consider(
-        person,
-        sight.kindOf(person, false, mutualCount),
-        network.joinedAt(person),
-        mutualCount,
-      );
+      consider(person, sight.kindOf(person, false, mutualCount), joinedAt, mutualCount);
     return shortlist.last?.mutualCount ?? 1;
   });
   return shortlist.ranks;
