@@ -15,6 +15,14 @@ export interface SendFacts {
   replyToSeq: number | null;
 }
 
+interface AskedSend {
+  userId: string;
+  signInId: string;
+  conversationId: string;
+  id: string;
+  replyTo?: string | null;
+}
+
 const askedSends = jsonRows({
   userId: "text",
   signInId: "text",
@@ -50,10 +58,7 @@ const factsOf = prepared((db, argument: Argument<{ sends: string }>) =>
     .orderBy("at"),
 );
 
-export function readFacts(
-  db: Db,
-  sends: Parameters<typeof askedSends.encode>[0],
-): Promise<SendFacts[]> {
+export function readFacts(db: Db, sends: AskedSend[]): Promise<SendFacts[]> {
   return factsOf(db, { sends: askedSends.encode(sends) });
 }
 

@@ -7,10 +7,13 @@ type RowOf<Shape extends Columns> = {
   [Name in keyof Shape]: Shape[Name] extends "text" ? string : number;
 };
 
+/** A column that is left out reads as null. */
+type InputOf<Shape extends Columns> = { [Name in keyof Shape]?: RowOf<Shape>[Name] | null };
+
 /** Rows passed as one JSON parameter, so that a batch of any size shares one `prepared` statement. */
 export interface JsonRows<Shape extends Columns> {
   readonly columns: (keyof Shape & string)[];
-  encode(rows: readonly { [Name in keyof Shape]?: RowOf<Shape>[Name] | null }[]): string;
+  encode(rows: readonly InputOf<Shape>[]): string;
   /** `at` is a row's index. Put this table first and use cross joins: SQLite then looks each row up by its key. */
   table(db: Db, json: Expression<string>): RawBuilder<RowOf<Shape> & { at: number }>;
 }
