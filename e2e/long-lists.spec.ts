@@ -58,6 +58,8 @@ test("a long grid keeps its place behind other screens, and refreshes only near 
   }).toPass();
   const name = await lastName();
   const drawn = page.locator('[aria-label$=", Connected"]');
+  // The list draws further ahead the faster it was scrolled, so no fixed count holds here.
+  const drawnInFront = await drawn.count();
 
   await openTab(page, "Inbox");
   await expect(cards(page)).toHaveCount(0);
@@ -65,7 +67,7 @@ test("a long grid keeps its place behind other screens, and refreshes only near 
   await expect(cards(page, name)).toBeInViewport();
   await cards(page, name).click();
   await expect(button(page, `More options for ${name}`)).toBeVisible();
-  expect(await drawn.count()).toBeLessThan(PAGE_SIZE);
+  expect((await drawn.count()) - drawnInFront).toBeLessThan(PAGE_SIZE / 2);
 
   pages.length = 0;
   await chooseFromMenu(page, name, "Block");
