@@ -2,8 +2,8 @@ import { useCallback, useState } from "react";
 import { useSync } from "@/data/use-sync";
 
 export interface Load {
-  /** Never rejects. */
-  run(): Promise<void>;
+  /** Never rejects: it resolves to the failure, if there is one. */
+  run(): Promise<Error | null>;
   /** Whether it has ever succeeded. */
   done: boolean;
   busy: boolean;
@@ -20,8 +20,10 @@ export function useLoad(call: () => Promise<unknown>): Load {
       await restored;
       await call();
       setState({ done: true, busy: false, error: null });
+      return null;
     } catch (error) {
       setState(({ done }) => ({ done, busy: false, error: error as Error }));
+      return error as Error;
     }
   }, [call, restored]);
   return { ...state, run };

@@ -1,5 +1,6 @@
 import { router, useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback, useMemo } from "react";
+import { showFailure } from "@/data/show-failure";
 import { latestFirst } from "@/data/sync/chats";
 import { useChats, useSync } from "@/data/use-sync";
 import { useLoad } from "@/features/chat/use-load";
@@ -20,9 +21,14 @@ export function MessagesTab(): ReactNode {
   const { run, error } = useLoad(useCallback(() => calls.loadInbox(), [calls]));
   useFocusEffect(useCallback(() => void run(), [run]));
 
+  async function refetch(): Promise<void> {
+    const failure = await run();
+    if (failure && items) showFailure(failure);
+  }
+
   return (
     <PagedList
-      pages={{ items, error, refetch: run, hasMore: false, loadingMore: false, loadMore: run }}
+      pages={{ items, error, refetch, hasMore: false, loadingMore: false, loadMore: run }}
       ItemSeparatorComponent={Divider}
       renderItem={(conversation) => <ConversationRow conversation={conversation} />}
       empty={
