@@ -66,6 +66,17 @@ test("a draft is kept through leaving and a reload, and nobody else sees it", as
   await expect(bens.getByRole("button", { name: /^Ana, .*You're connected/ })).toBeVisible();
 });
 
+test("a draft that is sent from one tab leaves the other's composer", async ({ people }) => {
+  const { ana, chat } = await pair(people);
+  const one = await ana.open(chat);
+  await composerIn(one).fill("Only once");
+  const two = await ana.open(chat);
+  await expect(composerIn(two)).toHaveValue("Only once");
+  await two.getByRole("button", { name: "Send", exact: true }).click();
+  await expect(bubble(one, "Only once")).toBeVisible();
+  await expect(composerIn(one)).toHaveValue("");
+});
+
 test("a muted chat still receives, and leaves the badge alone", async ({ people }) => {
   const { ana, ben, chat } = await pair(people);
   const page = await ben.open(chat);
