@@ -1,5 +1,7 @@
+import { conversationIdOf } from "@orbit/contract/api/chat";
 import { connectionRoutes } from "@orbit/contract/api/connections";
 import { safetyRoutes } from "@orbit/contract/api/safety";
+import { storedTexts } from "./support/chat-screen.ts";
 import {
   button,
   cards,
@@ -59,6 +61,19 @@ test("a note arrives with the mutual connections, and is cancelled from Sent req
   await expect(anas.getByText("Nothing is waiting")).toBeVisible();
   await expect(bens.getByText("No requests")).toBeVisible();
   await screenshot(bens, "requests-empty");
+});
+
+test("a note outlasts the other person's request, and opens their chat", async ({ people }) => {
+  const { ana, ben } = await trio(people);
+  const page = await ana.open(`/people/${ben.id}`);
+  await button(page, "Add a note").click();
+  await page.getByRole("textbox", { name: "Note" }).fill(NOTE);
+  await request(ben, ana);
+  await expect(page.getByText("Ben has just asked you too")).toBeVisible();
+  await screenshot(page, "person-note-crossed");
+  await button(page, "Send request").click();
+  await expect(button(page, "Message")).toBeVisible();
+  await expect.poll(() => storedTexts(ben, conversationIdOf(ana.id, ben.id))).toEqual([NOTE]);
 });
 
 test("a request to someone who has left the orbit is still cancelled there", async ({ people }) => {

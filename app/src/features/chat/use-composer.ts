@@ -1,8 +1,6 @@
 import { chatLimits, chatRoutes, type NewMessage } from "@orbit/contract/api/chat";
 import { characterCount } from "@orbit/contract/text";
-import { getRandomBytes } from "expo-crypto";
 import { useRef, useState } from "react";
-import { v7 as uuid } from "uuid";
 import { useStore } from "zustand";
 import { showFailure } from "@/data/show-failure";
 import { emptyDraft } from "@/data/sync/drafts";
@@ -15,6 +13,7 @@ import { toast } from "@/device/toast";
 import { uploadPhoto } from "@/features/photos/upload-photo";
 import { t } from "@/i18n";
 import { quoteOf } from "./entries";
+import { newMessageId } from "./message-id";
 
 export interface Composing {
   draft: NewMessage;
@@ -63,7 +62,7 @@ export function useComposer(id: string): Composing {
     const replyTo = quoteOf(replica.chats.threads[id] ?? [], written.replyTo)?.id;
     const body = chatRoutes.send.body.safeParse({ ...written, replyTo }).data;
     if (!body || uploading) return;
-    outbox.add({ id: uuid({ random: getRandomBytes(16) }), conversationId: id, body }).catch(() => {
+    outbox.add({ id: newMessageId(), conversationId: id, body }).catch(() => {
       edit({ ...written, text: written.text + drafts.get(id).text });
       toast.error(t("chat.composer.notSaved"));
     });

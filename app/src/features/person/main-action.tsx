@@ -1,7 +1,7 @@
 import type { OfferedIntroduction } from "@orbit/contract/api/introductions";
 import type { Person } from "@orbit/contract/api/profiles";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { AnswerButtons } from "@/features/connections/answer-buttons";
 import { useOfferAnswers, useRequestAnswers } from "@/features/connections/answers";
 import { useCancelRequest } from "@/features/connections/use-cancel-request";
@@ -9,7 +9,8 @@ import { t } from "@/i18n";
 import { formatDate } from "@/i18n/dates";
 import { Button } from "@/ui/button";
 import { Text } from "@/ui/text";
-import { RequestButton } from "./request-button";
+import { RequestButton, type RequestButtonProps } from "./request-button";
+import { RequestNote } from "./request-note";
 import { useOffer } from "./use-offer";
 
 interface RequestProps {
@@ -47,7 +48,7 @@ function Offered({ offer }: { offer: OfferedIntroduction }): ReactNode {
   );
 }
 
-function Unconnected({ person }: { person: Person }): ReactNode {
+function Unconnected({ person, onAddNote }: RequestButtonProps): ReactNode {
   const offer = useOffer(person);
   if (offer && !offer.accepted) return <Offered offer={offer} />;
   return (
@@ -57,17 +58,16 @@ function Unconnected({ person }: { person: Person }): ReactNode {
           {t("introductions.accepted", { name: person.firstName })}
         </Text>
       )}
-      <RequestButton person={person} />
+      <RequestButton person={person} onAddNote={onAddNote} />
     </>
   );
 }
 
-/** The one thing to do next with a person, pinned within reach of a thumb. */
-export function MainAction({ person }: { person: Person }): ReactNode {
+function ActionForStanding({ person, onAddNote }: RequestButtonProps): ReactNode {
   const { standing, firstName: name } = person;
   switch (standing.state) {
     case "none":
-      return <Unconnected person={person} />;
+      return <Unconnected person={person} onAddNote={onAddNote} />;
     case "cooldown":
       return (
         <Button
@@ -90,4 +90,16 @@ export function MainAction({ person }: { person: Person }): ReactNode {
         />
       );
   }
+}
+
+/** The one thing to do next with a person, pinned within reach of a thumb. */
+export function MainAction({ person }: { person: Person }): ReactNode {
+  // Kept here, so that a request or introduction that arrives meanwhile takes no note away.
+  const [writing, setWriting] = useState(false);
+  return (
+    <>
+      <ActionForStanding person={person} onAddNote={() => setWriting(true)} />
+      {writing && <RequestNote person={person} onClose={() => setWriting(false)} />}
+    </>
+  );
 }

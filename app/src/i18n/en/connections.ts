@@ -20,6 +20,8 @@ export const connections = {
     optional: "Note (optional)",
     placeholder: "Say how you know each other, or why you'd like to meet",
     send: "Send request",
+    crossed:
+      "{{name}} has just asked you too. Sending connects you, and your note starts the chat.",
     discardTitle: "Discard your note?",
     discardMessage: "It hasn't been sent.",
     discard: "Discard",
