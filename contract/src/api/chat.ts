@@ -5,6 +5,10 @@ import { SECOND } from "../time.ts";
 
 export const chatLimits = {
   text: 2000,
+  /** UTF-16 units of text from one member, so that no script fills the disk. */
+  textPerDay: 50_000_000,
+  /** What a shorter message counts as toward that. */
+  leastCounted: 100,
   /** Characters of a message that an inbox row, a quote or a notification shows. */
   preview: 140,
   /** How long an unsent message is held for moderators. */
@@ -18,6 +22,7 @@ export const chatLimits = {
 export const chatErrors = {
   conversationClosed: { status: 403, message: "This conversation is closed." },
   messageIdTaken: { status: 409, message: "Another message has this id." },
+  messageLimit: { status: 429, message: "You have sent all the messages that a day allows." },
   unsendLimit: {
     status: 429,
     message: `You can unsend ${chatLimits.unsentHeld} messages in a chat in ${chatLimits.unsentKeptDays} days.`,

@@ -12,8 +12,8 @@ export const moderationLimits = {
   evidenceMessages: 50,
   /** More than the daily limits let anyone write to one person in five days. */
   evidenceNotes: 500,
-  /** A deleted member's notes are held for reports if they are newer than this. */
-  recentNoteMs: 30 * DAY,
+  /** A deleted member's notes and chat photos are held for reports if they are newer than this. */
+  recentlySentMs: 30 * DAY,
   earlierActions: 20,
   /** Counted from when the report is closed. */
   reportKeptMs: 90 * DAY,

@@ -99,9 +99,9 @@ export async function liveFullLife(server: TestServer): Promise<FullLife> {
   });
   await moderator.call(moderationRoutes.dismiss, { params: { id: by.id } });
 
-  const later = await upload(ana, 4);
-  await say(ana, ben, "", { photo: later[0] });
-  const regretted = await say(ana, ben, "unsent: a regret", { photo: later[2] });
+  const [inChat, later] = [await upload(ana, 2), await upload(ana, 2)];
+  await say(ana, ben, "", { photo: inChat[0] });
+  const regretted = await say(ana, ben, "unsent: a regret", { photo: inChat[1] });
   await ana.call(chatRoutes.unsend, { params: { id, uuid: regretted.id } });
   await ana.call(profileRoutes.save, { body: { ...body, photos: [...reported, later[1] ?? ""] } });
   const asked = await meetPeople(server, ana, ben);
@@ -128,6 +128,7 @@ export async function liveFullLife(server: TestServer): Promise<FullLife> {
     report: ["report: "],
     reportedPhoto: await withFiles(reported),
     photo: await withFiles(later),
+    chatPhoto: await withFiles(inChat),
   };
   return { ana, asked, moderator, traces };
 }

@@ -72,7 +72,7 @@ export const privacy = {
     kept: {
       title: "What stays for safety",
       message:
-        "Blocks and suspensions follow your number or email for a year. Reports stay until 90 days after they are closed.",
+        "Blocks and suspensions follow your number or email for a year. Reports stay until 90 days after they are closed. Chat photos and notes from your last 30 days can still be reported for 7 days.",
     },
     field: "Type {{word}} to confirm",
     confirm: "Delete my account",

@@ -1,3 +1,4 @@
+import { tellConnections } from "#features/chat/lifecycle";
 import type { Db } from "#platform/database/database";
 import type { Tables } from "#platform/database/tables/all";
 import type { Tx } from "#platform/database/transaction";
@@ -39,6 +40,8 @@ export async function setStatus(
     .execute();
   tx.graphChanged(userId);
   tx.publish(accessChanged, userId, null);
+  // Erasing tells them of a deletion.
+  if (status !== "deleted") tx.enqueue(tellConnections, userId);
 }
 
 export async function statusOf(

@@ -6,7 +6,7 @@ import type { Tx } from "#platform/database/transaction";
 import type { Job } from "#platform/feature";
 import { conversationChanged, messageChanged } from "./events.ts";
 import { heldMessages } from "./evidence.ts";
-import { type MessageKey, type MessageRow, placeOf, showRows } from "./messages.ts";
+import { type MessageKey, type MessageRow, placeOf, showRows, updateMessage } from "./messages.ts";
 import { changeSide } from "./sides.ts";
 import { readThreads, requireThread, type Thread, type ThreadKey } from "./threads.ts";
 
@@ -24,19 +24,6 @@ async function find({ db }: Tx, target: Target): Promise<{ thread: Thread; row: 
     .executeTakeFirst();
   if (!row || row.seq < thread.firstSeq) throw new ApiError("notFound");
   return { thread, row };
-}
-
-export async function updateMessage(
-  { db }: Tx,
-  { conversationId, seq }: MessageKey,
-  change: Partial<MessageRow>,
-): Promise<void> {
-  await db
-    .updateTable("messages")
-    .set(change)
-    .where("conversationId", "=", conversationId)
-    .where("seq", "=", seq)
-    .execute();
 }
 
 async function amend(tx: Tx, row: MessageRow, change: Partial<MessageRow>): Promise<MessageRow> {
@@ -59,20 +46,13 @@ export async function react(tx: Tx, target: Target, emoji: Reaction | null): Pro
   return show(tx, row[column] === emoji ? row : await amend(tx, row, { [column]: emoji }));
 }
 
-/** Takes a message's photo away, whether it is shown or held since an unsend. */
-export async function dropPhoto(tx: Tx, key: MessageKey): Promise<void> {
-  await updateMessage(tx, key, { photo: null });
-  for (const kind of ["message", "evidence"] as const)
-    await releasePhotos(tx, { kind, usedBy: placeOf(key) });
-}
-
 /** Erases what an unsent message held, once the time for a report has passed. */
 export const eraseUnsent: Job<MessageKey> = {
   name: "eraseUnsent",
   run: ({ write }, key) =>
     write(participantsOf(key.conversationId), async (tx) => {
-      await updateMessage(tx, key, { text: "" });
-      await dropPhoto(tx, key);
+      await updateMessage(tx, key, { text: "", photo: null });
+      await releasePhotos(tx, { kind: "evidence", usedBy: placeOf(key) });
     }),
 };
 

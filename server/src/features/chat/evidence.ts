@@ -2,7 +2,8 @@ import { chatLimits, conversationIdOf } from "@orbit/contract/api/chat";
 import { DAY } from "@orbit/contract/time";
 import type { Db } from "#platform/database/database";
 import type { Tx } from "#platform/database/transaction";
-import type { MessageRow } from "./messages.ts";
+import { heldPhotos } from "./held-photos.ts";
+import { type MessageRow, placeOf } from "./messages.ts";
 
 export interface EvidenceMessage {
   seq: number;
@@ -32,14 +33,19 @@ export async function recentMessages(
   otherId: string,
   count: number,
 ): Promise<EvidenceMessage[]> {
+  const conversationId = conversationIdOf(oneId, otherId);
   const rows = await db
     .selectFrom("messages")
     .select(COLUMNS)
-    .where("conversationId", "=", conversationIdOf(oneId, otherId))
+    .where("conversationId", "=", conversationId)
     .orderBy("seq", "desc")
     .limit(count)
     .execute();
-  return rows.reverse().map(asEvidence);
+  const place = ({ seq }: { seq: number }): string => placeOf({ conversationId, seq });
+  const held = await heldPhotos(db, rows.map(place));
+  return rows
+    .reverse()
+    .map((row) => asEvidence({ ...row, photo: held.get(place(row)) ?? row.photo }));
 }
 
 /** What one person has unsent to another and is still held, however much was said after it. Oldest first. */

@@ -5,9 +5,12 @@ import type { Caller, Context } from "#platform/context";
 import type { Feature } from "#platform/feature";
 import { handle } from "#platform/http/handler";
 import { parseInput } from "#platform/http/input";
+import { allowMessage } from "./allowance.ts";
 import { eraseUnsent, react, type Target, unsend } from "./amend.ts";
 import { conversationChanged, messageChanged, messageSent } from "./events.ts";
+import { releaseHeldPhotos } from "./held-photos.ts";
 import { listConversations, requireConversation } from "./inbox.ts";
+import { tellConnections } from "./lifecycle.ts";
 import { eraseChats, exportChats } from "./member-data.ts";
 import { listMessages, readRows } from "./messages.ts";
 import { sendMessage } from "./send.ts";
@@ -51,9 +54,11 @@ export const chat: Feature = {
     handle(chatRoutes.messages, ({ db }, { caller, params, query }) =>
       listMessages(db, caller.id, params.id, query),
     ),
-    handle(chatRoutes.send, (context, { caller, params, body }) =>
-      sendMessage(context, { ...body, ...targetOf(caller, params), signInId: caller.signInId }),
-    ),
+    handle(chatRoutes.send, async (context, { caller, params, body }) => {
+      const send = { ...body, ...targetOf(caller, params), signInId: caller.signInId };
+      await allowMessage(context, caller.id, send.text);
+      return sendMessage(context, send);
+    }),
     handle(chatRoutes.unsend, (context, { caller, params }) =>
       writeAs(context, caller, participantsOf(params.id), (tx) =>
         unsend(tx, targetOf(caller, params)),
@@ -70,7 +75,7 @@ export const chat: Feature = {
     ),
   ],
   events: [messageSent, messageChanged, conversationChanged],
-  jobs: [eraseUnsent],
+  jobs: [eraseUnsent, releaseHeldPhotos, tellConnections],
   showsPhoto: { message: showsMessage },
   erase: eraseChats,
   export: exportChats,

@@ -1,9 +1,11 @@
 import { chatRoutes, conversationIdOf } from "@orbit/contract/api/chat";
+import { moderationRoutes } from "@orbit/contract/api/moderation";
 import { expect, test } from "vitest";
 import { everyRow } from "#platform/database/paging";
 import { newId } from "#platform/ids";
 import { say } from "#testing/chat";
 import { block, report, startCase, suspend } from "#testing/safety";
+import { listen } from "#testing/sockets";
 import { startTestServer } from "#testing/test-server";
 import { connect } from "#testing/ties";
 import { loadEmptyConversations, loadMembers } from "../../demo/bulk-load.ts";
@@ -43,5 +45,21 @@ test("a suspended person's thread leaves no more of a gap than a blocker's", asy
   expect(await ana.call(chatRoutes.conversations, { query: { limit: 1 } })).toMatchObject({
     items: [{ firstName: "Cy" }],
     nextCursor: null,
+  });
+});
+
+test("an open app hears that a suspended person's thread has gone, and that it is back", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  await say(ben, ana, "Hello");
+  const socket = await listen(ana);
+  await suspend(mo, await report(ana, ben));
+  await server.jobs.drain();
+  expect(await socket.next("conversation")).toMatchObject({ conversation: null });
+  await socket.next("ties");
+
+  await mo.call(moderationRoutes.unsuspend, { params: { personId: ben.id }, body: {} });
+  await server.jobs.drain();
+  expect(await socket.next("conversation")).toMatchObject({
+    conversation: { firstName: "Ben", unread: 1 },
   });
 });

@@ -1,6 +1,9 @@
 import { conversationIdOf } from "@orbit/contract/api/chat";
 import type { Tx } from "#platform/database/transaction";
+import { tiesChanged } from "#platform/events/kinds";
+import type { Job } from "#platform/feature";
 import { conversationChanged } from "./events.ts";
+import { sidesOf } from "./threads.ts";
 
 /** Two people who connect again start from an empty thread. */
 export async function openConversation(tx: Tx, one: string, other: string): Promise<string> {
@@ -37,3 +40,17 @@ export async function closeConversation(tx: Tx, one: string, other: string): Pro
     .execute();
   for (const { userId } of closed) tx.publish(conversationChanged, userId, id);
 }
+
+/** Tells a member's connections that the member is now hidden, or back. It reads like any other end or start. */
+export const tellConnections: Job<string> = {
+  name: "tellConnections",
+  async run({ db, write }, userId): Promise<void> {
+    for await (const { id, otherId, open, otherStatus } of sidesOf(db, userId)) {
+      if (!open || otherStatus === "deleted") continue;
+      await write([otherId], async (tx) => {
+        tx.publish(conversationChanged, otherId, id);
+        tx.publish(tiesChanged, otherId, null);
+      });
+    }
+  },
+};

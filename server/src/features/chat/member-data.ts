@@ -2,25 +2,13 @@ import type { Context } from "#platform/context";
 import type { Db } from "#platform/database/database";
 import type { Tx } from "#platform/database/transaction";
 import type { ExportedRecords } from "#platform/feature";
-import { dropPhoto } from "./amend.ts";
 import { conversationChanged } from "./events.ts";
+import { withdrawPhotos } from "./held-photos.ts";
 import { showRows } from "./messages.ts";
 import { readSettings } from "./settings.ts";
 import { readThreads, type Side, sidesOf } from "./threads.ts";
 
 const CHUNK = 200;
-
-async function dropSentPhotos(tx: Tx, userId: string): Promise<boolean> {
-  const sent = await tx.db
-    .selectFrom("messages")
-    .select(["conversationId", "seq"])
-    .where("senderId", "=", userId)
-    .where("photo", "is not", null)
-    .limit(20)
-    .execute();
-  for (const key of sent) await dropPhoto(tx, key);
-  return sent.length > 0;
-}
 
 /** The other person keeps the thread; if they have gone too, so do its messages. False: call again. */
 async function leave(tx: Tx, userId: string, { id, otherId }: Side): Promise<boolean> {
@@ -46,7 +34,7 @@ async function leave(tx: Tx, userId: string, { id, otherId }: Side): Promise<boo
 }
 
 export async function eraseChats({ db, write }: Context, userId: string): Promise<void> {
-  while (await write([userId], (tx) => dropSentPhotos(tx, userId)));
+  while (await write([userId], (tx) => withdrawPhotos(tx, userId)));
   for await (const side of sidesOf(db, userId)) {
     while (!(await write([userId, side.otherId], (tx) => leave(tx, userId, side))));
   }

@@ -8,6 +8,7 @@ import { jsonRows } from "#platform/database/json-rows";
 import { cursorNumber, decodeCursor } from "#platform/database/paging";
 import { type Argument, prepared } from "#platform/database/sql";
 import type { Tables } from "#platform/database/tables/all";
+import type { Tx } from "#platform/database/transaction";
 import { requireThread } from "./threads.ts";
 
 export type MessageRow = Tables["messages"];
@@ -35,6 +36,19 @@ const rowsAt = prepared((db, argument: Argument<{ keys: string }>) =>
 
 export async function readRows(db: Db, keys: MessageKey[]): Promise<MessageRow[]> {
   return keys.length > 0 ? rowsAt(db, { keys: messageKeys.encode(keys) }) : [];
+}
+
+export async function updateMessage(
+  { db }: Tx,
+  { conversationId, seq }: MessageKey,
+  change: Partial<MessageRow>,
+): Promise<void> {
+  await db
+    .updateTable("messages")
+    .set(change)
+    .where("conversationId", "=", conversationId)
+    .where("seq", "=", seq)
+    .execute();
 }
 
 function reactionsTo(row: MessageRow): Message["reactions"] {

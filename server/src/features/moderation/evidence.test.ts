@@ -119,3 +119,40 @@ test("it outlives the target's deletion, for moderators alone, until 90 days aft
   const photos = server.context.db.selectFrom("photos").selectAll().where("ownerId", "=", ben.id);
   expect(await photos.execute()).toEqual([]);
 });
+
+test("leaving before a report hides no recent chat photo, for as long as it is held", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  const upload = async () => (await uploadSample(ben)).handle;
+  await say(ben, ana, "Long ago", { photo: await upload() });
+  server.clock.advance(moderationLimits.recentlySentMs);
+  await say(ben, ana, "Shown", { photo: await upload() });
+  await say(ben, ana, "From the profile", { photo: ben.photos[0] });
+  await sayAndUnsend(ben, ana, "Unsent", await upload());
+  await deleteMe(ben);
+  server.clock.advance((chatLimits.unsentKeptDays - 1) * DAY);
+  await server.jobs.drain();
+  const statuses = async (params, viewer) => {
+    const { messages } = (await mo.call(routes.report, { params })).evidence;
+    return Promise.all(messages.map(({ photoUrl }) => photoUrl && statusOfPhoto(viewer, photoUrl)));
+  };
+  const inTime = await report(ana, ben);
+  expect(await statuses(inTime, ana)).toEqual([null, 404, 404, 404]);
+
+  server.clock.advance(DAY);
+  await server.jobs.drain();
+  expect(await statuses(inTime, mo)).toEqual([null, 200, 200, 200]);
+  expect(await statuses(await report(ana, ben), mo)).toEqual([null, null, null, null]);
+});
+
+test("a held photo that nobody reports is shown to nobody, and then goes", async () => {
+  const { server, ana, ben, mo } = await startCase();
+  const { handle, url } = await uploadSample(ben);
+  await say(ben, ana, "", { photo: handle });
+  await deleteMe(ben);
+  for (const viewer of [ana, mo]) expect(await statusOfPhoto(viewer, url)).toBe(404);
+
+  server.clock.advance(chatLimits.unsentKeptDays * DAY);
+  await server.jobs.drain();
+  const photos = server.context.db.selectFrom("photos").selectAll().where("ownerId", "=", ben.id);
+  expect(await photos.execute()).toEqual([]);
+});

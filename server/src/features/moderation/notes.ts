@@ -49,7 +49,7 @@ export async function holdNotes({ db, now }: Tx, authorId: string): Promise<void
     .select(sql`cast(${authorId} as text)`.as("authorId"))
     .select(sql`cast(${now + chatLimits.unsentKeptDays * DAY} as bigint)`.as("heldUntil"))
     .where("note", "is not", null)
-    .where("createdAt", ">", now - moderationLimits.recentNoteMs);
+    .where("createdAt", ">", now - moderationLimits.recentlySentMs);
   await db
     .insertInto("heldNotes")
     .columns(["id", "readerId", "note", "createdAt", "authorId", "heldUntil"])

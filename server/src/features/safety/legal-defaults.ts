@@ -1,3 +1,4 @@
+import { chatLimits } from "@orbit/contract/api/chat";
 import { moderationLimits } from "@orbit/contract/api/moderation";
 import { profileLimits } from "@orbit/contract/api/profiles";
 import { DAY } from "@orbit/contract/time";
@@ -78,7 +79,9 @@ what they need to do their part.
 
 Deleting your account removes your profile, photos, contacts and requests at once. People you wrote
 to keep those messages, from "Deleted user", and your first name stays in the lists of anyone who
-blocked you or lost touch with you earlier. A report is kept until
+blocked you or lost touch with you earlier. Chat photos and notes from your last
+${moderationLimits.recentlySentMs / DAY} days are held for ${chatLimits.unsentKeptDays} more, and are
+shown only to a moderator, if the person you sent them to reports you. A report is kept until
 ${moderationLimits.reportKeptMs / DAY} days after it is closed, and the log of moderators' actions
 for ${moderationLimits.actionKeptMs / (365 * DAY)} years.
 
