@@ -76,6 +76,16 @@ test("a note outlasts the other person's request, and opens their chat", async (
   await expect.poll(() => storedTexts(ben, conversationIdOf(ana.id, ben.id))).toEqual([NOTE]);
 });
 
+test("a note cannot seem to join a request that has already gone", async ({ people }) => {
+  const { ana, ben } = await trio(people);
+  const page = await ana.open(`/people/${ben.id}`);
+  await button(page, "Add a note").click();
+  await request(ana, ben);
+  await expect(page.getByText("Your request has already been sent.")).toBeVisible();
+  await expect(button(page, "Send request")).toBeDisabled();
+  await screenshot(page, "person-note-late");
+});
+
 test("a request to someone who has left the orbit is still cancelled there", async ({ people }) => {
   const { ana, ben } = await trio(people);
   await request(ana, ben);

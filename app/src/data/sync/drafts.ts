@@ -1,4 +1,4 @@
-import type { NewMessage } from "@orbit/contract/api/chat";
+import type { Message, NewMessage } from "@orbit/contract/api/chat";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { KeyValueStore } from "../../device/key-value.ts";
 import { without } from "./chats.ts";
@@ -9,21 +9,16 @@ export const emptyDraft: NewMessage = { text: "" };
 export class Drafts {
   readonly store: StoreApi<Record<string, NewMessage>> = createStore(() => ({}));
   readonly #storage: KeyValueStore;
-  /** Each conversation's latest edit, until it is on disk. */
-  readonly #unsaved = new Map<string, NewMessage>();
+  #lastWrite: Promise<void> = Promise.resolve();
 
   constructor(storage: KeyValueStore) {
     this.#storage = storage;
   }
 
-  /** Reads what an earlier run or another tab left. What is being written here wins. */
-  async reload(): Promise<void> {
-    const ids = new Set([...(await this.#storage.keys()), ...Object.keys(this.store.getState())]);
-    for (const id of ids) {
-      if (this.#unsaved.has(id)) continue;
-      const shown = this.get(id);
+  async restore(): Promise<void> {
+    for (const id of await this.#storage.keys()) {
       const saved = await this.#storage.get(id);
-      if (this.get(id) === shown) this.#show(id, saved ? JSON.parse(saved) : undefined);
+      if (saved) this.store.setState((drafts) => ({ [id]: JSON.parse(saved), ...drafts }));
     }
   }
 
@@ -34,16 +29,21 @@ export class Drafts {
   edit(id: string, change: Partial<NewMessage>): void {
     const draft = { ...this.get(id), ...change };
     const empty = !draft.text && !draft.photo && !draft.replyTo;
-    this.#show(id, empty ? undefined : draft);
-    this.#unsaved.set(id, draft);
-    (empty ? this.#storage.remove(id) : this.#storage.set(id, JSON.stringify(draft)))
-      .then(() => this.#unsaved.get(id) === draft && this.#unsaved.delete(id))
-      .catch(() => {
-        // It is still on screen, and sending will say if the device is full.
-      });
+    this.store.setState((all) => (empty ? without(all, id) : { ...all, [id]: draft }), true);
+    this.#lastWrite = empty
+      ? this.#storage.remove(id)
+      : this.#storage.set(id, JSON.stringify(draft));
+    this.#lastWrite.catch(() => {
+      // It is still on screen, and sending will say if the device is full.
+    });
   }
 
-  #show(id: string, draft: NewMessage | undefined): void {
-    this.store.setState((all) => (draft ? { ...all, [id]: draft } : without(all, id)), true);
+  /** Clears a draft that another tab has sent: it is gone from the disk, and all of it is in the message. */
+  async clearIfSent({ conversationId: id, text, photo }: Message): Promise<void> {
+    const draft = this.store.getState()[id];
+    if (!draft || !text.includes(draft.text.trim()) || (draft.photo ?? photo) !== photo) return;
+    const saved = await this.#lastWrite.then(() => this.#storage.get(id)).catch(() => undefined);
+    if (saved === null && this.get(id) === draft)
+      this.store.setState((all) => without(all, id), true);
   }
 }

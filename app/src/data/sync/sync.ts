@@ -2,7 +2,7 @@ import type { ServerFrame } from "@orbit/contract/events";
 import { type KeyValueStore, within } from "../../device/key-value.ts";
 import type { Account } from "../session-store.ts";
 import { ChatCalls } from "./chat-calls.ts";
-import { Drafts, emptyDraft } from "./drafts.ts";
+import { Drafts } from "./drafts.ts";
 import { Lanes } from "./lanes.ts";
 import { Outbox } from "./outbox.ts";
 import { type LoggedFrame, Replica } from "./replica.ts";
@@ -63,7 +63,7 @@ export class Sync {
     this.calls = new ChatCalls(api, this.#socket, this.replica, this.#lanes);
     this.restored = this.replica
       .restore()
-      .then(() => Promise.allSettled([this.outbox.reload(), this.drafts.reload()]));
+      .then(() => Promise.allSettled([this.outbox.reload(), this.drafts.restore()]));
   }
 
   /** Call it at start, and whenever the app comes to the front or the network returns. */
@@ -74,7 +74,6 @@ export class Sync {
     if (this.#state !== "running") return;
     this.#socket.open();
     this.#sendWhatWaits();
-    this.#reloadDrafts();
   }
 
   /** Gives up the socket. Messages still go out for as long as the app may run. */
@@ -99,10 +98,6 @@ export class Sync {
     if (!this.replica.chats.complete) this.#refreshInbox();
   }
 
-  #reloadDrafts(): void {
-    this.#lanes.run("drafts", () => this.drafts.reload().then(() => false));
-  }
-
   #refreshInbox(): void {
     this.#lanes.run("inbox", async () => {
       await this.calls.loadInbox();
@@ -123,8 +118,7 @@ export class Sync {
       if (frame.type === "message") {
         const { id, conversationId } = frame.message;
         this.outbox.remove(id);
-        // Another tab may have sent the draft.
-        if (this.drafts.get(conversationId) !== emptyDraft) this.#reloadDrafts();
+        void this.drafts.clearIfSent(frame.message);
         // When a suspension ends, a message can overtake the news that its thread is back.
         if (!this.replica.chats.conversations?.[conversationId]) this.#refreshInbox();
       }

@@ -13,6 +13,9 @@ export function RequestNote({ person, onClose }: { person: Person; onClose(): vo
   const { userId } = useAccount();
   const { outbox, drafts } = useSync();
   const request = useRequest(name);
+  // A request that went without the note cannot be given one.
+  const tooLate =
+    standing.state === "requested" && !request.busy ? t("connections.note.tooLate") : undefined;
 
   async function send(note: string | null | undefined): Promise<unknown> {
     const reply = await request.run({ body: { toId, note } });
@@ -32,7 +35,7 @@ export function RequestNote({ person, onClose }: { person: Person; onClose(): vo
       placeholder={t("connections.note.placeholder")}
       hint={standing.state === "incoming" ? t("connections.note.crossed", { name }) : undefined}
       sendLabel={t("connections.note.send")}
-      action={request}
+      action={{ busy: request.busy, disabledReason: request.disabledReason ?? tooLate }}
       onSend={send}
       onClose={onClose}
     />

@@ -22,6 +22,7 @@ export const connections = {
     send: "Send request",
     crossed:
       "{{name}} has just asked you too. Sending connects you, and your note starts the chat.",
+    tooLate: "Your request has already been sent.",
     discardTitle: "Discard your note?",
     discardMessage: "It hasn't been sent.",
     discard: "Discard",

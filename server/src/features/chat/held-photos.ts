@@ -1,12 +1,13 @@
-import { chatLimits } from "@orbit/contract/api/chat";
+import { chatLimits, participantsOf } from "@orbit/contract/api/chat";
 import { moderationLimits } from "@orbit/contract/api/moderation";
 import { DAY } from "@orbit/contract/time";
+import { statusOf } from "#features/accounts/users";
 import { attachPhoto, releasePhotos } from "#features/photos/uses";
 import type { Db } from "#platform/database/database";
 import { oneOf } from "#platform/database/sql";
 import type { Tx } from "#platform/database/transaction";
 import type { Job } from "#platform/feature";
-import { placeOf, updateMessage } from "./messages.ts";
+import { type MessageRow, placeOf, updateMessage } from "./messages.ts";
 
 const CHUNK = 20;
 
@@ -17,6 +18,16 @@ export const releaseHeldPhotos: Job<{ userId: string; places: string[] }> = {
       for (const usedBy of places) await releasePhotos(tx, { kind: "evidence", usedBy });
     }),
 };
+
+async function mayBeReported(
+  { db, now }: Tx,
+  senderId: string,
+  { conversationId, createdAt }: Pick<MessageRow, "conversationId" | "createdAt">,
+): Promise<boolean> {
+  if (createdAt <= now - moderationLimits.recentlySentMs) return false;
+  const readerId = participantsOf(conversationId).find((id) => id !== senderId) as string;
+  return (await statusOf(db, readerId)) !== "deleted";
+}
 
 /**
  * Takes some of a leaving member's photos out of their chats, and says whether it found any. Recent
@@ -32,17 +43,18 @@ export async function withdrawPhotos(tx: Tx, userId: string): Promise<boolean> {
     .$narrowType<{ photo: string }>()
     .limit(CHUNK)
     .execute();
-  const recent = sent.filter((row) => row.createdAt > tx.now - moderationLimits.recentlySentMs);
-  for (const row of recent)
-    await attachPhoto(tx, row.photo, { kind: "evidence", usedBy: placeOf(row) });
-  if (recent.length > 0) {
-    const heldUntil = tx.now + chatLimits.unsentKeptDays * DAY;
-    tx.enqueue(releaseHeldPhotos, { userId, places: recent.map(placeOf) }, heldUntil);
-  }
+  const places: string[] = [];
   for (const row of sent) {
+    const usedBy = placeOf(row);
+    if (await mayBeReported(tx, userId, row)) {
+      await attachPhoto(tx, row.photo, { kind: "evidence", usedBy });
+      places.push(usedBy);
+    }
     await updateMessage(tx, row, { photo: null });
-    await releasePhotos(tx, { kind: "message", usedBy: placeOf(row) });
+    await releasePhotos(tx, { kind: "message", usedBy });
   }
+  const heldUntil = tx.now + chatLimits.unsentKeptDays * DAY;
+  if (places.length > 0) tx.enqueue(releaseHeldPhotos, { userId, places }, heldUntil);
   return sent.length > 0;
 }
 

@@ -14,6 +14,10 @@ async function statusOfPhoto({ server, token }: TestMember, url: string | null |
   return (await fetch(server.url + url, { headers: { authorization: `Bearer ${token}` } })).status;
 }
 
+function photosOwnedBy({ server, id }: TestMember) {
+  return server.context.db.selectFrom("photos").selectAll().where("ownerId", "=", id).execute();
+}
+
 test("the profile is kept as the reporter could see it", async () => {
   const { ana, ben, mo } = await startCase();
   await ben.call(profileRoutes.save, {
@@ -116,8 +120,7 @@ test("it outlives the target's deletion, for moderators alone, until 90 days aft
   server.clock.advance(2 * DAY);
   await server.jobs.drain();
   await expect(mo.call(routes.report, { params })).rejects.toMatchObject({ code: "notFound" });
-  const photos = server.context.db.selectFrom("photos").selectAll().where("ownerId", "=", ben.id);
-  expect(await photos.execute()).toEqual([]);
+  expect(await photosOwnedBy(ben)).toEqual([]);
 });
 
 test("leaving before a report hides no recent chat photo, for as long as it is held", async () => {
@@ -153,6 +156,13 @@ test("a held photo that nobody reports is shown to nobody, and then goes", async
 
   server.clock.advance(chatLimits.unsentKeptDays * DAY);
   await server.jobs.drain();
-  const photos = server.context.db.selectFrom("photos").selectAll().where("ownerId", "=", ben.id);
-  expect(await photos.execute()).toEqual([]);
+  expect(await photosOwnedBy(ben)).toEqual([]);
+});
+
+test("no photo is held for a reader who has left", async () => {
+  const { ana, ben } = await startCase();
+  await say(ben, ana, "", { photo: (await uploadSample(ben)).handle });
+  await deleteMe(ana);
+  await deleteMe(ben);
+  expect(await photosOwnedBy(ben)).toEqual([]);
 });

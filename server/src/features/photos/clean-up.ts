@@ -28,7 +28,7 @@ export const purgeUnattachedPhotos: Job = {
   },
 };
 
-/** Deletes a member's photos wherever they are shown, apart from those that a report holds. */
+/** Deletes a member's photos, apart from those that a report holds and those that chat erases itself. */
 export async function erasePhotos({ db, write }: Context, ownerId: string): Promise<void> {
   const owned = await db
     .selectFrom("photos")
@@ -43,7 +43,7 @@ export async function erasePhotos({ db, write }: Context, ownerId: string): Prom
       await tx.db
         .deleteFrom("photoUses")
         .where(oneOf(tx.db, "handle", handles))
-        .where("kind", "!=", "evidence")
+        .where("kind", "=", "profile")
         .execute();
       await dropUnused(tx, handles);
     });
