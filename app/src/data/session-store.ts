@@ -50,6 +50,7 @@ export function createSessionStore(device: SessionDevice, queries: QueryClient):
     ready: false,
     ...signedOut(device.defaultServerUrl),
   }));
+  const accounts = within(device.storage, "accounts/");
   let stopPersisting = (): void => {};
 
   function signedOut(serverUrl: string): Omit<SessionState, "ready"> {
@@ -58,7 +59,7 @@ export function createSessionStore(device: SessionDevice, queries: QueryClient):
 
   function signedIn(serverUrl: string, { token, userId }: Session): Omit<SessionState, "ready"> {
     const api = createApi({ serverUrl, token, onRefusal: (error) => heed(token, error) });
-    const storage = within(device.storage, `accounts/${userId}/`);
+    const storage = within(accounts, `${userId}/`);
     return { serverUrl, owner: userId, api, account: { token, userId, serverUrl, api, storage } };
   }
 
@@ -81,15 +82,20 @@ export function createSessionStore(device: SessionDevice, queries: QueryClient):
     queries.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== next.owner });
   }
 
-  async function expire(): Promise<void> {
-    const { account, serverUrl } = store.getState();
-    await device.secrets.remove("session");
+  /** Removes what any account has seen, since the app may have been closed while signing out. */
+  async function enterSignedOut(serverUrl: string): Promise<void> {
     await enter(signedOut(serverUrl));
+    const userIds = new Set((await accounts.keys()).map((key) => key.split("/")[0]));
+    const stores = Array.from(userIds, (userId) => within(accounts, `${userId}/`));
     await Promise.all([
       device.forgetPhotos(),
-      account && removeReplies(account.storage),
-      account && removeChats(account.storage),
+      ...stores.flatMap((storage) => [removeReplies(storage), removeChats(storage)]),
     ]);
+  }
+
+  async function expire(): Promise<void> {
+    await device.secrets.remove("session");
+    await enterSignedOut(store.getState().serverUrl);
   }
 
   return {
@@ -105,9 +111,8 @@ export function createSessionStore(device: SessionDevice, queries: QueryClient):
         (await device.secrets.get("session")) ?? "null",
       );
       // A token is only ever sent to the server that issued it.
-      await enter(
-        saved?.serverUrl === serverUrl ? signedIn(serverUrl, saved) : signedOut(serverUrl),
-      );
+      if (saved?.serverUrl === serverUrl) await enter(signedIn(serverUrl, saved));
+      else await enterSignedOut(serverUrl);
     },
     async begin({ token, userId }: Session): Promise<void> {
       const { serverUrl } = store.getState();
