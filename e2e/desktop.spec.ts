@@ -75,10 +75,12 @@ test("the grid is where it was left after Back", async ({ privateServer }) => {
   await cards(page).first().hover();
   await page.mouse.wheel(0, 1500);
   await expect(cards(page, "Theo")).not.toBeInViewport();
-  const name = await page.evaluate(
-    () => document.elementFromPoint(600, 350)?.closest("[role=button], button")?.ariaLabel,
-  );
-  const card = button(page, name!);
+  const nameInView = () =>
+    page.evaluate(
+      () => document.elementFromPoint(600, 350)?.closest("[role=button], button")?.ariaLabel,
+    );
+  await expect.poll(nameInView).toBeTruthy();
+  const card = button(page, (await nameInView())!);
   await card.scrollIntoViewIfNeeded();
   const before = await boxOf(card);
 

@@ -28,15 +28,19 @@ function requestsFor(page: Page, path: RegExp) {
   return urls;
 }
 
-/** Scrolls the list that holds `item`, and says whether it was at that end already. */
-function scrollTo(item: Locator, top: number) {
-  return item.evaluate((element, top) => {
+/** Scrolls the list that holds `item`, which may since have left it, and says whether it was there already. */
+async function scrollerOf(item: Locator) {
+  const list = await item.evaluateHandle((element) => {
     let list = element;
     while (getComputedStyle(list).overflowY !== "auto") list = list.parentElement!;
-    const before = list.scrollTop;
-    list.scrollTop = top;
-    return list.scrollTop === before;
-  }, top);
+    return list;
+  });
+  return (top: number) =>
+    list.evaluate((list, top) => {
+      const before = list.scrollTop;
+      list.scrollTop = top;
+      return list.scrollTop === before;
+    }, top);
 }
 
 test("a long grid keeps its place behind other screens, and refreshes only near it", async ({
@@ -44,8 +48,9 @@ test("a long grid keeps its place behind other screens, and refreshes only near 
 }) => {
   const page = await (await hubOf(privateServer)).open();
   const pages = requestsFor(page, /\/v1\/orbit\?cursor/);
+  const scrollTo = await scrollerOf(cards(page).first());
   await expect
-    .poll(async () => (await scrollTo(cards(page).first(), 1e6)) && new Set(pages).size, {
+    .poll(async () => (await scrollTo(1e6)) && new Set(pages).size, {
       intervals: [100],
       timeout: 120_000,
     })
@@ -53,7 +58,7 @@ test("a long grid keeps its place behind other screens, and refreshes only near 
   await expect(page.getByRole("progressbar")).toHaveCount(0);
   const lastName = async () => (await namesOnGrid(page)).at(-1)!;
   await expect(async () => {
-    await scrollTo(cards(page).first(), 1e6);
+    await scrollTo(1e6);
     await expect(cards(page, await lastName())).toBeInViewport({ timeout: 1000 });
   }).toPass();
   const name = await lastName();
@@ -78,7 +83,7 @@ test("a long grid keeps its place behind other screens, and refreshes only near 
   expect(refreshed).toBeLessThanOrEqual(3);
 
   // A page that the refresh passed over is read when it is scrolled to.
-  await scrollTo(cards(page).first(), 0);
+  await scrollTo(0);
   await expect.poll(() => new Set(pages).size).toBeGreaterThan(refreshed);
 });
 
@@ -106,9 +111,10 @@ test("a thread stays where it is when older messages arrive above it", async ({ 
   const older = Promise.withResolvers<void>();
   await page.route(/\/messages\?.*cursor=/, (route) => older.promise.then(() => route.continue()));
   await expect(bubble(page, texts.at(-1)!)).toBeInViewport();
+  const scrollTo = await scrollerOf(bubble(page, texts.at(-1)!));
   // Near the top, where the next page is asked for, but past the day's heading, which will move.
-  await expect.poll(() => scrollTo(threadIn(page).getByRole("group").first(), 0)).toBe(true);
-  await scrollTo(threadIn(page).getByRole("group").first(), 400);
+  await expect.poll(() => scrollTo(0)).toBe(true);
+  await scrollTo(400);
   const watched = bubble(page, texts.at(6 - PAGE_SIZE)!);
   await expect(watched).toBeInViewport();
   await page.waitForTimeout(500);
@@ -118,6 +124,6 @@ test("a thread stays where it is when older messages arrive above it", async ({ 
   await expect(threadIn(page).getByRole("progressbar")).toBeHidden();
   await page.waitForTimeout(500);
   expect(Math.abs((await watched.boundingBox())!.y - before!.y)).toBeLessThan(2);
-  await scrollTo(watched, 0);
+  await scrollTo(0);
   await expect(bubble(page, texts[0]!)).toBeInViewport();
 });

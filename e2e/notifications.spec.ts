@@ -2,19 +2,10 @@ import { notificationRoutes } from "@orbit/contract/api/notifications";
 import type { Page } from "@playwright/test";
 import { PushStandIns } from "../server/src/testing/push-services.ts";
 import { say } from "./support/chat.ts";
+import { goLive } from "./support/live.ts";
 import { connect, expect, request, screenshot, test } from "./support/test.ts";
 
 const banners = (page: Page) => page.locator("[data-sonner-toast]");
-
-/** Resolves once the page's socket has caught up. */
-async function goLive(page: Page) {
-  const opened = page.waitForEvent("websocket");
-  const ready = opened.then((socket) =>
-    socket.waitForEvent("framereceived", ({ payload }) => payload.includes('"ready"')),
-  );
-  await page.reload();
-  await ready;
-}
 
 test("a toggle is kept, and silences only its own kind", async ({ people }) => {
   const [ana, ben, cy] = [

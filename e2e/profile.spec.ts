@@ -20,8 +20,10 @@ test("photos are reordered by dragging and by buttons, and four must stay", asyn
   await expect(page.getByRole("button", { name: /^Remove/ })).toBeDisabled();
   await screenshot(page, "edit-tile-menu");
   await press(page, "Make main photo");
-  await choosePhotos(page, "Add photos", await photoFiles(3));
-  await expect(page.getByText("There was room for only 2 photos.")).toBeVisible();
+  await Promise.all([
+    choosePhotos(page, "Add photos", await photoFiles(3)),
+    expect(page.getByText("There was room for only 2 photos.")).toBeVisible(),
+  ]);
   await screenshot(page, "edit-photos");
   await press(page, "Edit photo 6");
   await press(page, "Remove");

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { composerIn, pair, say } from "../support/chat-screen.ts";
+import { goLive } from "../support/live.ts";
 import { button, cards } from "../support/orbit.ts";
 import { press } from "../support/sign-in.ts";
 import { expect, test } from "../support/test.ts";
@@ -7,6 +8,7 @@ import { expect, test } from "../support/test.ts";
 test("a new message is announced, in its chat and on any other screen", async ({ people }) => {
   const { ana, ben, chat } = await pair(people);
   const page = await ana.open(chat);
+  await goLive(page);
   await expect(composerIn(page)).toBeVisible();
   await say(ben, ana, "Lunch?");
   await expect(page.getByRole("status", { name: "New messages" })).toHaveText("Ben: Lunch?");

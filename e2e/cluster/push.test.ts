@@ -1,4 +1,5 @@
 import { notificationRoutes } from "@orbit/contract/api/notifications";
+import pg from "pg";
 import { expect, test } from "vitest";
 import { PushStandIns } from "../../server/src/testing/push-services.ts";
 import { listen } from "../../server/src/testing/sockets.ts";
@@ -21,11 +22,21 @@ test("a device is pushed to once, and only while no process holds its socket", a
   const elsewhere = await signIn(one, ben.phone);
   await elsewhere.call(notificationRoutes.savePushAddress, { body: browser.address });
 
+  // A process records its sockets a moment after they open or close.
+  async function recordedSockets() {
+    const client = new pg.Client(database.url);
+    await client.connect();
+    const found = await client.query('select 1 from "openSockets"').finally(() => client.end());
+    return found.rowCount;
+  }
+
   const socket = await listen({ token: ben.token, server: two });
+  await expect.poll(recordedSockets).toBe(1);
   await say(ana, id, "One");
   await expect.poll(() => browser.shown).toHaveLength(1);
   socket.ws.close();
   await socket.closed;
+  await expect.poll(recordedSockets).toBe(0);
   await say(ana, id, "Two");
   await expect.poll(() => Math.min(phone.shown.length, browser.shown.length - 1)).toBe(1);
 

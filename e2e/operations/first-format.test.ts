@@ -23,7 +23,9 @@ test("a backup in the first format restores, with everything in it", async () =>
   await using server = new Server();
   await server.orbit("restore", fixture);
   await server.start();
-  const [ana, ben] = [await signIn(server, "+12125550101"), await signIn(server, "+12125550102")];
+  // The fixture's accounts grow idle as it ages, and then a code alone opens neither.
+  const ana = await signIn(server, "+12125550101", "1995-06-15");
+  const ben = await signIn(server, "+12125550102", "1995-06-15");
 
   expect(await ana.call(profileRoutes.own)).toMatchObject({
     firstName: "Ana",

@@ -34,12 +34,18 @@ export function newNumber(): string {
 }
 
 /** Signs in by number, which makes an account without a profile if the number is new. */
-export async function signIn(server: Server, phone = newNumber()): Promise<Member> {
+export async function signIn(
+  server: Server,
+  phone = newNumber(),
+  birthDate?: string,
+): Promise<Member> {
   const visitor = createClient({ serverUrl: server.url });
   const code = await server.codeFor(phone, () =>
     visitor(accountRoutes.sendCode, { body: { phone } }),
   );
-  const { token, userId } = await visitor(accountRoutes.signIn, { body: { phone, code } });
+  const { token, userId } = await visitor(accountRoutes.signIn, {
+    body: { phone, code, birthDate },
+  });
   return { id: userId, phone, token, call: createClient({ serverUrl: server.url, token }) };
 }
 
