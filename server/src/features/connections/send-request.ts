@@ -93,7 +93,10 @@ async function acceptedRequestId({ db }: Tx, pair: [string, string]): Promise<st
   return request?.id;
 }
 
-/** Asks to connect, whether or not the sender sees the person. The caller has ruled out a block, or withholds it. */
+/**
+ * Asks to connect, whether or not the sender sees the person, but accepts only someone they see. The
+ * caller has ruled out a block, or withholds it.
+ */
 export async function sendRequest(
   tx: Tx,
   fromId: string,
@@ -109,7 +112,8 @@ export async function sendRequest(
       return { id: id ?? standing.conversationId, state: "accepted" };
     }
     case "incoming":
-      if (extras.withheld) return { id: standing.requestId, state: "pending" };
+      if (extras.withheld || !(await seeWithin(tx, fromId, toId)))
+        return { id: standing.requestId, state: "pending" };
       await connect(tx, fromId, toId);
       tx.publish(accepted, toId, { personId: fromId });
       return { id: standing.requestId, state: "accepted" };

@@ -13,7 +13,13 @@ async function everTied(db: Db, userId: string, otherId: string): Promise<boolea
       .select("id")
       .where("userId", "=", userId)
       .where("id", "=", conversationIdOf(userId, otherId)),
-    db.selectFrom("requests").select("id").where("fromId", "in", pair).where("toId", "in", pair),
+    db
+      .selectFrom("requests")
+      .select("id")
+      .where("fromId", "in", pair)
+      .where("toId", "in", pair)
+      // A request that was withheld from the member is no tie of theirs.
+      .where(({ eb, or }) => or([eb("fromId", "=", userId), eb("notified", "=", 1)])),
     db
       .selectFrom("pastTies")
       .select("otherId as id")

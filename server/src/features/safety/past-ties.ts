@@ -38,14 +38,19 @@ export async function rememberedName(
   return tie?.firstName ?? null;
 }
 
-/** `members` is a query for the `userId` of each member who is to remember the person. */
+/**
+ * `members` is a query for the `userId` of each member who is to remember the person. Someone who
+ * has paused keeps the name that they were last seen by.
+ */
 async function remember({ db, now }: Tx, personId: string, members: unknown): Promise<void> {
   await sql`
     insert into "pastTies" ("userId", "otherId", "firstName", "endedAt")
     select members."userId", person."userId", person."firstName", cast(${now} as bigint)
     from (${members}) as members, profiles as person where person."userId" = ${personId}
     on conflict ("userId", "otherId")
-    do update set "firstName" = excluded."firstName", "endedAt" = excluded."endedAt"`.execute(db);
+    do update set "endedAt" = excluded."endedAt", "firstName" =
+      case (select paused from users where id = ${personId})
+      when 1 then "pastTies"."firstName" else excluded."firstName" end`.execute(db);
 }
 
 /** Lets a member still report or block someone whose thread or request has gone. */

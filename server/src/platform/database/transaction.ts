@@ -32,6 +32,7 @@ export class Tx {
   readonly #jobs: { id: string; name: string; payload: string; runAt: number; attempts: number }[] =
     [];
   readonly #changedMembers: string[] = [];
+  readonly #bareEvents = new Set<string>();
 
   constructor(db: Db, now: number) {
     this.db = db;
@@ -48,6 +49,11 @@ export class Tx {
     payload: NoInfer<Payload>,
     rendered?: MemberEvent,
   ): void {
+    if (payload === null) {
+      // A repeat says nothing new, and their number could tell a block from a hide.
+      if (this.#bareEvents.has(event.name + userId)) return;
+      this.#bareEvents.add(event.name + userId);
+    }
     this.#events.push({ userId, name: event.name, payload: JSON.stringify(payload), rendered });
   }
 

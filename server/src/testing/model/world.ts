@@ -174,7 +174,7 @@ export class World {
     if (to.status !== "active") return;
     const withheld = !id && (this.blocked(from, to) || from.hidesFrom.has(to.phone));
     const fate = this.fateOfRequest(from, to);
-    if (fate === "crossing" && !withheld) this.connect(from, to);
+    if (fate === "crossing" && !withheld && this.kind(from, to)) this.connect(from, to);
     if (fate !== "sent") return;
     this.untold = this.untold.filter((request) => request.from !== from || request.to !== to);
     (withheld ? this.untold : this.requests).push({ id, from, to, made: this.step });
