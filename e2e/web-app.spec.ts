@@ -51,7 +51,7 @@ test("a sign-out in one tab reaches the other, and leaves no replies behind", as
   const [ana, ben] = [await people.join("Ana"), await people.join("Ben")];
   await shareContacts(ana, ben);
   const first = await ana.open();
-  const second = await ana.open("/inbox");
+  const second = await ana.open();
   await expect.poll(() => savedOn(first)).toContain("/orbit");
 
   await ana.call(accountRoutes.signOut);

@@ -19,7 +19,7 @@ export function createServerAuth(session: SessionStore): AuthProvider {
     async signOut(): Promise<void> {
       const { account, serverUrl } = session.getState();
       if (!account) return;
-      await session.end();
+      await session.end(account);
       const api = createApi({ serverUrl, token: account.token, timeoutMs: SIGN_OUT_TIMEOUT_MS });
       await api(accountRoutes.signOut).catch(() => {
         // The token is gone from this device, and another can end the sign-in from Settings.

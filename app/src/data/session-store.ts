@@ -33,7 +33,7 @@ export interface SessionStore extends StoreApi<SessionState> {
   /** Returns to Welcome after a refused token, keeping what the member wrote and has not sent. */
   expire(): Promise<void>;
   /** Returns to Welcome and wipes all that the device holds of the account. */
-  end(): Promise<void>;
+  end(account: Account): Promise<void>;
   /** Points a signed-out app at another server. */
   setServerUrl(serverUrl: string): Promise<void>;
 }
@@ -119,10 +119,10 @@ export function createSessionStore(device: SessionDevice, queries: QueryClient):
       await device.secrets.set("session", JSON.stringify({ token, userId, serverUrl }));
       await enter(signedIn(serverUrl, { token, userId }));
     },
-    async end(): Promise<void> {
-      const { account } = store.getState();
-      await expire();
-      if (account) await wipe(account.storage);
+    async end({ storage }: Account): Promise<void> {
+      // Before, in case the app is closed halfway, and after, for what was saved meanwhile.
+      await wipe(storage).finally(expire);
+      await wipe(storage);
     },
     async setServerUrl(serverUrl: string): Promise<void> {
       await device.storage.set("serverUrl", serverUrl);

@@ -1,15 +1,6 @@
 import { expect, test, vi } from "vitest";
+import { memoryStore } from "../../../testing/memory-store.ts";
 import { Drafts } from "./drafts.ts";
-
-function sharedStorage() {
-  const disk = new Map<string, string>();
-  return {
-    get: async (key) => disk.get(key) ?? null,
-    set: async (key, value) => void disk.set(key, value),
-    remove: async (key) => void disk.delete(key),
-    keys: async () => [...disk.keys()],
-  };
-}
 
 const sent = (text: string) => ({ conversationId: "chat", text, photo: null });
 
@@ -17,7 +8,7 @@ test.each([
   ["See you ", "See you at six", ""],
   ["A long letter", "ok", "A long letter"],
 ])("the draft %j, once another tab sends %j, is %j", async (draft, text, left) => {
-  const storage = sharedStorage();
+  const storage = memoryStore();
   const [here, there] = [new Drafts(storage), new Drafts(storage)];
   here.edit("chat", { text: draft });
   there.edit("chat", { text: "" });
@@ -28,7 +19,7 @@ test.each([
 test.each([false, true])(
   "a draft that only repeats a message stays (disk full: %s)",
   async (full) => {
-    const storage = sharedStorage();
+    const storage = memoryStore();
     if (full) vi.spyOn(storage, "set").mockRejectedValue(new Error("Full"));
     const drafts = new Drafts(storage);
     drafts.edit("chat", { text: "ha" });

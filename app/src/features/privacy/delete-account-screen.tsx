@@ -4,7 +4,6 @@ import { type ReactNode, useState } from "react";
 import { session } from "@/data/session";
 import { useAction } from "@/data/use-action";
 import { useSession } from "@/data/use-session";
-import { wipe } from "@/device/key-value";
 import { toast } from "@/device/toast";
 import { t } from "@/i18n";
 import { Button } from "@/ui/button";
@@ -55,9 +54,7 @@ function Confirmation(): ReactNode {
 
   async function deleteAccount(): Promise<void> {
     if (!(await deletion.run({ body: { confirm: WORD } }))) return;
-    await session.end();
-    // The socket may have been refused first, which signs out but keeps the account's storage.
-    if (account) await wipe(account.storage);
+    if (account) await session.end(account);
     toast.done(t("privacy.delete.done"));
     router.replace("/welcome");
   }
