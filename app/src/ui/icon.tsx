@@ -13,7 +13,7 @@ interface IconProps {
   color?: ColorRole;
 }
 
-const POINTS_SIDEWAYS = /Left$|Right$|^send$|^logOut$|^undo/;
+const POINTS_SIDEWAYS = /Left$|Right$|^send$|^logOut$/;
 
 /** Decoration: the text or the control beside it carries the meaning. */
 export const Icon = memo(function Icon({ name, size = 20, color = "text" }: IconProps): ReactNode {

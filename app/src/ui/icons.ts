@@ -4,21 +4,16 @@ import arrowDown from "lucide-react-native/icons/arrow-down";
 import arrowLeft from "lucide-react-native/icons/arrow-left";
 import arrowRight from "lucide-react-native/icons/arrow-right";
 import arrowUp from "lucide-react-native/icons/arrow-up";
-import atSign from "lucide-react-native/icons/at-sign";
 import ban from "lucide-react-native/icons/ban";
 import bell from "lucide-react-native/icons/bell";
 import bellOff from "lucide-react-native/icons/bell-off";
 import bookUser from "lucide-react-native/icons/book-user";
 import briefcase from "lucide-react-native/icons/briefcase";
 import cake from "lucide-react-native/icons/cake";
-import calendar from "lucide-react-native/icons/calendar";
-import camera from "lucide-react-native/icons/camera";
 import check from "lucide-react-native/icons/check";
-import checkCheck from "lucide-react-native/icons/check-check";
 import chevronDown from "lucide-react-native/icons/chevron-down";
 import chevronLeft from "lucide-react-native/icons/chevron-left";
 import chevronRight from "lucide-react-native/icons/chevron-right";
-import chevronUp from "lucide-react-native/icons/chevron-up";
 import circleAlert from "lucide-react-native/icons/circle-alert";
 import circleCheck from "lucide-react-native/icons/circle-check";
 import circlePause from "lucide-react-native/icons/circle-pause";
@@ -36,8 +31,6 @@ import fileUp from "lucide-react-native/icons/file-up";
 import flag from "lucide-react-native/icons/flag";
 import gavel from "lucide-react-native/icons/gavel";
 import globe from "lucide-react-native/icons/globe";
-import gripVertical from "lucide-react-native/icons/grip-vertical";
-import handHeart from "lucide-react-native/icons/hand-heart";
 import handshake from "lucide-react-native/icons/handshake";
 import heart from "lucide-react-native/icons/heart";
 import house from "lucide-react-native/icons/house";
@@ -46,7 +39,6 @@ import imagePlus from "lucide-react-native/icons/image-plus";
 import inbox from "lucide-react-native/icons/inbox";
 import info from "lucide-react-native/icons/info";
 import keyRound from "lucide-react-native/icons/key-round";
-import languages from "lucide-react-native/icons/languages";
 import link from "lucide-react-native/icons/link";
 import listFilter from "lucide-react-native/icons/list-filter";
 import lock from "lucide-react-native/icons/lock";
@@ -54,12 +46,9 @@ import logOut from "lucide-react-native/icons/log-out";
 import mail from "lucide-react-native/icons/mail";
 import mapPin from "lucide-react-native/icons/map-pin";
 import messageCircle from "lucide-react-native/icons/message-circle";
-import monitor from "lucide-react-native/icons/monitor";
 import orbit from "lucide-react-native/icons/orbit";
-import pause from "lucide-react-native/icons/pause";
 import pencil from "lucide-react-native/icons/pencil";
 import phone from "lucide-react-native/icons/phone";
-import play from "lucide-react-native/icons/play";
 import plus from "lucide-react-native/icons/plus";
 import refreshCw from "lucide-react-native/icons/refresh-cw";
 import reply from "lucide-react-native/icons/reply";
@@ -70,22 +59,18 @@ import send from "lucide-react-native/icons/send";
 import server from "lucide-react-native/icons/server";
 import settings from "lucide-react-native/icons/settings";
 import share from "lucide-react-native/icons/share";
-import share2 from "lucide-react-native/icons/share-2";
 import shield from "lucide-react-native/icons/shield";
 import shieldAlert from "lucide-react-native/icons/shield-alert";
 import shieldCheck from "lucide-react-native/icons/shield-check";
 import slidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import smartphone from "lucide-react-native/icons/smartphone";
-import smile from "lucide-react-native/icons/smile";
 import sparkles from "lucide-react-native/icons/sparkles";
 import star from "lucide-react-native/icons/star";
 import sun from "lucide-react-native/icons/sun";
 import ticket from "lucide-react-native/icons/ticket";
 import trash from "lucide-react-native/icons/trash";
 import triangleAlert from "lucide-react-native/icons/triangle-alert";
-import undo2 from "lucide-react-native/icons/undo-2";
 import unlink from "lucide-react-native/icons/unlink";
-import upload from "lucide-react-native/icons/upload";
 import userRound from "lucide-react-native/icons/user-round";
 import userRoundCheck from "lucide-react-native/icons/user-round-check";
 import userRoundMinus from "lucide-react-native/icons/user-round-minus";
@@ -101,21 +86,16 @@ export const icons = {
   arrowLeft,
   arrowRight,
   arrowUp,
-  atSign,
   ban,
   bell,
   bellOff,
   bookUser,
   briefcase,
   cake,
-  calendar,
-  camera,
   check,
-  checkCheck,
   chevronDown,
   chevronLeft,
   chevronRight,
-  chevronUp,
   circleAlert,
   circleCheck,
   circlePause,
@@ -133,8 +113,6 @@ export const icons = {
   flag,
   gavel,
   globe,
-  gripVertical,
-  handHeart,
   handshake,
   heart,
   house,
@@ -143,7 +121,6 @@ export const icons = {
   inbox,
   info,
   keyRound,
-  languages,
   link,
   listFilter,
   lock,
@@ -151,12 +128,9 @@ export const icons = {
   mail,
   mapPin,
   messageCircle,
-  monitor,
   orbit,
-  pause,
   pencil,
   phone,
-  play,
   plus,
   refreshCw,
   reply,
@@ -167,22 +141,18 @@ export const icons = {
   server,
   settings,
   share,
-  share2,
   shield,
   shieldAlert,
   shieldCheck,
   slidersHorizontal,
   smartphone,
-  smile,
   sparkles,
   star,
   sun,
   ticket,
   trash,
   triangleAlert,
-  undo2,
   unlink,
-  upload,
   userRound,
   userRoundCheck,
   userRoundMinus,

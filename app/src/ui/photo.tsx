@@ -3,12 +3,10 @@ import { type ReactNode, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useOnline } from "@/data/use-online";
 import { usePhoto } from "@/data/use-photo";
-import { t } from "@/i18n";
 import { Icon } from "./icon";
 import { useReducedMotion } from "./phone-parts";
-import { Text } from "./text";
 import { themedStyles } from "./theme";
-import { motion, radius, space } from "./tokens";
+import { motion, radius } from "./tokens";
 
 interface PhotoProps {
   /** A path from the server, or the address of a file that was just picked. */
@@ -66,12 +64,10 @@ export function Avatar({ size = 48, style, ...photo }: PhotoProps & { size?: num
 
 interface FaceStackProps {
   faces: readonly { personId: string; avatarUrl: string | null }[];
-  /** How many there are in all, when that is more than the faces given. */
-  total?: number;
   size?: number;
 }
 
-export function FaceStack({ faces, total = faces.length, size = 32 }: FaceStackProps): ReactNode {
+export function FaceStack({ faces, size = 32 }: FaceStackProps): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.stack}>
@@ -83,11 +79,6 @@ export function FaceStack({ faces, total = faces.length, size = 32 }: FaceStackP
           style={[styles.face, index > 0 && { marginStart: -size / 4 }]}
         />
       ))}
-      {total > faces.length && (
-        <Text variant="label" color="textMuted" strong style={styles.more}>
-          {t("common.moreFaces", { count: total - faces.length })}
-        </Text>
-      )}
     </View>
   );
 }
@@ -101,5 +92,4 @@ const useStyles = themedStyles((colors) => ({
   },
   stack: { flexDirection: "row", alignItems: "center" },
   face: { borderWidth: 2, borderColor: colors.background },
-  more: { marginStart: space.xs },
 }));
