@@ -21,6 +21,8 @@ function newPhone() {
     sharedFiles: [] as Uint8Array[],
     /** The files that the member will choose in the photo picker. */
     willPick: [] as string[],
+    /** Decoded images that have not been released, now and at most. */
+    bitmaps: { held: 0, most: 0 },
     city: "Portland",
     toasts: [] as string[],
     notifications: [] as ShownNotification[],

@@ -34,12 +34,13 @@ function expectAsWritten(trial: Trial, id: string, stored: Message[]) {
     const own = new Set(ids);
     expect(stored.map((message) => message.id).filter((each) => own.has(each))).toEqual(ids);
   }
-  for (const { id, text, photo, unsent, reactions } of stored) {
+  for (const { id, text, photo, replyTo, unsent, reactions } of stored) {
     const expected = trial.expected.get(id)!;
     const chosen = Object.entries(expected.reactions).filter(([, emoji]) => emoji);
     expect({
       text,
       photo,
+      replyTo: replyTo?.id,
       unsent,
       reactions: Object.fromEntries(reactions.map(({ personId, emoji }) => [personId, emoji])),
     }).toEqual({ ...expected, reactions: Object.fromEntries(chosen) });
@@ -52,6 +53,9 @@ async function expectUnread(trial: Trial, person: Member, id: string, stored: Me
   const { unread } = await person.call(chatRoutes.markRead, { params: { id }, body: { upTo } });
   const theirs = stored.filter(({ senderId, unsent }) => senderId !== person.id && !unsent);
   expect(unread).toBe(theirs.filter(({ seq }) => seq > upTo).length);
+  const other = trial.people.find((each) => each !== person && id.includes(each.id))!;
+  const { seenSeq } = await other.call(chatRoutes.conversation, { params: { id } });
+  expect(seenSeq ?? 0).toBe(upTo);
 }
 
 async function expectMuteAndPhotos(trial: Trial, person: Member, id: string, stored: Message[]) {

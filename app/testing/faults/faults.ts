@@ -42,10 +42,14 @@ export const faults: Record<string, (trial: Trial, device: Device) => Promise<un
 
   async "app killed with a full outbox"(trial, device) {
     device.setOnline(false);
+    const id = trial.pick(trial.conversationsOf(device.member));
+    const draft = { text: `Draft ${trial.expected.size}` };
+    device.sync.drafts.edit(id, draft);
     await writeMany(trial, device, 25);
     device.kill();
     device.link.up = true;
     await device.start();
+    expect(device.sync.drafts.get(id)).toEqual(draft);
   },
 
   async "app killed while sending"(trial, device) {

@@ -2,6 +2,7 @@ import { conversationIdOf } from "@orbit/contract/api/chat";
 import { connectionRoutes } from "@orbit/contract/api/connections";
 import { introductionRoutes } from "@orbit/contract/api/introductions";
 import { invitationRoutes } from "@orbit/contract/api/invitations";
+import { profileRoutes } from "@orbit/contract/api/profiles";
 import { expect } from "vitest";
 import { connect, join, type Member } from "../../../e2e/support/members.ts";
 import type { Device } from "./device.ts";
@@ -33,9 +34,9 @@ export async function meetThroughFaults(trial: Trial, device: Device) {
   const guest = await invite(trial, device);
   const friend = await join(trial.server, "Flo");
   await connect(friend, guest);
-  const body = { oneId: device.member.id, otherId: friend.id };
+  const body = { oneId: device.member.id, otherId: friend.id, note: "You both climb" };
   const params = await twice(() => guest.call(introductionRoutes.introduce, { body }));
-  const yes = { params, body: {} };
+  const yes = { params, body: { quiet: true } };
   expect(await twice(() => device.api(introductionRoutes.accept, yes))).toEqual({
     connected: false,
   });
@@ -43,9 +44,15 @@ export async function meetThroughFaults(trial: Trial, device: Device) {
   device.setOnline(false);
   await trial.server.stop("SIGKILL");
   await trial.server.start();
+  const { items: offered } = await insist(() => friend.call(introductionRoutes.offered));
+  expect(offered).toMatchObject([{ note: body.note }]);
   expect(await twice(() => friend.call(introductionRoutes.accept, yes))).toEqual({
     connected: true,
   });
+  const { standing } = await device.member.call(profileRoutes.person, {
+    params: { id: friend.id },
+  });
+  expect(standing).toMatchObject({ state: "connected", quiet: true });
   device.setOnline(true);
   for (const { id } of [guest, friend]) {
     const opened = conversationIdOf(device.member.id, id);

@@ -23,6 +23,7 @@ const MOST_PHOTOS = 300;
 export interface Expected {
   text: string;
   photo: string | null;
+  replyTo: string | undefined;
   unsent: boolean;
   reactions: Record<string, Reaction | null>;
 }
@@ -75,7 +76,7 @@ export class Trial implements World, AsyncDisposable {
     for (const [name, deviceCount] of Object.entries({ Ana: 2, Ben: 2, Cy: 1 })) {
       const person = await join(this.server, name);
       for (const other of this.people) await connect(person, other);
-      await person.call(chatRoutes.saveSettings, { body: { typing: true } });
+      await person.call(chatRoutes.saveSettings, { body: { typing: true, receipts: true } });
       this.people.push(person);
       for (let count = 0; count < deviceCount; count++)
         this.devices.push(await new Device(this, await signIn(this.server, person.phone)).start());
@@ -105,7 +106,13 @@ export class Trial implements World, AsyncDisposable {
     const replyTo = this.random() < 0.1 ? device.sync.replica.chats.threads[id]?.at(-1) : undefined;
     const text = `Message ${this.expected.size} 🛰️`;
     const messageId = await device.write(id, { text, photo, replyTo: replyTo?.id });
-    this.expected.set(messageId, { text, photo: photo ?? null, unsent: false, reactions: {} });
+    this.expected.set(messageId, {
+      text,
+      photo: photo ?? null,
+      replyTo: replyTo?.id,
+      unsent: false,
+      reactions: {},
+    });
   }
 
   /** Someone writes a message, and now and then also reads, reacts, unsends, mutes or opens a chat. */
@@ -133,7 +140,13 @@ export class Trial implements World, AsyncDisposable {
       if (unsends >= chatLimits.unsentHeld) return;
       this.#unsends.set(key, unsends + 1);
       await insist(() => calls.unsend(recent));
-      Object.assign(expected, { text: "", photo: null, unsent: true, reactions: {} });
+      Object.assign(expected, {
+        text: "",
+        photo: null,
+        replyTo: undefined,
+        unsent: true,
+        reactions: {},
+      });
       this.count("unsend");
     } else if (roll > 0.93 && roll < 0.99) {
       const muted = !this.muted.get(key);

@@ -63,16 +63,23 @@ export const imagePicker = {
   },
 };
 
-/** Saves a copy of the bytes as they are: it decodes and resizes nothing. */
+/** A JPEG after these bytes stands for a HEIC photo, and the server takes it for one. */
+export const HEIC_HEADER = Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic");
+
+/** Saves a copy of the bytes, without that header: it decodes and resizes nothing. */
 export const imageManipulator = {
   SaveFormat: { JPEG: "jpeg", PNG: "png" },
   ImageManipulator: {
     manipulate: (uri: string) => ({
       release() {},
       async renderAsync() {
-        const bytes = bytesAt(uri);
+        const file = bytesAt(uri);
+        const isHeic = HEIC_HEADER.every((byte, index) => byte === file[index]);
+        const bytes = isHeic ? file.subarray(HEIC_HEADER.length) : file;
+        const { bitmaps } = phone;
+        bitmaps.most = Math.max(bitmaps.most, ++bitmaps.held);
         return {
-          release() {},
+          release: () => void bitmaps.held--,
           async saveAsync() {
             const copy = `file:///cache/${crypto.randomUUID()}`;
             phone.files.set(copy, bytes);
