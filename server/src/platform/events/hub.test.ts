@@ -42,9 +42,11 @@ test("sockets that join while messages flow get each one once, in order", async 
 test("a long catch-up is not taken for a flood", async () => {
   const { server, ben } = await startChat();
   const count = 3 * realtimeLimits.framesPerMinute * EVENTS_PER_CATCH_UP;
-  await server.context.write([ben.id], async (tx) => {
-    for (let index = 0; index < count; index++) tx.publish(meChanged, ben.id, null);
-  });
+  await Promise.all(
+    Array.from({ length: count }, () =>
+      server.context.write([ben.id], async (tx) => tx.publish(meChanged, ben.id, null)),
+    ),
+  );
   const { frames } = await openSocket(server.url, { token: ben.token, after: 0 });
   await expect.poll(() => frames.at(-1)?.type).toBe("ready");
   expect(frames.filter(({ type }) => type === "me").length).toBeGreaterThanOrEqual(count);
