@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { closeCodes, realtimeLimits } from "@orbit/contract/events";
 import { expect, test } from "vitest";
+import { conversationChanged } from "#features/chat/events";
 import { startChat } from "#testing/chat";
 import { listen } from "#testing/sockets";
 import { EVENTS_PER_FILING, MEMBERS_PER_FILING } from "../database/file-events.ts";
-import { meChanged, tiesChanged } from "./kinds.ts";
+import { meChanged } from "./kinds.ts";
 
 function call(socket, params, body: unknown = { text: "hi" }, name = "send") {
   socket.ws.send(JSON.stringify({ type: "call", id: 7, name, params, body }));
@@ -58,7 +59,7 @@ test.each([1, MEMBERS_PER_FILING])(
       await server.context.write([], async (tx) => {
         tx.publish(meChanged, ana.id, null);
         for (let other = 0; other < EVENTS_PER_FILING / 40; other++)
-          tx.publish(tiesChanged, `other${(round * 50 + other) % others}`, null);
+          tx.publish(conversationChanged, `other${(round * 50 + other) % others}`, `chat${other}`);
       });
     }
     const { frames } = await listen(ana, cursor);
